@@ -1,0 +1,22 @@
+import { ACCOUNT_TABLES } from './version1/accounts';
+import { BILL_TABLES } from './version1/bills';
+import { BUDGET_TABLES } from './version1/budgets';
+import { CATEGORY_TABLES } from './version1/categories';
+import { HOLDING_TABLES } from './version1/holdings';
+import { PROFILE_TABLES } from './version1/profiles';
+import { RATE_TABLES } from './version1/rates';
+import { TRANSACTION_TABLES } from './version1/transactions';
+
+/** The statements of each schema version. Append a version; never edit a released one. */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [
+    ...PROFILE_TABLES,
+    ...ACCOUNT_TABLES,
+    ...CATEGORY_TABLES,
+    ...TRANSACTION_TABLES,
+    ...RATE_TABLES,
+    ...BUDGET_TABLES,
+    ...BILL_TABLES,
+    ...HOLDING_TABLES,
+  ],
+];

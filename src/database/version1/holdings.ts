@@ -1,0 +1,13 @@
+import { defineSyncedTable } from './syncedTable';
+
+export const HOLDING_TABLES = defineSyncedTable(
+  'holdings',
+  `account_id TEXT NOT NULL,
+  symbol TEXT NOT NULL,
+  exchange TEXT NOT NULL,
+  name TEXT,
+  quantity TEXT NOT NULL,
+  avg_cost TEXT NOT NULL,
+  currency TEXT NOT NULL,
+  manual_price TEXT`,
+);

@@ -1,0 +1,34 @@
+/** Failures with their own user-facing message under `errors` in the translations. */
+export const ERROR_CODES = [
+  'unknown',
+  'offline',
+  'timeout',
+  'invalidInput',
+  'signInRequired',
+  'accountDeleted',
+  'providerUnavailable',
+  'storageFull',
+  'storageFailed',
+  'appOutdated',
+  'recordNotFound',
+
+  'wrongCredentials',
+  'emailInUse',
+  'weakPassword',
+  'tooManyAttempts',
+  'googleSignInFailed',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** `code` selects the text that the user sees; `message` is for developers. */
+export class AppError extends Error {
+  constructor(readonly code: ErrorCode, message: string, readonly cause?: unknown) {
+    super(message);
+    this.name = 'AppError';
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'unknown';
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { CATEGORY_KINDS } from './category';
+import {
+  amountSchema,
+  currencySchema,
+  dateSchema,
+  idSchema,
+  isAtCurrencyScale,
+  nameSchema,
+  type StoredRecord,
+  timestampSchema,
+} from './fields';
+import { splitWeightsSchema } from './transaction';
+
+export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
+
+export const billSchema = z
+  .object({
+    name: nameSchema,
+    type: z.enum(CATEGORY_KINDS),
+    amount: amountSchema,
+    currency: currencySchema,
+    accountId: idSchema,
+    categoryId: idSchema.nullable(),
+    ledgerId: idSchema.nullable(),
+    splitWeights: splitWeightsSchema.nullable(),
+    frequency: z.enum(FREQUENCIES),
+    interval: z.int().min(1).max(999),
+    firstDue: dateSchema,
+    endDate: dateSchema.nullable(),
+    /** Null for no reminder. */
+    remindDays: z.int().min(0).max(365).nullable(),
+    active: z.boolean(),
+  })
+  .refine(
+    ({ amount, currency }) => isAtCurrencyScale(amount, currency),
+    'amount must have the scale of currency',
+  );
+
+export type BillFields = z.infer<typeof billSchema>;
+export type Bill = StoredRecord<BillFields>;
+
+export const billPaymentSchema = z.object({
+  billId: idSchema,
+  dueDate: dateSchema,
+  paidAt: timestampSchema,
+  /** Null for a skipped occurrence. */
+  transactionId: idSchema.nullable(),
+});
+
+export type BillPaymentFields = z.infer<typeof billPaymentSchema>;
+export type BillPayment = StoredRecord<BillPaymentFields>;

@@ -1,0 +1,13 @@
+export const ENTITY_NAMES = [
+  'profile',
+  'account_group',
+  'account',
+  'category',
+  'transaction',
+  'budget',
+  'bill',
+  'bill_payment',
+  'holding',
+] as const;
+
+export type EntityName = (typeof ENTITY_NAMES)[number];

@@ -1,0 +1,19 @@
+import type { TransactionFields } from './records/transaction';
+
+/** Values that prefill the transaction editor. Nothing is stored until the user saves. */
+export type TransactionDraft = Partial<
+  Pick<
+    TransactionFields,
+    | 'type'
+    | 'amount'
+    | 'currency'
+    | 'date'
+    | 'accountId'
+    | 'categoryId'
+    | 'merchant'
+    | 'note'
+    | 'ledgerId'
+    | 'source'
+    | 'receiptFile'
+  >
+>;

@@ -1,0 +1,24 @@
+import type { Observable } from '../domain/emitter';
+import type { Clock } from './Clock';
+import type { CrashReporter } from './CrashReporter';
+import type { DatePicker } from './DatePicker';
+import type { Device } from './Device';
+import type { GoogleAuthorizer } from './GoogleAuthorizer';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { SqlDatabaseFiles } from './SqlDatabase';
+
+/** `inactive` is a transition, the app switcher or a system prompt over the app. */
+export type AppStatus = 'active' | 'inactive' | 'background';
+
+/** Every device capability. An entry point passes in the native adapters or stand-ins. */
+export interface Platform {
+  appStatus: Observable<AppStatus>;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  databaseFiles: SqlDatabaseFiles;
+  datePicker: DatePicker;
+  device: Device;
+  googleAuthorizer: GoogleAuthorizer;
+  isOnline: Observable<boolean>;
+  storage: KeyValueStorage;
+}

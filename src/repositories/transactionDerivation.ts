@@ -1,0 +1,120 @@
+/** The columns of `transactions` that each device computes from the entry and its rate cache. */
+import type { SqlReader, SqlWriter } from '../database/Database';
+import { isWithinAmountLimit, toMinorUnits } from '../domain/money';
+import type { Conversion, RateLookup } from '../domain/rates';
+import type { TransactionFields } from '../domain/records/transaction';
+import { normalizeSearchText } from '../domain/text';
+import { convertTransaction } from '../domain/transactionConversion';
+import { loadRateLookup } from './rateRepository';
+
+export type DerivedColumns = {
+  /** The currency of `base_amount`. Null while the row awaits recomputation for a new base. */
+  base_currency: string | null;
+  /** Null when the entry is not converted yet. */
+  base_amount: string | null;
+  fx_rate: string | null;
+  rate_date: string | null;
+  /** `final` only when both `base_amount` and `account_amount` can no longer change. */
+  rate_status: 'final' | 'pending';
+  account_amount: string | null;
+  /** Negative for a refund, so that a sum over one `type` is that type's total. */
+  amount_minor: number;
+  /** Signed like `amount_minor`. */
+  base_amount_minor: number | null;
+  /** The signed change of the balance of `account_id`. */
+  account_delta_minor: number | null;
+  to_amount_minor: number | null;
+  merchant_key: string | null;
+  search_text: string;
+};
+
+interface ConversionContext {
+  baseCurrency: string | null;
+  currencyByAccountId: Map<string, string>;
+  findRate: RateLookup;
+}
+
+async function loadConversionContext(
+  reader: SqlReader,
+  transactions: readonly TransactionFields[],
+): Promise<ConversionContext> {
+  const [profile] = await reader.query<{ baseCurrency: string }>(
+    'SELECT base_currency AS baseCurrency FROM profiles',
+  );
+  const accounts = await reader.query<{ id: string; currency: string }>(
+    'SELECT id, currency FROM accounts',
+  );
+  const baseCurrency = profile?.baseCurrency ?? null;
+  const currencyByAccountId = new Map(accounts.map(({ id, currency }) => [id, currency]));
+  const currencies = [
+    baseCurrency,
+    ...transactions.flatMap(({ currency, manualRateCurrency, accountId }) => [
+      currency,
+      manualRateCurrency,
+      currencyByAccountId.get(accountId),
+    ]),
+  ].filter(currency => typeof currency === 'string');
+  const dates = transactions.map(transaction => transaction.date);
+  const findRate = await loadRateLookup(reader, currencies, dates);
+  return { baseCurrency, currencyByAccountId, findRate };
+}
+
+function deriveColumns(transaction: TransactionFields, context: ConversionContext): DerivedColumns {
+  const { baseCurrency, currencyByAccountId, findRate } = context;
+  const accountCurrency = currencyByAccountId.get(transaction.accountId) ?? null;
+
+  /** A result over the amount limit has no exact minor-unit value, so it counts as unconverted. */
+  function convertTo(currency: string | null): Conversion | null {
+    const conversion =
+      currency && convertTransaction(transaction, accountCurrency, currency, findRate);
+    return conversion && isWithinAmountLimit(conversion.amount) ? conversion : null;
+  }
+
+  const base = convertTo(baseCurrency);
+  const account = accountCurrency === baseCurrency ? base : convertTo(accountCurrency);
+  const totalSign = transaction.isRefund ? -1 : 1;
+  const balanceSign = transaction.type === 'income' || transaction.isRefund ? 1 : -1;
+  const merchantKey = transaction.merchant && normalizeSearchText(transaction.merchant);
+  return {
+    base_currency: baseCurrency,
+    base_amount: base && base.amount,
+    fx_rate: base && base.rate,
+    rate_date: base && base.rateDate,
+    rate_status: base?.isFinal && account?.isFinal ? 'final' : 'pending',
+    account_amount: account && account.amount,
+    amount_minor: totalSign * toMinorUnits(transaction.amount),
+    base_amount_minor: base && totalSign * toMinorUnits(base.amount),
+    account_delta_minor: account && balanceSign * toMinorUnits(account.amount),
+    to_amount_minor: transaction.toAmount === null ? null : toMinorUnits(transaction.toAmount),
+    merchant_key: merchantKey,
+    search_text: `${merchantKey ?? ''}\n${normalizeSearchText(transaction.note ?? '')}`,
+  };
+}
+
+export async function deriveTransactionColumns(
+  reader: SqlReader,
+  transactions: readonly TransactionFields[],
+): Promise<DerivedColumns[]> {
+  const context = await loadConversionContext(reader, transactions);
+  return transactions.map(transaction => deriveColumns(transaction, context));
+}
+
+/**
+ * Runs in the SQLite transaction that stores the profile, so no total can mix two base currencies.
+ * The cleared rows are pending, and the rate refresh converts them again.
+ */
+export async function clearConversionsOfOtherBases(
+  writer: SqlWriter,
+  baseCurrency: string,
+): Promise<void> {
+  // All converted rows share one base currency, so the first row decides.
+  const [convertedRow] = await writer.query<{ baseCurrency: string }>(
+    'SELECT base_currency AS baseCurrency FROM transactions WHERE base_currency IS NOT NULL LIMIT 1',
+  );
+  if (convertedRow && convertedRow.baseCurrency !== baseCurrency) {
+    await writer.execute(
+      `UPDATE transactions SET base_currency = NULL, base_amount = NULL, base_amount_minor = NULL,
+         fx_rate = NULL, rate_date = NULL, rate_status = 'pending'`,
+    );
+  }
+}

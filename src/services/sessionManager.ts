@@ -1,0 +1,62 @@
+import { signOutOfCloud } from '../cloud/authentication';
+import { createObservable, type Observable } from '../domain/emitter';
+import { findSignedInUser, storeSignedInUser, type User } from '../repositories/deviceRepository';
+import { type AppDependencies, closeSession, openSession, type Session } from './session';
+
+export type SessionState =
+  | { status: 'opening' }
+  | { status: 'signedOut' }
+  | { status: 'open'; session: Session }
+  | { status: 'failed'; error: unknown };
+
+/** Owns the one open session. */
+export interface SessionManager {
+  state: Observable<SessionState>;
+  /** Opens the stored user's session without waiting for Firebase Authentication. */
+  restoreSession(): Promise<void>;
+  startSession(user: User): Promise<void>;
+  /** Keeps the user's local data, with any unsent changes, for their next sign-in. */
+  signOut(): Promise<void>;
+}
+
+export function createSessionManager(dependencies: AppDependencies): SessionManager {
+  const { platform, cloud } = dependencies;
+  const state = createObservable<SessionState>({ status: 'opening' });
+
+  async function closeOpenSession(): Promise<void> {
+    const previousState = state.getValue();
+    state.setValue({ status: 'opening' });
+    if (previousState.status === 'open') {
+      await closeSession(previousState.session);
+    }
+  }
+
+  async function restoreSession(): Promise<void> {
+    try {
+      await closeOpenSession();
+      const user = await findSignedInUser(platform.storage);
+      state.setValue(
+        user
+          ? { status: 'open', session: await openSession(dependencies, user) }
+          : { status: 'signedOut' },
+      );
+    } catch (error) {
+      platform.crashReporter.reportError(error);
+      state.setValue({ status: 'failed', error });
+    }
+  }
+
+  return {
+    state,
+    restoreSession,
+    async startSession(user) {
+      await storeSignedInUser(platform.storage, user);
+      await restoreSession();
+    },
+    async signOut() {
+      await storeSignedInUser(platform.storage, null);
+      await signOutOfCloud(cloud);
+      await restoreSession();
+    },
+  };
+}
