@@ -1,0 +1,89 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from './BottomSheet.styles';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface BottomSheetProps {
+  title: string;
+  /** `form` and `rows` scroll, with and without padding. `list` is a fixed height for a list. */
+  layout?: 'form' | 'rows' | 'list';
+  onDismiss(): void;
+}
+
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 200;
+
+/**
+ * Is open while it is mounted. Its content renders in a portal, outside the screen's navigation
+ * context, and should own the state of its text inputs.
+ */
+export function BottomSheet({
+  title,
+  layout = 'form',
+  onDismiss,
+  children,
+}: PropsWithChildren<BottomSheetProps>) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('common.cancel')}
+        style={styles.wrapper}
+        contentContainerStyle={styles.container}
+        onDismiss={onDismiss}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={[styles.keyboardArea, { paddingTop: insets.top }]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-label={title}
+            style={[
+              styles.sheet,
+              layout === 'list' && styles.listSheet,
+              { paddingBottom: insets.bottom, transform: [{ translateY }] },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+            </View>
+            {layout === 'list' ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles[layout]}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}

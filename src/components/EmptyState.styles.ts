@@ -1,0 +1,16 @@
+import { createStyles } from '../theme/createStyles';
+
+export const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+    gap: spacing.lg,
+  },
+  iconCircle: {
+    padding: spacing.lg + spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

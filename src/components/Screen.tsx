@@ -1,0 +1,60 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from './Screen.styles';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  /** Set to false when the content is a list that scrolls itself; it then has no padding. */
+  isScrollable?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Floats at the bottom right; the content scrolls clear of it. */
+  floatingAction?: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, keyboard avoidance and scrolling. */
+export function Screen(props: PropsWithChildren<ScreenProps>) {
+  const { title, isScrollable = true, footer, floatingAction, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.screen, safeAreaPadding]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && (
+          <ScreenHeader
+            title={title}
+            kind={props.kind}
+            actions={props.actions}
+            onBack={props.onBack}
+          />
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={props.refreshControl}
+            contentContainerStyle={[
+              styles.content,
+              Boolean(floatingAction) && styles.clearOfAction,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Ref } from 'react';
+import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import { useTheme } from '../theme/useTheme';
+import { MAX_FONT_SCALE } from './Text';
+import { useStyles } from './TextInput.styles';
+
+export interface TextInputProps extends NativeProps {
+  label: string;
+  ref?: Ref<NativeTextInput>;
+}
+
+/** A themed input without a frame; it fills the row that contains it. */
+export function TextInput({ label, style, ...props }: TextInputProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <NativeTextInput
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.primary}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ErrorCode } from '../../domain/errors';
+import type { FieldErrorCode } from '../../domain/formInputs';
+
+export const errors = {
+  unknown: 'Something went wrong. Your data is safe. Please try again.',
+  offline: 'Crossrate can’t reach the internet. Check your connection and try again.',
+  timeout: 'That took too long. Please try again.',
+  invalidInput: 'That could not be accepted. Check what you entered and try again.',
+  signInRequired: 'Sign in again to continue.',
+  accountDeleted: 'This account has been deleted.',
+  providerUnavailable: 'The service is not answering right now. Please try again later.',
+  storageFull: 'Your phone is out of storage. Free up some space and try again.',
+  storageFailed: 'Crossrate could not use your phone’s storage. Please try again.',
+  appOutdated: 'Update the app to open this data.',
+  recordNotFound: 'This item no longer exists. It may have been deleted on another device.',
+
+  wrongCredentials: 'That email and password don’t match.',
+  emailInUse: 'There is already an account with this email. Sign in instead.',
+  weakPassword: 'Choose a stronger password.',
+  tooManyAttempts: 'Too many attempts. Wait a while and try again.',
+  googleSignInFailed: 'Google sign-in did not finish. Please try again.',
+} satisfies Record<ErrorCode, string>;
+
+export const fieldErrors = {
+  required: 'Fill this in.',
+  nameTooLong: 'Use 120 characters or fewer.',
+  noteTooLong: 'Use 2,000 characters or fewer.',
+  invalidNumber: 'Enter a number, without thousands separators.',
+  notPositive: 'Enter an amount above zero.',
+  negative: 'This can’t be below zero.',
+  tooManyDecimals: 'That is too many decimals for this currency.',
+  tooLarge: 'That number is too large.',
+  tooLargeAfterConversion: 'That amount is too large once converted.',
+  divisionByZero: 'You can’t divide by zero.',
+  sameAccount: 'Choose two different accounts.',
+  invalidEmail: 'Enter a valid email address.',
+  passwordTooShort: 'Use at least 8 characters.',
+} satisfies Record<FieldErrorCode, string>;

@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { createNavigationTheme } from '../theme/libraryThemes';
+import { useTheme } from '../theme/useTheme';
+import { MODAL_SCREENS } from './screens';
+import { renderLazyScreen, renderScreens, Stack } from './ScreenStack';
+import { TabNavigator } from './TabNavigator';
+
+export function AppNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderLazyScreen}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* Not native modals: on iOS those would cover sheets, dialogs and the app lock. */}
+        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+          {renderScreens(MODAL_SCREENS)}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

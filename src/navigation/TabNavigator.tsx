@@ -1,0 +1,88 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../components/Icon';
+import type { TabRoutes, TabStackRoutes } from './routes';
+import { TAB_STACK_SCREENS } from './screens';
+import { renderLazyScreen, renderScreens, Stack } from './ScreenStack';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useStyles } from './TabNavigator.styles';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../theme/useTheme';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TABS = [
+  { name: 'DashboardTab', firstScreen: 'Dashboard', labelKey: 'dashboard', icon: 'view-dashboard' },
+  {
+    name: 'TransactionsTab',
+    firstScreen: 'Transactions',
+    labelKey: 'transactions',
+    icon: 'swap-vertical',
+  },
+  { name: 'AccountsTab', firstScreen: 'Accounts', labelKey: 'accounts', icon: 'wallet' },
+  { name: 'InvestTab', firstScreen: 'Invest', labelKey: 'invest', icon: 'chart-line' },
+  { name: 'MoreTab', firstScreen: 'More', labelKey: 'more', icon: 'dots-horizontal' },
+] as const satisfies readonly {
+  name: keyof TabRoutes;
+  firstScreen: keyof TabStackRoutes;
+  labelKey: string;
+  icon: IconName;
+}[];
+
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+function TabStack({ firstScreen }: { firstScreen: keyof TabStackRoutes }) {
+  return (
+    <Stack.Navigator
+      initialRouteName={firstScreen}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderLazyScreen}
+    >
+      {renderScreens(TAB_STACK_SCREENS)}
+    </Stack.Navigator>
+  );
+}
+
+export function TabNavigator() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { sizes } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: sizes.fab + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, firstScreen, labelKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            tabBarAccessibilityLabel: t(`common.tabs.${labelKey}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size="lg" color={focused ? 'primary' : 'muted'} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="micro"
+                color={focused ? 'primary' : 'muted'}
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={styles.label}
+              >
+                {t(`common.tabs.${labelKey}`)}
+              </Text>
+            ),
+          }}
+        >
+          {() => <TabStack firstScreen={firstScreen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

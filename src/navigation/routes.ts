@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TransactionDraft } from '../domain/transactionDraft';
+import type { TransactionFilter } from '../domain/transactionFilter';
+
+/** Screens that keep the tab bar. Every tab can push each of them. */
+export type TabStackRoutes = {
+  Dashboard: undefined;
+  Transactions: undefined;
+  Accounts: undefined;
+  Invest: undefined;
+  More: undefined;
+
+  FilteredTransactions: { title: string; filter: TransactionFilter };
+  AccountDetail: { accountId: string };
+  Categories: undefined;
+  Reports: undefined;
+  Budgets: undefined;
+  Bills: undefined;
+  BillDetail: { billId: string };
+  Ledgers: undefined;
+  LedgerDetail: { ledgerId: string };
+  Export: undefined;
+  SyncHistory: undefined;
+  Settings: undefined;
+};
+
+export type TabRoutes = Record<
+  'DashboardTab' | 'TransactionsTab' | 'AccountsTab' | 'InvestTab' | 'MoreTab',
+  NavigatorScreenParams<TabStackRoutes> | undefined
+>;
+
+/** Screens that cover the tab bar. */
+export type ModalRoutes = {
+  TransactionEditor: { transactionId?: string; draft?: TransactionDraft } | undefined;
+  AccountEditor: { accountId?: string } | undefined;
+  Advisor: undefined;
+  Import: undefined;
+  Paywall: undefined;
+};
+
+export type RootRoutes = ModalRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+type AllRoutes = RootRoutes & TabRoutes & TabStackRoutes;
+
+export type ScreenProps<Name extends keyof AllRoutes> = NativeStackScreenProps<AllRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AllRoutes {}
+  }
+}

@@ -1,0 +1,29 @@
+import { lazy } from 'react';
+
+export const TAB_STACK_SCREENS = {
+  Dashboard: lazy(() => import('../screens/Dashboard/DashboardScreen')),
+  Transactions: lazy(() => import('../screens/Transactions/TransactionsScreen')),
+  Accounts: lazy(() => import('../screens/Accounts/AccountsScreen')),
+  Invest: lazy(() => import('../screens/Invest/InvestScreen')),
+  More: lazy(() => import('../screens/More/MoreScreen')),
+  FilteredTransactions: lazy(() => import('../screens/Transactions/FilteredTransactionsScreen')),
+  AccountDetail: lazy(() => import('../screens/Accounts/AccountDetailScreen')),
+  Categories: lazy(() => import('../screens/Categories/CategoriesScreen')),
+  Reports: lazy(() => import('../screens/Reports/ReportsScreen')),
+  Budgets: lazy(() => import('../screens/Budgets/BudgetsScreen')),
+  Bills: lazy(() => import('../screens/Bills/BillsScreen')),
+  BillDetail: lazy(() => import('../screens/Bills/BillDetailScreen')),
+  Ledgers: lazy(() => import('../screens/Ledgers/LedgersScreen')),
+  LedgerDetail: lazy(() => import('../screens/Ledgers/LedgerDetailScreen')),
+  Export: lazy(() => import('../screens/Export/ExportScreen')),
+  SyncHistory: lazy(() => import('../screens/Sync/SyncHistoryScreen')),
+  Settings: lazy(() => import('../screens/Settings/SettingsScreen')),
+};
+
+export const MODAL_SCREENS = {
+  TransactionEditor: lazy(() => import('../screens/TransactionEditor/TransactionEditorScreen')),
+  AccountEditor: lazy(() => import('../screens/Accounts/AccountEditorScreen')),
+  Advisor: lazy(() => import('../screens/Advisor/AdvisorScreen')),
+  Import: lazy(() => import('../screens/Import/ImportScreen')),
+  Paywall: lazy(() => import('../screens/Plus/PaywallScreen')),
+};
