@@ -1,0 +1,13 @@
+import { ControlGroup, Toggle } from './controls';
+import { isOnline } from './standIns/connectivity';
+
+/** The state of the simulated phone. It is rendered beside the frame, never inside the app. */
+export function ControlPanel() {
+  return (
+    <>
+      <ControlGroup title="Network">
+        <Toggle label="Online" setting={isOnline} />
+      </ControlGroup>
+    </>
+  );
+}

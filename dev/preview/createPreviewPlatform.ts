@@ -1,0 +1,28 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { systemClock } from '../../src/platform/Clock';
+import type { AppStatus, Platform } from '../../src/platform/Platform';
+import { createObservable } from '../../src/domain/emitter';
+import { blockRequestsWhileOffline, isOnline } from './standIns/connectivity';
+import { databaseFiles } from './standIns/databaseFiles';
+import { datePicker } from './standIns/datePicker';
+import { device } from './standIns/device';
+
+export const appStatus = createObservable<AppStatus>('active');
+
+/** The Auth emulator accepts the JSON claims in place of a signed Google ID token. */
+const GOOGLE_CLAIMS = { sub: 'google-user', email: 'google@example.com', email_verified: true };
+
+export function createPreviewPlatform(): Platform {
+  blockRequestsWhileOffline();
+  return {
+    appStatus,
+    clock: systemClock,
+    crashReporter: { reportError: error => console.error(error) },
+    databaseFiles,
+    datePicker,
+    device,
+    googleAuthorizer: { requestIdToken: async () => JSON.stringify(GOOGLE_CLAIMS) },
+    isOnline,
+    storage: createAsyncStorage('crossrate'),
+  };
+}

@@ -1,0 +1,71 @@
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/500.css';
+@import '@fontsource/roboto/700.css';
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+body {
+  margin: 0;
+  height: 100vh;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+  background: light-dark(#d9dbe3, #000);
+  font: 14px Roboto, sans-serif;
+}
+
+#phone {
+  display: flex;
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border-radius: 28px;
+  overflow: hidden;
+  background: light-dark(#f9fafb, #0b0d12);
+  /* Makes the frame the containing block of fixed elements. */
+  transform: translateZ(0);
+}
+
+#phone * {
+  scrollbar-width: none;
+}
+
+#phone input,
+#phone textarea {
+  outline: none;
+}
+
+#controls {
+  width: 260px;
+  max-height: 100vh;
+  overflow-y: auto;
+}
+
+#controls fieldset {
+  display: grid;
+  gap: 6px;
+  margin: 0 0 12px;
+  border: 1px solid light-dark(#b6bac7, #262a35);
+  border-radius: 12px;
+}
+
+/* In a phone-sized window the app fills the window. */
+@media (max-width: 720px) {
+  #phone {
+    width: 100vw;
+    height: 100vh;
+    border-radius: 0;
+  }
+
+  #controls {
+    display: none;
+  }
+}
+
+/* A phone detaches the screens of inactive tabs; React Navigation's web build only covers them. */
+#phone div[aria-hidden='true']:has([tabindex]) {
+  visibility: hidden;
+}

@@ -1,0 +1,20 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { createEmulatorCloud } from '../emulatorCloud';
+import { ControlPanel } from './ControlPanel';
+import { createPreviewPlatform } from './createPreviewPlatform';
+
+function getElement(id: string): HTMLElement {
+  const element = document.getElementById(id);
+  if (!element) {
+    throw new Error(`index.html has no element with id ${id}`);
+  }
+  return element;
+}
+
+const cloud = createEmulatorCloud(browserLocalPersistence);
+const dependencies = { cloud, platform: createPreviewPlatform() };
+
+createRoot(getElement('phone')).render(<App dependencies={dependencies} />);
+createRoot(getElement('controls')).render(<ControlPanel />);

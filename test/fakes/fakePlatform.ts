@@ -1,0 +1,37 @@
+import { createElement } from 'react';
+import { createObservable } from '../../src/domain/emitter';
+import type { DeviceLocale } from '../../src/platform/Device';
+import type { AppStatus, Platform } from '../../src/platform/Platform';
+import { createFakeClock } from './fakeClock';
+import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
+import { createFakeStorage } from './fakeStorage';
+
+export const TEST_LOCALE: DeviceLocale = {
+  languageTags: ['en-SG'],
+  region: 'SG',
+  currencies: ['SGD'],
+  decimalSeparator: '.',
+  groupingSeparator: ',',
+};
+
+export type FakePlatform = ReturnType<typeof createFakePlatform>;
+
+/** An offline phone at noon, local time, on `today`. */
+export function createFakePlatform(today = '2024-07-10') {
+  const reportedErrors: unknown[] = [];
+  return {
+    appStatus: createObservable<AppStatus>('active'),
+    clock: createFakeClock(new Date(`${today}T12:00:00`)),
+    crashReporter: { reportedErrors, reportError: (error: unknown) => reportedErrors.push(error) },
+    databaseFiles: createFakeDatabaseFiles(),
+    datePicker: {
+      presentation: 'inline' as const,
+      Component: (props: object) =>
+        createElement('DatePicker', { ...props, testID: 'date-picker' }),
+    },
+    device: { name: 'Test phone', getLocale: () => TEST_LOCALE, openSettings: async () => {} },
+    googleAuthorizer: { requestIdToken: async (): Promise<string | null> => null },
+    isOnline: createObservable(false),
+    storage: createFakeStorage(),
+  } satisfies Platform & Record<string, object>;
+}
