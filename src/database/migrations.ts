@@ -1,4 +1,5 @@
 import { ACCOUNT_TABLES } from './version1/accounts';
+import { BALANCE_TABLES } from './version1/balances';
 import { BILL_TABLES } from './version1/bills';
 import { BUDGET_TABLES } from './version1/budgets';
 import { CATEGORY_TABLES } from './version1/categories';
@@ -14,6 +15,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...ACCOUNT_TABLES,
     ...CATEGORY_TABLES,
     ...TRANSACTION_TABLES,
+    ...BALANCE_TABLES,
     ...RATE_TABLES,
     ...BUDGET_TABLES,
     ...BILL_TABLES,

@@ -1,16 +1,36 @@
 import { groupItems, indexById } from './collections';
+import type { DateRange } from './dates';
 import { Decimal } from './decimal';
-import { computeSavingsRate, subtractAmounts, sumAmounts } from './money';
+import { computeSavingsRate, getAmountSign, subtractAmounts, sumAmounts } from './money';
 import type { Category, CategoryKind } from './records/category';
 
-export interface CategoryTotal {
-  type: CategoryKind;
-  categoryId: string | null;
+export interface Total {
   /** In the base currency, net of refunds. */
   amount: string;
   transactionCount: number;
   /** The transactions that `amount` leaves out because they have no rate yet. */
   unconvertedCount: number;
+}
+
+export interface CategoryTotal extends Total {
+  type: CategoryKind;
+  categoryId: string | null;
+}
+
+export interface CurrencyTotal extends Total {
+  currency: string;
+  /** In `currency`, net of refunds; it includes the unconverted transactions. */
+  originalAmount: string;
+}
+
+export interface MerchantTotal extends Total {
+  merchant: string;
+}
+
+/** The income and expenses of the budget period that starts in `month`. */
+export interface PeriodTotal extends Pick<CashFlow, 'income' | 'expenses' | 'unconvertedCount'> {
+  month: string;
+  range: DateRange;
 }
 
 export interface CashFlow {
@@ -22,7 +42,11 @@ export interface CashFlow {
   unconvertedCount: number;
 }
 
-function mergeTotals(totals: readonly CategoryTotal[], baseCurrency: string) {
+function compareByAmountDescending(left: Total, right: Total): number {
+  return new Decimal(right.amount).comparedTo(left.amount);
+}
+
+export function mergeTotals(totals: readonly Total[], baseCurrency: string): Total {
   return {
     amount: sumAmounts(
       totals.map(total => total.amount),
@@ -64,5 +88,35 @@ export function rollUpTotals(
   );
   return [...totalsByParentId]
     .map(([categoryId, group]) => ({ type, categoryId, ...mergeTotals(group, baseCurrency) }))
-    .sort((left, right) => new Decimal(right.amount).comparedTo(left.amount));
+    .sort(compareByAmountDescending);
+}
+
+/** Returns the totals of `type` of category `parentId` and of its children, largest first. */
+export function listSubcategoryTotals(
+  totals: readonly CategoryTotal[],
+  type: CategoryKind,
+  categories: readonly Category[],
+  parentId: string,
+): CategoryTotal[] {
+  const categoryIds = new Set<string | null>([
+    parentId,
+    ...categories.filter(category => category.parentId === parentId).map(({ id }) => id),
+  ]);
+  return totals
+    .filter(total => total.type === type && categoryIds.has(total.categoryId))
+    .sort(compareByAmountDescending);
+}
+
+/** Adds each total's percentage of the positive totals. A net refund has a share of 0. */
+export function addShares<Item extends Total>(
+  totals: readonly Item[],
+): (Item & { sharePercentage: number })[] {
+  const positiveSum = Decimal.sum(0, ...totals.map(({ amount }) => Decimal.max(amount, 0)));
+  return totals.map(total => ({
+    ...total,
+    sharePercentage:
+      getAmountSign(total.amount) > 0
+        ? new Decimal(total.amount).dividedBy(positiveSum).times(100).toNumber()
+        : 0,
+  }));
 }
