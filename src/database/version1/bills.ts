@@ -14,6 +14,7 @@ export const BILL_TABLES = [
     frequency TEXT NOT NULL,
     interval INTEGER NOT NULL,
     first_due TEXT NOT NULL,
+    due_day INTEGER NOT NULL,
     end_date TEXT,
     remind_days INTEGER,
     active INTEGER NOT NULL`,
@@ -25,5 +26,5 @@ export const BILL_TABLES = [
     paid_at INTEGER NOT NULL,
     transaction_id TEXT`,
   ),
-  'CREATE INDEX bill_payments_by_bill ON bill_payments (bill_id, due_date) WHERE deleted = 0',
+  'CREATE INDEX bill_payments_by_bill ON bill_payments (bill_id, due_date, transaction_id) WHERE deleted = 0',
 ];

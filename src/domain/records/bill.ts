@@ -15,6 +15,8 @@ import { splitWeightsSchema } from './transaction';
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
+export const MAX_INTERVAL = 999;
+
 export const billSchema = z
   .object({
     name: nameSchema,
@@ -26,8 +28,10 @@ export const billSchema = z
     ledgerId: idSchema.nullable(),
     splitWeights: splitWeightsSchema.nullable(),
     frequency: z.enum(FREQUENCIES),
-    interval: z.int().min(1).max(999),
+    interval: z.int().min(1).max(MAX_INTERVAL),
     firstDue: dateSchema,
+    /** The day of month of a monthly or yearly bill; `firstDue` can be clamped to an earlier day. */
+    dueDay: z.int().min(1).max(31),
     endDate: dateSchema.nullable(),
     /** Null for no reminder. */
     remindDays: z.int().min(0).max(365).nullable(),
