@@ -1,5 +1,6 @@
 import { ControlGroup, Toggle } from './controls';
 import { isOnline } from './standIns/connectivity';
+import { NotifierControls } from './standIns/notifier';
 
 /** The state of the simulated phone. It is rendered beside the frame, never inside the app. */
 export function ControlPanel() {
@@ -8,6 +9,7 @@ export function ControlPanel() {
       <ControlGroup title="Network">
         <Toggle label="Online" setting={isOnline} />
       </ControlGroup>
+      <NotifierControls />
     </>
   );
 }

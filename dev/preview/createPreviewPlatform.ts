@@ -6,6 +6,7 @@ import { blockRequestsWhileOffline, isOnline } from './standIns/connectivity';
 import { databaseFiles } from './standIns/databaseFiles';
 import { datePicker } from './standIns/datePicker';
 import { device } from './standIns/device';
+import { notifier } from './standIns/notifier';
 
 export const appStatus = createObservable<AppStatus>('active');
 
@@ -23,6 +24,7 @@ export function createPreviewPlatform(): Platform {
     device,
     googleAuthorizer: { requestIdToken: async () => JSON.stringify(GOOGLE_CLAIMS) },
     isOnline,
+    notifier,
     storage: createAsyncStorage('crossrate'),
   };
 }

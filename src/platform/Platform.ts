@@ -5,6 +5,7 @@ import type { DatePicker } from './DatePicker';
 import type { Device } from './Device';
 import type { GoogleAuthorizer } from './GoogleAuthorizer';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { Notifier } from './Notifier';
 import type { SqlDatabaseFiles } from './SqlDatabase';
 
 /** `inactive` is a transition, the app switcher or a system prompt over the app. */
@@ -20,5 +21,6 @@ export interface Platform {
   device: Device;
   googleAuthorizer: GoogleAuthorizer;
   isOnline: Observable<boolean>;
+  notifier: Notifier;
   storage: KeyValueStorage;
 }

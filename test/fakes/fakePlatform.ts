@@ -4,6 +4,7 @@ import type { DeviceLocale } from '../../src/platform/Device';
 import type { AppStatus, Platform } from '../../src/platform/Platform';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
 
 export const TEST_LOCALE: DeviceLocale = {
@@ -32,6 +33,7 @@ export function createFakePlatform(today = '2024-07-10') {
     device: { name: 'Test phone', getLocale: () => TEST_LOCALE, openSettings: async () => {} },
     googleAuthorizer: { requestIdToken: async (): Promise<string | null> => null },
     isOnline: createObservable(false),
+    notifier: createFakeNotifier(),
     storage: createFakeStorage(),
   } satisfies Platform & Record<string, object>;
 }
