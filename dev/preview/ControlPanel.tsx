@@ -1,5 +1,6 @@
 import { ControlGroup, Toggle } from './controls';
 import { isOnline } from './standIns/connectivity';
+import { ShareSheetControls } from './standIns/fileSharer';
 import { NotifierControls } from './standIns/notifier';
 
 /** The state of the simulated phone. It is rendered beside the frame, never inside the app. */
@@ -10,6 +11,7 @@ export function ControlPanel() {
         <Toggle label="Online" setting={isOnline} />
       </ControlGroup>
       <NotifierControls />
+      <ShareSheetControls />
     </>
   );
 }

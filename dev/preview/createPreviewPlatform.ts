@@ -6,6 +6,8 @@ import { blockRequestsWhileOffline, isOnline } from './standIns/connectivity';
 import { databaseFiles } from './standIns/databaseFiles';
 import { datePicker } from './standIns/datePicker';
 import { device } from './standIns/device';
+import { filePicker } from './standIns/filePicker';
+import { fileSharer } from './standIns/fileSharer';
 import { notifier } from './standIns/notifier';
 
 export const appStatus = createObservable<AppStatus>('active');
@@ -22,6 +24,8 @@ export function createPreviewPlatform(): Platform {
     databaseFiles,
     datePicker,
     device,
+    filePicker,
+    fileSharer,
     googleAuthorizer: { requestIdToken: async () => JSON.stringify(GOOGLE_CLAIMS) },
     isOnline,
     notifier,

@@ -3,6 +3,8 @@ import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
 import type { DatePicker } from './DatePicker';
 import type { Device } from './Device';
+import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
 import type { GoogleAuthorizer } from './GoogleAuthorizer';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Notifier } from './Notifier';
@@ -19,6 +21,8 @@ export interface Platform {
   databaseFiles: SqlDatabaseFiles;
   datePicker: DatePicker;
   device: Device;
+  filePicker: FilePicker;
+  fileSharer: FileSharer;
   googleAuthorizer: GoogleAuthorizer;
   isOnline: Observable<boolean>;
   notifier: Notifier;

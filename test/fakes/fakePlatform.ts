@@ -4,6 +4,8 @@ import type { DeviceLocale } from '../../src/platform/Device';
 import type { AppStatus, Platform } from '../../src/platform/Platform';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
+import { createFakeFilePicker } from './fakeFilePicker';
+import { createFakeFileSharer } from './fakeFileSharer';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
 
@@ -31,6 +33,8 @@ export function createFakePlatform(today = '2024-07-10') {
         createElement('DatePicker', { ...props, testID: 'date-picker' }),
     },
     device: { name: 'Test phone', getLocale: () => TEST_LOCALE, openSettings: async () => {} },
+    filePicker: createFakeFilePicker(),
+    fileSharer: createFakeFileSharer(),
     googleAuthorizer: { requestIdToken: async (): Promise<string | null> => null },
     isOnline: createObservable(false),
     notifier: createFakeNotifier(),
