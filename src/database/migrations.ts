@@ -6,6 +6,7 @@ import { CATEGORY_TABLES } from './version1/categories';
 import { HOLDING_TABLES } from './version1/holdings';
 import { PROFILE_TABLES } from './version1/profiles';
 import { RATE_TABLES } from './version1/rates';
+import { SYNC_TABLES } from './version1/sync';
 import { TRANSACTION_TABLES } from './version1/transactions';
 
 /** The statements of each schema version. Append a version; never edit a released one. */
@@ -20,5 +21,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...BUDGET_TABLES,
     ...BILL_TABLES,
     ...HOLDING_TABLES,
+    ...SYNC_TABLES,
   ],
 ];

@@ -11,6 +11,7 @@ export const ERROR_CODES = [
   'storageFailed',
   'appOutdated',
   'recordNotFound',
+  'syncRefused',
 
   'wrongCredentials',
   'emailInUse',

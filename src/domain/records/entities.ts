@@ -8,6 +8,7 @@ export const ENTITY_NAMES = [
   'bill',
   'bill_payment',
   'holding',
+  'conflict',
 ] as const;
 
 export type EntityName = (typeof ENTITY_NAMES)[number];

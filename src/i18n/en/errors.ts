@@ -13,6 +13,7 @@ export const errors = {
   storageFailed: 'Crossrate could not use your phone’s storage. Please try again.',
   appOutdated: 'Update the app to open this data.',
   recordNotFound: 'This item no longer exists. It may have been deleted on another device.',
+  syncRefused: 'The cloud did not accept the request. Your data is safe on this phone.',
 
   wrongCredentials: 'That email and password don’t match.',
   emailInUse: 'There is already an account with this email. Sign in instead.',

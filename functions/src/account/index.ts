@@ -1,0 +1,48 @@
+import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { accountStatusContract, deleteAccountContract } from '../../../src/domain/accountContracts';
+import { type CallContext, defineCallable } from '../shared/callable';
+import { DELETION_STEPS } from './deletionSteps';
+
+/** A large account outlasts the client's timeout; the function then finishes on its own. */
+const DELETION_TIMEOUT_SECONDS = 540;
+
+function getDeletionMarker(userId: string) {
+  return getFirestore().doc(`deleted_users/${userId}`);
+}
+
+async function deleteAuthUser(userId: string): Promise<void> {
+  try {
+    await getAuth().deleteUser(userId);
+  } catch (error) {
+    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) {
+      throw error;
+    }
+  }
+}
+
+/**
+ * The marker is first, so that no device can upload during the deletion. The Auth user is last, so
+ * that the user can sign in and repeat a deletion that failed.
+ */
+async function deleteUserData(_request: object, { userId }: CallContext) {
+  await getDeletionMarker(userId).set({ deleted_at: FieldValue.serverTimestamp() });
+  for (const runStep of DELETION_STEPS) {
+    await runStep(userId);
+  }
+  await deleteAuthUser(userId);
+  return {};
+}
+
+async function getAccountStatus(_request: object, { userId }: CallContext) {
+  return { isDeleted: (await getDeletionMarker(userId).get()).exists };
+}
+
+export const deleteAccount = defineCallable(deleteAccountContract, deleteUserData, {
+  allowsDeletedUser: true,
+  timeoutSeconds: DELETION_TIMEOUT_SECONDS,
+});
+
+export const accountStatus = defineCallable(accountStatusContract, getAccountStatus, {
+  allowsDeletedUser: true,
+});
