@@ -4,6 +4,7 @@ import { BILL_TABLES } from './version1/bills';
 import { BUDGET_TABLES } from './version1/budgets';
 import { CATEGORY_TABLES } from './version1/categories';
 import { HOLDING_TABLES } from './version1/holdings';
+import { LEDGER_TABLES } from './version1/ledgers';
 import { PROFILE_TABLES } from './version1/profiles';
 import { RATE_TABLES } from './version1/rates';
 import { SYNC_TABLES } from './version1/sync';
@@ -21,6 +22,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...BUDGET_TABLES,
     ...BILL_TABLES,
     ...HOLDING_TABLES,
+    ...LEDGER_TABLES,
     ...SYNC_TABLES,
   ],
 ];

@@ -18,6 +18,13 @@ export const ERROR_CODES = [
   'weakPassword',
   'tooManyAttempts',
   'googleSignInFailed',
+
+  'ledgerNotFound',
+  'notLedgerOwner',
+  'ledgerFull',
+  'inviteCodeNotFound',
+  'memberNotFound',
+  'newOwnerNeedsPlus',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -20,6 +20,10 @@ export const FIELD_ERROR_CODES = [
   'sameAccount',
   'invalidEmail',
   'passwordTooShort',
+  'invalidInviteCode',
+  'moreThanOwed',
+  'invalidParticipantCount',
+  'splitTotalMismatch',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

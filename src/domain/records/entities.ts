@@ -9,6 +9,8 @@ export const ENTITY_NAMES = [
   'bill_payment',
   'holding',
   'conflict',
+  'ledger_entry',
+  'settlement',
 ] as const;
 
 export type EntityName = (typeof ENTITY_NAMES)[number];

@@ -20,6 +20,13 @@ export const errors = {
   weakPassword: 'Choose a stronger password.',
   tooManyAttempts: 'Too many attempts. Wait a while and try again.',
   googleSignInFailed: 'Google sign-in did not finish. Please try again.',
+
+  ledgerNotFound: 'This ledger was deleted, or you are no longer a member.',
+  notLedgerOwner: 'Only the owner of the ledger can do that.',
+  ledgerFull: 'This ledger already has 20 members, the most it can have.',
+  inviteCodeNotFound: 'No ledger has this code. Check it, or ask for the current one.',
+  memberNotFound: 'That person is no longer a member of this ledger.',
+  newOwnerNeedsPlus: 'That member already owns a ledger and needs Crossrate Plus to own another.',
 } satisfies Record<ErrorCode, string>;
 
 export const fieldErrors = {
@@ -36,4 +43,8 @@ export const fieldErrors = {
   sameAccount: 'Choose two different accounts.',
   invalidEmail: 'Enter a valid email address.',
   passwordTooShort: 'Use at least 8 characters.',
+  invalidInviteCode: 'An invite code has 8 letters and digits.',
+  moreThanOwed: 'That is more than is owed.',
+  invalidParticipantCount: 'Include between 1 and 20 people.',
+  splitTotalMismatch: 'The amounts must add up to the total.',
 } satisfies Record<FieldErrorCode, string>;

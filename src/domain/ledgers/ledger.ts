@@ -1,0 +1,72 @@
+/** The ledger and member documents, which only the server writes. */
+import { z } from 'zod';
+import { currencySchema, nameSchema, timestampSchema, userIdSchema } from '../records/fields';
+import type { TransactionFields } from '../records/transaction';
+
+export const ledgerSchema = z.object({
+  name: nameSchema,
+  ownerId: userIdSchema,
+  /** Null only on the device of a ledger that the server has not created yet. */
+  inviteCode: z.string().nullable(),
+  baseCurrency: currencySchema,
+  createdAt: timestampSchema,
+});
+
+export type Ledger = z.infer<typeof ledgerSchema> & { id: string };
+
+export const ledgerMemberSchema = z.object({
+  userId: userIdSchema,
+  role: z.enum(['owner', 'member']),
+  /** Null after the account is deleted. */
+  displayName: nameSchema.nullable(),
+  /** `removed` also covers a member who left. */
+  status: z.enum(['active', 'removed', 'deleted']),
+  joinedAt: timestampSchema,
+  /** What the stream of a deleted account added to each member's net, by user id. */
+  closingAmounts: z.record(userIdSchema, z.string()).nullable(),
+});
+
+export type LedgerMember = z.infer<typeof ledgerMemberSchema>;
+
+export const membershipsSchema = z.object({ ledgerIds: z.array(z.string()) });
+
+export interface LedgerWithMembers extends Ledger {
+  /** Includes former members, in the order of joining. */
+  members: LedgerMember[];
+}
+
+/** The ledger and split of a transaction or bill. Both are null for a personal one. */
+export type Sharing = Pick<TransactionFields, 'ledgerId' | 'splitWeights'>;
+
+export const NO_SHARING: Sharing = { ledgerId: null, splitWeights: null };
+
+export function createMember(
+  fields: Pick<LedgerMember, 'userId' | 'role' | 'displayName' | 'joinedAt'>,
+): LedgerMember {
+  return { ...fields, status: 'active', closingAmounts: null };
+}
+
+export function listActiveMembers({ members }: LedgerWithMembers): LedgerMember[] {
+  return members.filter(member => member.status === 'active');
+}
+
+/** Returns the members whose streams exist. */
+export function listAuthorIds({ members }: LedgerWithMembers): string[] {
+  return members.filter(member => member.status !== 'deleted').map(member => member.userId);
+}
+
+export function isPendingCreation(ledger: Ledger): boolean {
+  return ledger.inviteCode === null;
+}
+
+export function shareEqually(ledger: LedgerWithMembers): Sharing {
+  const weights = listActiveMembers(ledger).map(member => [member.userId, '1']);
+  return { ledgerId: ledger.id, splitWeights: Object.fromEntries(weights) };
+}
+
+/** Tells the user why a ledger is gone. */
+export interface LedgerNotice {
+  ledgerId: string;
+  ledgerName: string;
+  reason: 'plusRequired' | 'refused' | 'removed';
+}

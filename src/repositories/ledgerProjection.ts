@@ -1,0 +1,138 @@
+/** Derives the user's ledger entries from their shared transactions. */
+import type { SqlReader, SqlWriter } from '../database/Database';
+import { indexById } from '../domain/collections';
+import type { Account } from '../domain/records/account';
+import type { Category } from '../domain/records/category';
+import { SCHEMA_VERSION } from '../domain/records/fields';
+import {
+  getStreamIdPrefix,
+  type LedgerEntry,
+  type LedgerEntryFields,
+} from '../domain/records/ledgerEntry';
+import type { Transaction } from '../domain/records/transaction';
+import { accountTable } from './accountRepository';
+import { categoryTable } from './categoryRepository';
+import { ledgerEntryTable } from './ledgerEntryRepository';
+import { selectRecords, selectRecordsById, storeRecords } from './recordTable';
+import { transactionTable } from './transactionRepository';
+
+interface StaleEntry {
+  ledgerId: string;
+  transactionId: string;
+}
+
+const CHUNK_SIZE = 500;
+
+const IS_SHARED = `(txn.deleted = 0 AND txn.source != 'settlement' AND txn.split_weights IS NOT NULL)`;
+const IS_LATER = '(txn.updated_at, txn.device_id) > (entry.updated_at, entry.device_id)';
+
+/** A charged amount has its account's currency, so such a transaction waits for its account. */
+function listEntriesToDerive(reader: SqlReader, userId: string): Promise<StaleEntry[]> {
+  return reader.query(
+    `SELECT txn.ledger_id AS ledgerId, txn.id AS transactionId
+     FROM ledgers CROSS JOIN transactions AS txn ON txn.ledger_id = ledgers.id
+     LEFT JOIN ledger_entries AS entry
+       ON entry.author_id = ? AND entry.transaction_id = txn.id AND entry.ledger_id = ledgers.id
+     WHERE ${IS_SHARED} AND (entry.updated_at IS NULL OR ${IS_LATER})
+       AND (txn.charged_amount IS NULL OR txn.account_id IN (SELECT id FROM accounts))
+     LIMIT ${CHUNK_SIZE}`,
+    [userId],
+  );
+}
+
+function listEntriesToDelete(reader: SqlReader, userId: string): Promise<StaleEntry[]> {
+  return reader.query(
+    `SELECT entry.ledger_id AS ledgerId, txn.id AS transactionId
+     FROM ledger_entries AS entry CROSS JOIN transactions AS txn ON txn.id = entry.transaction_id
+     WHERE entry.author_id = ? AND entry.deleted = 0 AND ${IS_LATER}
+       AND NOT (${IS_SHARED} AND txn.ledger_id IS entry.ledger_id)
+     LIMIT ${CHUNK_SIZE}`,
+    [userId],
+  );
+}
+
+function toSharedFields(
+  transaction: Transaction,
+  account: Account | undefined,
+  category: Category | undefined,
+): Omit<LedgerEntryFields, 'ledgerId' | 'authorId'> {
+  return {
+    transactionId: transaction.id,
+    amount: transaction.amount,
+    currency: transaction.currency,
+    date: transaction.date,
+    isRefund: transaction.isRefund,
+    chargedAmount: transaction.chargedAmount,
+    chargedCurrency: transaction.chargedAmount && (account?.currency ?? null),
+    manualRate: transaction.manualRate,
+    manualRateCurrency: transaction.manualRateCurrency,
+    splitWeights: transaction.splitWeights ?? {},
+    merchant: transaction.merchant,
+    note: transaction.note,
+    categoryName: category?.name ?? null,
+    categoryIcon: category?.icon ?? null,
+    categoryColor: category?.color ?? null,
+  };
+}
+
+async function rewriteEntries(
+  writer: SqlWriter,
+  authorId: string,
+  staleEntries: readonly StaleEntry[],
+  deleted: boolean,
+): Promise<void> {
+  if (staleEntries.length === 0) {
+    return;
+  }
+  const getEntryId = ({ ledgerId, transactionId }: StaleEntry) =>
+    getStreamIdPrefix(ledgerId, authorId) + transactionId;
+  const transactionIds = staleEntries.map(entry => entry.transactionId);
+  const transactionById = indexById(
+    await selectRecordsById(writer, transactionTable, transactionIds),
+  );
+  const previousById = indexById(
+    await selectRecordsById(writer, ledgerEntryTable, staleEntries.map(getEntryId)),
+  );
+  const accountById = indexById(await selectRecords(writer, accountTable, ''));
+  const categoryById = indexById(await selectRecords(writer, categoryTable, ''));
+
+  const entries = staleEntries.flatMap((staleEntry): LedgerEntry[] => {
+    const transaction = transactionById.get(staleEntry.transactionId);
+    if (!transaction) {
+      return [];
+    }
+    const previous = previousById.get(getEntryId(staleEntry));
+    const account = accountById.get(transaction.accountId);
+    const category = categoryById.get(transaction.categoryId ?? '');
+    return [
+      {
+        // A tombstone keeps what the members last saw, not an edit that made it personal.
+        ...(deleted && previous ? previous : toSharedFields(transaction, account, category)),
+        id: getEntryId(staleEntry),
+        ledgerId: staleEntry.ledgerId,
+        authorId,
+        schemaVersion: SCHEMA_VERSION,
+        version: (previous?.version ?? 0) + 1,
+        updatedAt: transaction.updatedAt,
+        deviceId: transaction.deviceId,
+        deleted,
+        isDirty: true,
+        sequence: previous?.sequence ?? 0,
+        changeId: null,
+      },
+    ];
+  });
+  await storeRecords(writer, ledgerEntryTable, entries);
+}
+
+/**
+ * Rewrites a chunk of the entries that are missing or older than their transaction, and returns
+ * whether more may remain. It is idempotent, so a crash after a save loses no entry.
+ */
+export async function projectEntryChunk(writer: SqlWriter, userId: string): Promise<boolean> {
+  const entriesToDerive = await listEntriesToDerive(writer, userId);
+  await rewriteEntries(writer, userId, entriesToDerive, false);
+  const entriesToDelete = await listEntriesToDelete(writer, userId);
+  await rewriteEntries(writer, userId, entriesToDelete, true);
+  return [entriesToDerive, entriesToDelete].some(entries => entries.length === CHUNK_SIZE);
+}
