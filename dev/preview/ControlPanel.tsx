@@ -1,4 +1,5 @@
 import { ControlGroup, Toggle } from './controls';
+import { BillingControls } from './standIns/billing';
 import { isOnline } from './standIns/connectivity';
 import { ShareSheetControls } from './standIns/fileSharer';
 import { NotifierControls } from './standIns/notifier';
@@ -12,6 +13,7 @@ export function ControlPanel() {
       </ControlGroup>
       <NotifierControls />
       <ShareSheetControls />
+      <BillingControls />
     </>
   );
 }

@@ -2,9 +2,12 @@ import { createServer, type IncomingMessage, type Server, type ServerResponse } 
 import { once } from 'node:events';
 import { HOST, PORTS, PROVIDERS_URL } from '../settings';
 import { type ProviderHandler, sendJson } from './http';
+import { handleStoreRequest } from './stores';
 
 /** The handler of each provider, by the first segment of the request path. */
-const HANDLERS: Record<string, ProviderHandler> = {};
+const HANDLERS: Record<string, ProviderHandler> = {
+  stores: handleStoreRequest,
+};
 
 async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
   const url = new URL(request.url ?? '/', PROVIDERS_URL);

@@ -25,6 +25,11 @@ export const ERROR_CODES = [
   'inviteCodeNotFound',
   'memberNotFound',
   'newOwnerNeedsPlus',
+
+  'plusRequired',
+  'storeUnavailable',
+  'purchaseInUse',
+  'purchaseInvalid',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -1,4 +1,6 @@
 import type { Observable } from '../domain/emitter';
+import type { AppSwitcher } from './AppSwitcher';
+import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
 import type { DatePicker } from './DatePicker';
@@ -16,6 +18,8 @@ export type AppStatus = 'active' | 'inactive' | 'background';
 /** Every device capability. An entry point passes in the native adapters or stand-ins. */
 export interface Platform {
   appStatus: Observable<AppStatus>;
+  appSwitcher: AppSwitcher;
+  billing: Billing;
   clock: Clock;
   crashReporter: CrashReporter;
   databaseFiles: SqlDatabaseFiles;

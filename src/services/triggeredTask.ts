@@ -8,6 +8,8 @@ export interface TaskTriggers {
   onOnline?: boolean;
   /** Run at this interval while the app is in the foreground. */
   intervalMs?: number;
+  /** Connects a further trigger. */
+  subscribe?(requestRun: () => void): Unsubscribe;
 }
 
 /**
@@ -16,7 +18,7 @@ export interface TaskTriggers {
  */
 export function startTriggeredTask(
   { database, platform }: Session,
-  { tableNames = [], onForeground, onOnline, intervalMs }: TaskTriggers,
+  { tableNames = [], onForeground, onOnline, intervalMs, subscribe }: TaskTriggers,
   task: (signal: AbortSignal) => Promise<void>,
 ): Unsubscribe {
   const abortController = new AbortController();
@@ -61,12 +63,13 @@ export function startTriggeredTask(
     database.onCommit(written => tableNames.some(name => written.has(name)) && requestRun()),
     platform.appStatus.subscribe(status => onForeground && status === 'active' && requestRun()),
     platform.isOnline.subscribe(isOnline => onOnline && isOnline && requestRun()),
+    subscribe?.(requestRun),
   ];
   void requestRun();
 
   return () => {
     abortController.abort();
     cancelTimer?.();
-    subscriptions.forEach(unsubscribe => unsubscribe());
+    subscriptions.forEach(unsubscribe => unsubscribe?.());
   };
 }

@@ -1,4 +1,5 @@
 import { createElement } from 'react';
+import { createFakeBilling } from '../../dev/billing/fakeBilling';
 import { createObservable } from '../../src/domain/emitter';
 import type { DeviceLocale } from '../../src/platform/Device';
 import type { AppStatus, Platform } from '../../src/platform/Platform';
@@ -22,10 +23,19 @@ export type FakePlatform = ReturnType<typeof createFakePlatform>;
 /** An offline phone at noon, local time, on `today`. */
 export function createFakePlatform(today = '2024-07-10') {
   const reportedErrors: unknown[] = [];
+  const areReportsEnabled = createObservable(false);
+  const isContentHidden = createObservable(false);
   return {
     appStatus: createObservable<AppStatus>('active'),
+    appSwitcher: { isContentHidden, setContentHidden: isContentHidden.setValue },
+    billing: createFakeBilling(),
     clock: createFakeClock(new Date(`${today}T12:00:00`)),
-    crashReporter: { reportedErrors, reportError: (error: unknown) => reportedErrors.push(error) },
+    crashReporter: {
+      reportedErrors,
+      reportError: (error: unknown) => reportedErrors.push(error),
+      isEnabled: areReportsEnabled,
+      setEnabled: areReportsEnabled.setValue,
+    },
     databaseFiles: createFakeDatabaseFiles(),
     datePicker: {
       presentation: 'inline' as const,

@@ -27,6 +27,12 @@ export const errors = {
   inviteCodeNotFound: 'No ledger has this code. Check it, or ask for the current one.',
   memberNotFound: 'That person is no longer a member of this ledger.',
   newOwnerNeedsPlus: 'That member already owns a ledger and needs Crossrate Plus to own another.',
+
+  plusRequired: 'This needs Crossrate Plus.',
+  storeUnavailable: 'The app store is not answering right now. Please try again.',
+  purchaseInUse:
+    'This subscription belongs to another Crossrate account. Sign in to that account to use it.',
+  purchaseInvalid: 'The app store could not confirm this purchase. Please try again in a moment.',
 } satisfies Record<ErrorCode, string>;
 
 export const fieldErrors = {

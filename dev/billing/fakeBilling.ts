@@ -1,0 +1,101 @@
+import { createEmitter, createObservable, type MutableObservable } from '../../src/domain/emitter';
+import { AppError } from '../../src/domain/errors';
+import { createRandomId } from '../../src/domain/ids';
+import { PLUS_PRODUCT_ID, type Store, type StorePurchase } from '../../src/domain/plus';
+import type { Billing } from '../../src/platform/Billing';
+import { findLocalSubscription, saveLocalSubscription } from './localStore';
+
+const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
+
+export const STORE_BEHAVIORS = ['succeed', 'cancel', 'pend', 'fail', 'hang'] as const;
+export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
+
+interface FakeBillingOptions {
+  store?: Store;
+  behavior?: MutableObservable<StoreBehavior>;
+  /** The token of the store account's subscription. */
+  ownedToken?: MutableObservable<string | null>;
+}
+
+export interface FakeBilling extends Billing {
+  /** Selects how the following store calls end. */
+  behavior: MutableObservable<StoreBehavior>;
+  /** Subscribes outside the app, as an offer code or an approved pending purchase does. */
+  grant(): Promise<void>;
+  /** Refunds the subscription. */
+  revoke(): Promise<void>;
+}
+
+/** Records its purchases in the local store provider, where the real function verifies them. */
+export function createFakeBilling({
+  store = 'appStore',
+  behavior = createObservable<StoreBehavior>('succeed'),
+  ownedToken = createObservable<string | null>(null),
+}: FakeBillingOptions = {}): FakeBilling {
+  const changes = createEmitter<StorePurchase>();
+
+  async function contactStore(): Promise<void> {
+    if (behavior.getValue() === 'fail') {
+      throw new AppError('storeUnavailable', 'The fake store is set to fail');
+    }
+    if (behavior.getValue() === 'hang') {
+      await new Promise(() => {});
+    }
+  }
+
+  async function subscribe(productId: string, accountToken: string | null) {
+    const token = createRandomId();
+    const expiresAt = Date.now() + SUBSCRIPTION_DURATION_MS;
+    await saveLocalSubscription(token, {
+      store,
+      state: 'active',
+      productId,
+      accountToken,
+      expiresAt,
+    });
+    ownedToken.setValue(token);
+    return { store, token };
+  }
+
+  async function getEntitlements(): Promise<StorePurchase[]> {
+    const token = ownedToken.getValue();
+    // The provider keeps subscriptions in memory, so it forgets them when it restarts.
+    return token !== null && (await findLocalSubscription(token)) ? [{ store, token }] : [];
+  }
+
+  return {
+    store,
+    behavior,
+    async getPrice() {
+      await contactStore();
+      return '$3.99';
+    },
+    getEntitlements,
+    async purchase(productId, accountToken) {
+      await contactStore();
+      switch (behavior.getValue()) {
+        case 'cancel':
+          return { status: 'cancelled' };
+        case 'pend':
+          return { status: 'pending' };
+        default:
+          return { status: 'purchased', purchase: await subscribe(productId, accountToken) };
+      }
+    },
+    async restore() {
+      await contactStore();
+      return getEntitlements();
+    },
+    finishPurchase: async () => {},
+    onChange: changes.subscribe,
+    openSubscriptionSettings: async () => console.info(`The ${store} subscriptions page opens`),
+    grant: async () => changes.emit(await subscribe(PLUS_PRODUCT_ID, null)),
+    async revoke() {
+      for (const purchase of await getEntitlements()) {
+        await saveLocalSubscription(purchase.token, { state: 'revoked' });
+        ownedToken.setValue(null);
+        changes.emit(purchase);
+      }
+    },
+  };
+}
