@@ -1,1 +1,16 @@
-export const transactions = {};
+export const transactions = {
+  add: 'Add transaction',
+  searchLabel: 'Search merchant or note',
+  allMonths: 'All months',
+  allAccounts: 'All accounts',
+  allCategories: 'All categories',
+  showCalendar: 'Show calendar',
+  showList: 'Show list',
+  types: { expense: 'Expense', income: 'Income', transfer: 'Transfer' },
+  refund: 'Refund',
+  deleted: 'Transaction deleted',
+  empty: 'Add your first transaction.',
+  emptyPeriod: 'No transactions in this period.',
+  emptyFilter: 'No transactions match.',
+  clearFilters: 'Clear filters',
+};

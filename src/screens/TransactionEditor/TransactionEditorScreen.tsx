@@ -1,5 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Stack } from '../../components/Stack';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
+import { TRANSACTION_TYPES } from '../../domain/records/transaction';
+import type { ScreenProps } from '../../navigation/routes';
+import { AmountDisplay } from './components/AmountDisplay';
+import { CategoryChips } from './components/CategoryChips';
+import { DetailChips } from './components/DetailChips';
+import { Keypad } from './components/Keypad';
+import { TextFields } from './components/TextFields';
+import { TransferAccounts } from './components/TransferAccounts';
+import { useStyles } from './TransactionEditorScreen.styles';
+import type { EditorInput } from './viewmodel/initialValues';
+import { useEditorInput } from './viewmodel/useEditorInput';
+import { useTransactionEditorViewModel } from './viewmodel/useTransactionEditorViewModel';
 
-export default function TransactionEditorScreen() {
-  return <Screen title="TransactionEditor" />;
+function TransactionEditor({ input }: { input: EditorInput }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const viewModel = useTransactionEditorViewModel(input);
+  const { transactionForm } = viewModel;
+  const { values } = transactionForm;
+
+  return (
+    <Screen
+      kind="modal"
+      title={
+        <SegmentedControl
+          label={t('editor.type')}
+          options={TRANSACTION_TYPES.map(type => ({
+            value: type,
+            label: t(`transactions.types.${type}`),
+          }))}
+          value={values.type}
+          onChange={transactionForm.selectType}
+        />
+      }
+      actions={
+        input.transaction ? (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            onPress={viewModel.confirmDeletion}
+          />
+        ) : (
+          <View style={styles.actionSpace} />
+        )
+      }
+      footer={
+        <>
+          <ErrorNotice error={viewModel.saveError} />
+          {!isKeyboardVisible && (
+            <Keypad currency={values.currency} onPress={transactionForm.pressKey} />
+          )}
+          <Button
+            label={t('common.save')}
+            isLoading={viewModel.isSaving}
+            onPress={viewModel.submitForm}
+          />
+        </>
+      }
+    >
+      <AmountDisplay transactionForm={transactionForm} />
+      <View style={styles.details}>
+        <Stack gap="xs">
+          {values.type === 'transfer' ? (
+            <TransferAccounts transactionForm={transactionForm} />
+          ) : (
+            <CategoryChips
+              kind={values.type}
+              categoryId={values.categoryId}
+              onSelect={transactionForm.selectCategory}
+            />
+          )}
+          <TextFields transactionForm={transactionForm} />
+          <DetailChips transactionForm={transactionForm} />
+          {values.accountId === null && (
+            <Notice
+              tone="warning"
+              message={t('editor.accountRequired')}
+              action={{
+                label: t('editor.addAccount'),
+                onPress: () => navigation.navigate('AccountEditor'),
+              }}
+            />
+          )}
+        </Stack>
+      </View>
+    </Screen>
+  );
+}
+
+export default function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>) {
+  const query = useEditorInput(route.params?.transactionId, route.params?.draft);
+  return query.data ? (
+    <TransactionEditor input={query.data} />
+  ) : (
+    <Screen kind="modal" title={null}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
 }

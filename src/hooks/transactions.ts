@@ -1,0 +1,79 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import type { TransactionFilter } from '../domain/transactionFilter';
+import type { ListCursor } from '../domain/transactionList';
+import { listMerchantUses } from '../repositories/merchantRepository';
+import { findRecord } from '../repositories/recordTable';
+import { getDayTotals, hasTransactions } from '../repositories/transactionListRepository';
+import { transactionTable } from '../repositories/transactionRepository';
+import {
+  deleteTransaction,
+  loadTransactionPage,
+  restoreTransaction,
+  saveTransaction,
+} from '../services/transactions';
+import { useProfile, useSession } from './appContext';
+import { useIsVisible, useLocalQuery, useSessionMutation } from './useLocalQuery';
+
+/** The category filter reads `categories`, for a category's children. */
+const LIST_TABLE_NAMES = ['transactions', 'categories'];
+
+export function useTransactionPages(filter: TransactionFilter) {
+  const session = useSession();
+  return useInfiniteQuery({
+    queryKey: ['transactions', 'pages', filter],
+    queryFn: ({ pageParam }) => loadTransactionPage(session, filter, pageParam),
+    initialPageParam: null as ListCursor | null,
+    getNextPageParam: page => page.nextCursor,
+    meta: { tableNames: LIST_TABLE_NAMES },
+    subscribed: useIsVisible(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useDayTotals(filter: TransactionFilter) {
+  const { baseCurrency } = useProfile();
+  return useLocalQuery({
+    queryKey: ['transactions', 'dayTotals', filter, baseCurrency],
+    tableNames: LIST_TABLE_NAMES,
+    load: ({ database }) => getDayTotals(database, filter, baseCurrency),
+  });
+}
+
+export function useHasTransactions() {
+  return useLocalQuery({
+    queryKey: ['transactions', 'exist'],
+    tableNames: ['transactions'],
+    load: ({ database }) => hasTransactions(database),
+  });
+}
+
+/** The data is null when `id` is undefined or the transaction is deleted. */
+export function useTransaction(id: string | undefined) {
+  return useLocalQuery({
+    queryKey: ['transactions', 'record', id],
+    tableNames: ['transactions'],
+    load: async ({ database }) =>
+      id === undefined ? null : findRecord(database, transactionTable, id),
+  });
+}
+
+export function useMerchantUses(prefix: string) {
+  return useLocalQuery({
+    queryKey: ['transactions', 'merchants', prefix],
+    tableNames: ['transactions'],
+    load: async ({ database }) => (prefix.trim() === '' ? [] : listMerchantUses(database, prefix)),
+    keepsPreviousData: true,
+  });
+}
+
+export function useSaveTransaction() {
+  return useSessionMutation(saveTransaction);
+}
+
+export function useDeleteTransaction() {
+  return useSessionMutation(deleteTransaction);
+}
+
+export function useRestoreTransaction() {
+  return useSessionMutation(restoreTransaction);
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { FieldError } from '../../../components/FieldFrame';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { isOperator, splitExpression } from '../../../domain/calculator';
+import { getFieldErrorMessage } from '../../../i18n/messages';
+import { useTranslator } from '../../../i18n/TranslatorProvider';
+import type { TextVariant } from '../../../theme/theme';
+import { CurrencyPickerSheet } from '../../shared/CurrencyPicker';
+import type { TransactionForm } from '../viewmodel/useTransactionForm';
+import { useStyles } from './AmountDisplay.styles';
+import { ConversionLine } from './ConversionLine';
+
+function getVariant(characterCount: number): TextVariant {
+  if (characterCount <= 9) {
+    return 'display';
+  }
+  return characterCount <= 12 ? 'headline' : 'title';
+}
+
+export function AmountDisplay({ transactionForm }: { transactionForm: TransactionForm }) {
+  const styles = useStyles();
+  const { t, formatter } = useTranslator();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { values, preview, form } = transactionForm;
+  const tokens = splitExpression(values.expression);
+  const amountText =
+    tokens.map(token => (isOperator(token) ? token : formatter.formatAmount(token))).join(' ') ||
+    '0';
+
+  return (
+    <View style={styles.container}>
+      {values.type === 'transfer' ? (
+        <View style={styles.fixedCurrency}>
+          <Text variant="label" color="muted">
+            {values.currency}
+          </Text>
+        </View>
+      ) : (
+        <Chip
+          label={values.currency}
+          accessibilityLabel={`${t('common.currency')}, ${values.currency}`}
+          hasMenu
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      {/* Hiding the system keyboard brings the keypad back. */}
+      <Touchable
+        aria-label={`${t('common.amount')}, ${amountText}`}
+        aria-live="polite"
+        style={styles.amount}
+        onPress={Keyboard.dismiss}
+      >
+        <Text
+          variant={getVariant(amountText.length)}
+          color={tokens.length === 0 ? 'muted' : 'text'}
+          align="center"
+          maxFontSizeMultiplier={1}
+        >
+          {amountText}
+        </Text>
+      </Touchable>
+      {preview && tokens.length > 2 && (
+        <Text variant="subheading">{`= ${formatter.formatAmount(preview.amount)}`}</Text>
+      )}
+      <FieldError
+        align="center"
+        message={getFieldErrorMessage(t, form.formState.errors.expression?.message)}
+      />
+      <ConversionLine transactionForm={transactionForm} />
+      {isPickerOpen && (
+        <CurrencyPickerSheet
+          currency={values.currency}
+          onSelect={transactionForm.selectCurrency}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

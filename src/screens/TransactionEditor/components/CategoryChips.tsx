@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { getCategoryAppearance } from '../../../components/appearance';
+import { Chip } from '../../../components/Chip';
+import { listSelectableCategories } from '../../../domain/categoryTree';
+import { moveToFront } from '../../../domain/collections';
+import type { CategoryKind } from '../../../domain/records/category';
+import { useCategories } from '../../../hooks/categories';
+import { useRecentChoices } from '../../../hooks/recentChoices';
+import { CategoryPickerSheet } from '../../shared/CategoryPicker';
+import { useStyles } from './CategoryChips.styles';
+
+interface CategoryChipsProps {
+  kind: CategoryKind;
+  categoryId: string | null;
+  onSelect(categoryId: string | null): void;
+}
+
+const MAX_CHIP_COUNT = 12;
+
+/** Recent categories first. A category that was not chosen by its chip moves to the front. */
+export function CategoryChips({ kind, categoryId, onSelect }: CategoryChipsProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { data: categories = [] } = useCategories();
+  const { recentChoices } = useRecentChoices('category');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [pressedId, setPressedId] = useState<string | null>(null);
+
+  const frontCategories = categories.filter(({ id }) => id === categoryId && id !== pressedId);
+  const otherCategories = moveToFront(
+    listSelectableCategories(categories, kind),
+    recentChoices,
+    ({ id }) => id,
+  ).filter(category => !frontCategories.includes(category));
+
+  function pressChip(id: string): void {
+    setPressedId(id);
+    onSelect(id === categoryId ? null : id);
+  }
+
+  return (
+    <View style={styles.line}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {[...frontCategories, ...otherCategories].slice(0, MAX_CHIP_COUNT).map(category => (
+          <Chip
+            key={category.id}
+            role="radio"
+            label={category.name}
+            {...getCategoryAppearance(category)}
+            isSelected={category.id === categoryId}
+            onPress={() => pressChip(category.id)}
+          />
+        ))}
+      </ScrollView>
+      <Chip
+        label={t('common.all')}
+        accessibilityLabel={t('editor.allCategories')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <CategoryPickerSheet
+          kind={kind}
+          categoryId={categoryId}
+          onSelect={onSelect}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

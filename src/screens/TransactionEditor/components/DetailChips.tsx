@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { ACCOUNT_APPEARANCES } from '../../../components/appearance';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { useToday } from '../../../hooks/useToday';
+import { getDayLabel } from '../../../i18n/messages';
+import { useTranslator } from '../../../i18n/TranslatorProvider';
+import { AccountPickerSheet } from '../../shared/AccountPicker';
+import { DatePickerSheet } from '../../shared/DatePicker';
+import type { TransactionForm } from '../viewmodel/useTransactionForm';
+
+/** The prefilled details: account, date and, for an expense, refund. */
+export function DetailChips({ transactionForm }: { transactionForm: TransactionForm }) {
+  const translator = useTranslator();
+  const { t } = translator;
+  const today = useToday();
+  const [openPicker, setOpenPicker] = useState<'account' | 'date' | null>(null);
+  const { values, account, changeValues } = transactionForm;
+  const accountLabel = account?.name ?? t('common.choose');
+  const dateLabel = getDayLabel(translator, values.date, today);
+  const closePicker = () => setOpenPicker(null);
+
+  return (
+    <ChipGroup>
+      {values.type !== 'transfer' && (
+        <Chip
+          icon={ACCOUNT_APPEARANCES[account?.kind ?? 'bank'].icon}
+          label={accountLabel}
+          accessibilityLabel={`${t('common.account')}, ${accountLabel}`}
+          onPress={() => setOpenPicker('account')}
+        />
+      )}
+      <Chip
+        icon="calendar-blank-outline"
+        label={dateLabel}
+        accessibilityLabel={`${t('common.date')}, ${dateLabel}`}
+        onPress={() => setOpenPicker('date')}
+      />
+      {values.type === 'expense' && (
+        <Chip
+          role="checkbox"
+          icon="arrow-u-left-top"
+          label={t('transactions.refund')}
+          isSelected={values.isRefund}
+          onPress={() => changeValues({ isRefund: !values.isRefund })}
+        />
+      )}
+      {openPicker === 'account' && (
+        <AccountPickerSheet
+          accountId={values.accountId}
+          onSelect={transactionForm.selectAccount}
+          onDismiss={closePicker}
+        />
+      )}
+      {openPicker === 'date' && (
+        <DatePickerSheet
+          title={t('common.date')}
+          date={values.date}
+          onSelect={date => changeValues({ date })}
+          onDismiss={closePicker}
+        />
+      )}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,15 @@
+import { createStyles } from '../../../theme/createStyles';
+
+export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  keypad: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  key: {
+    flex: 1,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+  operatorKey: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getFieldErrorMessage } from '../../../i18n/messages';
+import { AccountField } from '../../shared/AccountPicker';
+import type { TransactionForm } from '../viewmodel/useTransactionForm';
+import { useStyles } from './TransferAccounts.styles';
+
+export function TransferAccounts({ transactionForm }: { transactionForm: TransactionForm }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { values, form } = transactionForm;
+  return (
+    <View style={styles.line}>
+      <View style={styles.field}>
+        <AccountField
+          label={t('editor.fromAccount')}
+          accountId={values.accountId}
+          onSelect={transactionForm.selectAccount}
+        />
+      </View>
+      <View style={styles.field}>
+        <AccountField
+          label={t('editor.toAccount')}
+          accountId={values.toAccountId}
+          error={getFieldErrorMessage(t, form.formState.errors.toAccountId?.message)}
+          onSelect={transactionForm.selectToAccount}
+        />
+      </View>
+    </View>
+  );
+}

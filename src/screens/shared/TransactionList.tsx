@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { CardSegment } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { SectionHeader } from '../../components/Section';
+import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { indexById } from '../../domain/collections';
+import type { TransactionFilter } from '../../domain/transactionFilter';
+import { groupByDay, type TransactionListItem } from '../../domain/transactionList';
+import { useAccounts } from '../../hooks/accounts';
+import { useProfile } from '../../hooks/appContext';
+import { useCategories } from '../../hooks/categories';
+import { useTransactionPages } from '../../hooks/transactions';
+import { useToday } from '../../hooks/useToday';
+import { getDayLabel } from '../../i18n/messages';
+import { useTranslator } from '../../i18n/TranslatorProvider';
+import { describeTransaction, type RowContext } from './describeTransaction';
+import { useStyles } from './TransactionList.styles';
+import { useDeleteTransactionWithUndo } from './useDeleteTransactionWithUndo';
+
+interface TransactionListProps {
+  filter: TransactionFilter;
+  /** Scrolls with the rows, inside the screen's horizontal padding. */
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+function useRowContext(): RowContext {
+  const translator = useTranslator();
+  const { baseCurrency } = useProfile();
+  const { data: accounts } = useAccounts();
+  const { data: categories } = useCategories();
+  return useMemo(
+    () => ({
+      translator,
+      baseCurrency,
+      accountById: indexById(accounts ?? []),
+      categoryById: indexById(categories ?? []),
+    }),
+    [translator, baseCurrency, accounts, categories],
+  );
+}
+
+/** Transactions grouped by day. It scrolls itself, so its screen sets `isScrollable={false}`. */
+export function TransactionList({ filter, header, emptyState }: TransactionListProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const rowContext = useRowContext();
+  const { t, formatter } = rowContext.translator;
+  const deleteTransaction = useDeleteTransactionWithUndo();
+  const query = useTransactionPages(filter);
+  const items = useMemo(() => groupByDay(query.data?.pages ?? []), [query.data]);
+
+  function renderItem({ item }: { item: TransactionListItem }) {
+    if (item.kind === 'day') {
+      return (
+        <View style={styles.dayHeader}>
+          <SectionHeader
+            title={getDayLabel(rowContext.translator, item.date, today)}
+            value={
+              item.netAmount === null
+                ? undefined
+                : formatter.formatAmount(item.netAmount, { isSigned: true })
+            }
+          />
+        </View>
+      );
+    }
+    const { id } = item.transaction;
+    return (
+      <CardSegment isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
+        <SwipeToDelete itemId={id} onDelete={() => deleteTransaction(id)}>
+          {isSwiping => (
+            <ListRow
+              {...describeTransaction(item.transaction, rowContext)}
+              accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+              onAccessibilityAction={() => deleteTransaction(id)}
+              onPress={() =>
+                isSwiping() || navigation.navigate('TransactionEditor', { transactionId: id })
+              }
+            />
+          )}
+        </SwipeToDelete>
+      </CardSegment>
+    );
+  }
+
+  return (
+    <FlashList
+      data={query.error ? [] : items}
+      renderItem={renderItem}
+      keyExtractor={item => (item.kind === 'day' ? item.date : item.transaction.id)}
+      getItemType={item => item.kind}
+      // A new first row must come into view instead of keeping the previous rows in position.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.dayHeader}>
+          <QueryView query={query}>
+            {() =>
+              emptyState ?? (
+                <EmptyState icon="swap-vertical" message={t('transactions.emptyFilter')} />
+              )
+            }
+          </QueryView>
+        </View>
+      }
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={2}
+    />
+  );
+}
