@@ -215,6 +215,53 @@ service cloud.firestore {
         || (entity == 'conflict' && isConflict(fields));
     }
 
+    // Ledger records. A record's ledger and author are those of its path.
+
+    function isActiveMember(ledgerId) {
+      return isSignedIn()
+        && get(/databases/$(database)/documents/ledgers/$(ledgerId)/members/$(request.auth.uid))
+          .data.status == 'active';
+    }
+
+    function isLedgerEntry(fields, recordId) {
+      return fields.size() == 17
+        && fields.transaction_id == recordId
+        && isDecimal(fields.amount)
+        && isCurrency(fields.currency)
+        && isDate(fields.date)
+        && fields.is_refund is bool
+        && (fields.charged_amount == null || isDecimal(fields.charged_amount))
+        && (fields.charged_currency == null || isCurrency(fields.charged_currency))
+        && (fields.manual_rate == null || isDecimal(fields.manual_rate))
+        && (fields.manual_rate_currency == null || isCurrency(fields.manual_rate_currency))
+        && isSplitWeights(fields.split_weights)
+        && (fields.merchant == null || isName(fields.merchant))
+        && (fields.note == null || isText(fields.note, 2000))
+        && (fields.category_name == null || isName(fields.category_name))
+        && (fields.category_icon == null || isText(fields.category_icon, 60))
+        && (fields.category_color == null || isText(fields.category_color, 20));
+    }
+
+    function isSettlement(fields, recordId) {
+      return fields.size() == 8
+        && fields.settlement_id == recordId
+        && isText(fields.from_user, 128)
+        && isText(fields.to_user, 128)
+        && fields.from_user != fields.to_user
+        && fields.author_id in [fields.from_user, fields.to_user]
+        && isDecimal(fields.amount)
+        && isCurrency(fields.currency)
+        && fields.created_at is int;
+    }
+
+    function isLedgerRecord(ledgerId, authorId, recordId) {
+      let record = request.resource.data;
+      return record.fields.ledger_id == ledgerId
+        && record.fields.author_id == authorId
+        && ((record.entity == 'ledger_entry' && isLedgerEntry(record.fields, recordId))
+          || (record.entity == 'settlement' && isSettlement(record.fields, recordId)));
+    }
+
     // Paths
 
     match /users/{userId} {
@@ -226,6 +273,32 @@ service cloud.firestore {
         allow create, update: if isUser(userId)
           && isStreamRecord(/databases/$(database)/documents/users/$(userId), recordId)
           && isPersonalRecord(request.resource.data.entity, request.resource.data.fields);
+      }
+    }
+
+    match /ledgers/{ledgerId} {
+      allow get: if isActiveMember(ledgerId);
+
+      match /members/{userId} {
+        allow get: if isUser(userId);
+        allow read: if isActiveMember(ledgerId);
+      }
+
+      match /authors/{authorId} {
+        function isAuthor() {
+          return request.auth != null && request.auth.uid == authorId && isActiveMember(ledgerId);
+        }
+
+        allow read: if isActiveMember(ledgerId);
+        allow create, update: if isAuthor() && isNextHead();
+
+        match /records/{recordId} {
+          allow read: if isActiveMember(ledgerId);
+          allow create, update: if isAuthor()
+            && isStreamRecord(
+              /databases/$(database)/documents/ledgers/$(ledgerId)/authors/$(authorId), recordId)
+            && isLedgerRecord(ledgerId, authorId, recordId);
+        }
       }
     }
 
