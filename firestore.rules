@@ -302,10 +302,6 @@ service cloud.firestore {
       }
     }
 
-    match /entitlements/{userId} {
-      allow get: if isUser(userId);
-    }
-
     match /memberships/{userId} {
       allow get: if isUser(userId);
     }

@@ -3,3 +3,4 @@ import { initializeApp } from 'firebase-admin/app';
 initializeApp();
 
 export { accountStatus, deleteAccount } from './account';
+export { verifyPurchases } from './plus';

@@ -1,4 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import { deleteUserPurchases } from '../plus';
 
 /** Removes one feature's data of a user. It runs again after a failure, so it is idempotent. */
 type DeletionStep = (userId: string) => Promise<void>;
@@ -13,5 +14,5 @@ function deleteUserDocument(collectionName: string): DeletionStep {
 
 export const DELETION_STEPS: readonly DeletionStep[] = [
   deleteUserDocument('users'),
-  deleteUserDocument('entitlements'),
+  deleteUserPurchases,
 ];

@@ -1,0 +1,2 @@
+export { hasPlus, PLUS_SECRETS, verifyPurchases } from './entitlements';
+export { deleteUserPurchases } from './entitlementStore';
