@@ -89,6 +89,7 @@ export function createFakeBilling({
     finishPurchase: async () => {},
     onChange: changes.subscribe,
     openSubscriptionSettings: async () => console.info(`The ${store} subscriptions page opens`),
+    openTerms: async () => console.info(`The ${store} terms of use open`),
     grant: async () => changes.emit(await subscribe(PLUS_PRODUCT_ID, null)),
     async revoke() {
       for (const purchase of await getEntitlements()) {

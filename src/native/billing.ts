@@ -9,6 +9,11 @@ const SUBSCRIPTION_SETTINGS_URLS: Record<Store, string> = {
   playStore: `https://play.google.com/store/account/subscriptions?sku=${PLUS_PRODUCT_ID}&package=${APPLICATION_ID}`,
 };
 
+const TERMS_URLS: Record<Store, string> = {
+  appStore: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+  playStore: 'https://play.google.com/about/play-terms/',
+};
+
 function throwStoreError(error: unknown): never {
   throw new AppError('storeUnavailable', `The store request failed: ${error}`, error);
 }
@@ -48,5 +53,6 @@ export function createBilling(): Billing {
       return () => subscription.remove();
     },
     openSubscriptionSettings: () => Linking.openURL(SUBSCRIPTION_SETTINGS_URLS[store]),
+    openTerms: () => Linking.openURL(TERMS_URLS[store]),
   };
 }

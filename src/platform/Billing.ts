@@ -21,4 +21,6 @@ export interface Billing {
   /** Reports a purchase that was completed, renewed or revoked outside `purchase`. */
   onChange(listener: (purchase: StorePurchase) => void): Unsubscribe;
   openSubscriptionSettings(): Promise<void>;
+  /** Opens the store's standard terms of use, under which Plus is sold. */
+  openTerms(): Promise<void>;
 }
