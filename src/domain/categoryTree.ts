@@ -1,14 +1,33 @@
 import type { Category, CategoryKind } from './records/category';
 
-/** Returns the unarchived categories of `kind`, each parent followed by its children. */
-export function listSelectableCategories(
+export interface CategoryBranch {
+  parent: Category;
+  children: Category[];
+}
+
+/** Returns the unarchived categories of `kind`. An archived parent hides its children. */
+export function buildCategoryTree(
   categories: readonly Category[],
   kind?: CategoryKind,
-): Category[] {
+): CategoryBranch[] {
   const candidates = categories.filter(
     category => !category.archived && (kind === undefined || category.kind === kind),
   );
   return candidates
     .filter(category => category.parentId === null)
-    .flatMap(parent => [parent, ...candidates.filter(child => child.parentId === parent.id)]);
+    .map(parent => ({
+      parent,
+      children: candidates.filter(child => child.parentId === parent.id),
+    }));
+}
+
+/** Returns the unarchived categories of `kind`, each parent followed by its children. */
+export function listSelectableCategories(
+  categories: readonly Category[],
+  kind?: CategoryKind,
+): Category[] {
+  return buildCategoryTree(categories, kind).flatMap(({ parent, children }) => [
+    parent,
+    ...children,
+  ]);
 }

@@ -18,6 +18,7 @@ export const FIELD_ERROR_CODES = [
   'tooLargeAfterConversion',
   'divisionByZero',
   'sameAccount',
+  'duplicateCategory',
   'invalidEmail',
   'passwordTooShort',
   'invalidInviteCode',

@@ -1,5 +1,6 @@
 import { listCategories } from '../repositories/categoryRepository';
-import { useLocalQuery } from './useLocalQuery';
+import { saveCategory, setCategoryArchived } from '../services/categories';
+import { useLocalQuery, useSessionMutation } from './useLocalQuery';
 
 /** Includes archived categories. */
 export function useCategories() {
@@ -8,4 +9,12 @@ export function useCategories() {
     tableNames: ['categories'],
     load: ({ database }) => listCategories(database),
   });
+}
+
+export function useSaveCategory() {
+  return useSessionMutation(saveCategory);
+}
+
+export function useSetCategoryArchived() {
+  return useSessionMutation(setCategoryArchived);
 }

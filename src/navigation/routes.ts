@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CategoryKind } from '../domain/records/category';
 import type { TransactionDraft } from '../domain/transactionDraft';
 import type { TransactionFilter } from '../domain/transactionFilter';
 
@@ -33,6 +34,7 @@ export type TabRoutes = Record<
 /** Screens that cover the tab bar. */
 export type ModalRoutes = {
   TransactionEditor: { transactionId?: string; draft?: TransactionDraft } | undefined;
+  CategoryEditor: { categoryId?: string; kind?: CategoryKind; parentId?: string };
   AccountEditor: { accountId?: string } | undefined;
   Advisor: undefined;
   Import: undefined;

@@ -22,6 +22,7 @@ export const TAB_STACK_SCREENS = {
 
 export const MODAL_SCREENS = {
   TransactionEditor: lazy(() => import('../screens/TransactionEditor/TransactionEditorScreen')),
+  CategoryEditor: lazy(() => import('../screens/Categories/CategoryEditorScreen')),
   AccountEditor: lazy(() => import('../screens/Accounts/AccountEditorScreen')),
   Advisor: lazy(() => import('../screens/Advisor/AdvisorScreen')),
   Import: lazy(() => import('../screens/Import/ImportScreen')),

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Crossrate',
   add: 'Add',
   all: 'All',
+  archivedSection: 'Archived ({{rowCount}})',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

@@ -47,6 +47,7 @@ export const fieldErrors = {
   tooLargeAfterConversion: 'That amount is too large once converted.',
   divisionByZero: 'You can’t divide by zero.',
   sameAccount: 'Choose two different accounts.',
+  duplicateCategory: 'You already have this category. It may be archived.',
   invalidEmail: 'Enter a valid email address.',
   passwordTooShort: 'Use at least 8 characters.',
   invalidInviteCode: 'An invite code has 8 letters and digits.',

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { getCategoryAppearance } from '../../components/appearance';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { ErrorNotice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { FormTextField } from '../../components/TextField';
+import { useCategories } from '../../hooks/categories';
+import type { ScreenProps } from '../../navigation/routes';
+import { AppearancePickers } from './components/AppearancePickers';
+import { CategoryKindControl } from './components/CategoryKindControl';
+import { ParentField } from './components/ParentField';
+import {
+  type CategoryEditorInput,
+  useCategoryEditorViewModel,
+} from './viewmodel/useCategoryEditorViewModel';
+
+function CategoryForm({ title, ...input }: CategoryEditorInput & { title: string }) {
+  const { t } = useTranslation();
+  const viewModel = useCategoryEditorViewModel(input);
+  const { category, parent, values, changeValues } = viewModel;
+  return (
+    <Screen
+      title={title}
+      kind="modal"
+      footer={
+        <>
+          <ErrorNotice error={viewModel.error} />
+          <Button
+            label={t('common.save')}
+            isLoading={viewModel.isSaving}
+            onPress={viewModel.submitForm}
+          />
+        </>
+      }
+    >
+      {!category && <CategoryKindControl kind={values.kind} onChange={viewModel.selectKind} />}
+      <FormTextField
+        control={viewModel.control}
+        name="name"
+        label={t('common.name')}
+        trailing={<IconBadge {...getCategoryAppearance(values)} />}
+      />
+      {(!category || parent) && (
+        <ParentField
+          parent={parent}
+          candidates={viewModel.parentCandidates}
+          isDisabled={category !== undefined}
+          onSelect={selected => changeValues({ parentId: selected?.id ?? null })}
+        />
+      )}
+      <AppearancePickers
+        color={values.color}
+        icon={values.icon}
+        onSelectColor={color => changeValues({ color })}
+        onSelectIcon={icon => changeValues({ icon })}
+      />
+      {category && (
+        <Card>
+          <ListRow
+            isMultiline
+            title={t('categories.archive')}
+            subtitle={t('categories.archiveHint')}
+            appearance={{ icon: 'archive-outline', accent: 'slate' }}
+            onPress={() => viewModel.archiveCategory(category)}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export default function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
+  const { t } = useTranslation();
+  const query = useCategories();
+  const title = route.params.categoryId ? t('categories.editTitle') : t('categories.newTitle');
+  return query.data ? (
+    <CategoryForm title={title} categories={query.data} {...route.params} />
+  ) : (
+    <Screen title={title} kind="modal">
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
