@@ -1,5 +1,6 @@
 import { ControlGroup, Toggle } from './controls';
 import { BillingControls } from './standIns/billing';
+import { CaptureControls } from './standIns/captureDevices';
 import { isOnline } from './standIns/connectivity';
 import { ShareSheetControls } from './standIns/fileSharer';
 import { NotifierControls } from './standIns/notifier';
@@ -14,6 +15,7 @@ export function ControlPanel() {
       <NotifierControls />
       <ShareSheetControls />
       <BillingControls />
+      <CaptureControls />
     </>
   );
 }

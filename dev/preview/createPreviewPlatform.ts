@@ -4,6 +4,7 @@ import type { AppStatus, Platform } from '../../src/platform/Platform';
 import { createObservable } from '../../src/domain/emitter';
 import { consoleCrashReporter, emulatorGoogleAuthorizer } from '../vendorStandIns';
 import { billing } from './standIns/billing';
+import { audioRecorder, permissions, photoPicker } from './standIns/captureDevices';
 import { blockRequestsWhileOffline, isOnline } from './standIns/connectivity';
 import { databaseFiles } from './standIns/databaseFiles';
 import { datePicker } from './standIns/datePicker';
@@ -11,6 +12,7 @@ import { device } from './standIns/device';
 import { filePicker } from './standIns/filePicker';
 import { fileSharer } from './standIns/fileSharer';
 import { notifier } from './standIns/notifier';
+import { keychain, mediaStore } from './standIns/privateStores';
 
 export const appStatus = createObservable<AppStatus>('active');
 
@@ -19,6 +21,7 @@ export function createPreviewPlatform(): Platform {
   return {
     appStatus,
     appSwitcher: { setContentHidden: () => {} },
+    audioRecorder,
     billing,
     clock: systemClock,
     crashReporter: consoleCrashReporter,
@@ -29,7 +32,11 @@ export function createPreviewPlatform(): Platform {
     fileSharer,
     googleAuthorizer: emulatorGoogleAuthorizer,
     isOnline,
+    keychain,
+    mediaStore,
     notifier,
+    permissions,
+    photoPicker,
     storage: createAsyncStorage('crossrate'),
   };
 }

@@ -1,11 +1,13 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { once } from 'node:events';
 import { HOST, PORTS, PROVIDERS_URL } from '../settings';
+import { handleAiRequest } from './ai/aiProvider';
 import { type ProviderHandler, sendJson } from './http';
 import { handleStoreRequest } from './stores';
 
 /** The handler of each provider, by the first segment of the request path. */
 const HANDLERS: Record<string, ProviderHandler> = {
+  ai: handleAiRequest,
   stores: handleStoreRequest,
 };
 

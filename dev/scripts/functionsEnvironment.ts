@@ -6,6 +6,8 @@ const PARAMETERS: Record<string, string> = {
   RATES_URL: `${PROVIDERS_URL}/rates`,
   QUOTES_URL: `${PROVIDERS_URL}/quotes`,
   AI_URL: `${PROVIDERS_URL}/ai`,
+  AI_CHAT_MODEL: 'local-chat',
+  AI_TRANSCRIPTION_MODEL: 'local-transcription',
   APP_STORE_URL: `${PROVIDERS_URL}/stores/app-store`,
   APP_STORE_SANDBOX_URL: `${PROVIDERS_URL}/stores/app-store-sandbox`,
   APP_STORE_ISSUER_ID: 'local-issuer',

@@ -5,6 +5,7 @@ import { BUDGET_TABLES } from './version1/budgets';
 import { CATEGORY_TABLES } from './version1/categories';
 import { HOLDING_TABLES } from './version1/holdings';
 import { LEDGER_TABLES } from './version1/ledgers';
+import { PENDING_JOB_TABLES } from './version1/pendingJobs';
 import { PROFILE_TABLES } from './version1/profiles';
 import { RATE_TABLES } from './version1/rates';
 import { SYNC_TABLES } from './version1/sync';
@@ -24,5 +25,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...HOLDING_TABLES,
     ...LEDGER_TABLES,
     ...SYNC_TABLES,
+    ...PENDING_JOB_TABLES,
   ],
 ];

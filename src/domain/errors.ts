@@ -30,6 +30,18 @@ export const ERROR_CODES = [
   'storeUnavailable',
   'purchaseInUse',
   'purchaseInvalid',
+
+  'aiKeyRejected',
+  'aiQuotaExceeded',
+  'aiRefused',
+  'aiIncomplete',
+  'aiUnreadable',
+  'aiDailyLimit',
+  'mediaTooLarge',
+  'mediaMissing',
+  'recordingFailed',
+  'cameraUnavailable',
+  'photoUnreadable',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

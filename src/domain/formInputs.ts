@@ -25,6 +25,7 @@ export const FIELD_ERROR_CODES = [
   'moreThanOwed',
   'invalidParticipantCount',
   'splitTotalMismatch',
+  'invalidApiKey',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

@@ -1,13 +1,18 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { systemClock } from '../platform/Clock';
 import type { Platform } from '../platform/Platform';
+import { audioRecorder } from './audioRecorder';
 import { databaseFiles } from './databaseFiles';
 import { datePicker } from './datePicker';
 import { device } from './device';
 import { observeAppStatus, observeConnectivity } from './deviceStatus';
 import { filePicker } from './filePicker';
 import { fileSharer } from './fileSharer';
+import { keychain } from './keychain';
+import { mediaStore } from './mediaStore';
 import { createNotifier } from './notifier';
+import { permissions } from './permissions';
+import { photoPicker } from './photoPicker';
 import NativePrivacy from './specs/NativePrivacy';
 
 /** The capabilities that need an account with a vendor. The entry point chooses them. */
@@ -20,6 +25,7 @@ export function createNativePlatform(vendorServices: VendorServices): Platform {
     appSwitcher: {
       setContentHidden: isHidden => NativePrivacy.setAppSwitcherContentHidden(isHidden),
     },
+    audioRecorder,
     clock: systemClock,
     databaseFiles,
     datePicker,
@@ -27,7 +33,11 @@ export function createNativePlatform(vendorServices: VendorServices): Platform {
     filePicker,
     fileSharer,
     isOnline: observeConnectivity(),
+    keychain,
+    mediaStore,
     notifier: createNotifier(),
+    permissions,
+    photoPicker,
     storage: createAsyncStorage('crossrate'),
   };
 }

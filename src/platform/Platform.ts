@@ -1,5 +1,6 @@
 import type { Observable } from '../domain/emitter';
 import type { AppSwitcher } from './AppSwitcher';
+import type { AudioRecorder } from './AudioRecorder';
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
@@ -8,8 +9,12 @@ import type { Device } from './Device';
 import type { FilePicker } from './FilePicker';
 import type { FileSharer } from './FileSharer';
 import type { GoogleAuthorizer } from './GoogleAuthorizer';
+import type { Keychain } from './Keychain';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { MediaStore } from './MediaStore';
 import type { Notifier } from './Notifier';
+import type { Permissions } from './Permissions';
+import type { PhotoPicker } from './PhotoPicker';
 import type { SqlDatabaseFiles } from './SqlDatabase';
 
 /** `inactive` is a transition, the app switcher or a system prompt over the app. */
@@ -19,6 +24,7 @@ export type AppStatus = 'active' | 'inactive' | 'background';
 export interface Platform {
   appStatus: Observable<AppStatus>;
   appSwitcher: AppSwitcher;
+  audioRecorder: AudioRecorder;
   billing: Billing;
   clock: Clock;
   crashReporter: CrashReporter;
@@ -29,6 +35,10 @@ export interface Platform {
   fileSharer: FileSharer;
   googleAuthorizer: GoogleAuthorizer;
   isOnline: Observable<boolean>;
+  keychain: Keychain;
+  mediaStore: MediaStore;
   notifier: Notifier;
+  permissions: Permissions;
+  photoPicker: PhotoPicker;
   storage: KeyValueStorage;
 }

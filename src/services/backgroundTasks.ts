@@ -1,12 +1,17 @@
 import type { Unsubscribe } from '../domain/emitter';
 import type { Translator } from '../i18n/translator';
+import { startJobQueue, startMediaCleanup } from './jobQueue';
 import { startEntitlementRefresh } from './plus';
 import type { Session } from './session';
 
 /** Starts work that runs while the app shows a user's data, and returns the function to stop it. */
 export type BackgroundTask = (session: Session, translator: Translator) => Unsubscribe;
 
-const BACKGROUND_TASKS: readonly BackgroundTask[] = [startEntitlementRefresh];
+const BACKGROUND_TASKS: readonly BackgroundTask[] = [
+  startJobQueue,
+  startMediaCleanup,
+  startEntitlementRefresh,
+];
 
 export function startBackgroundTasks(session: Session, translator: Translator): Unsubscribe {
   const stopFunctions = BACKGROUND_TASKS.map(startTask => startTask(session, translator));

@@ -3,10 +3,17 @@ import { createFakeBilling } from '../../dev/billing/fakeBilling';
 import { createObservable } from '../../src/domain/emitter';
 import type { DeviceLocale } from '../../src/platform/Device';
 import type { AppStatus, Platform } from '../../src/platform/Platform';
+import {
+  createFakeAudioRecorder,
+  createFakeKeychain,
+  createFakePermissions,
+  createFakePhotoPicker,
+} from './fakeCaptureDevices';
 import { createFakeClock } from './fakeClock';
 import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
 import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeFileSharer } from './fakeFileSharer';
+import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
 
@@ -28,6 +35,7 @@ export function createFakePlatform(today = '2024-07-10') {
   return {
     appStatus: createObservable<AppStatus>('active'),
     appSwitcher: { isContentHidden, setContentHidden: isContentHidden.setValue },
+    audioRecorder: createFakeAudioRecorder(),
     billing: createFakeBilling(),
     clock: createFakeClock(new Date(`${today}T12:00:00`)),
     crashReporter: {
@@ -47,7 +55,11 @@ export function createFakePlatform(today = '2024-07-10') {
     fileSharer: createFakeFileSharer(),
     googleAuthorizer: { requestIdToken: async (): Promise<string | null> => null },
     isOnline: createObservable(false),
+    keychain: createFakeKeychain(),
+    mediaStore: createFakeMediaStore(),
     notifier: createFakeNotifier(),
+    permissions: createFakePermissions(),
+    photoPicker: createFakePhotoPicker(),
     storage: createFakeStorage(),
   } satisfies Platform & Record<string, object>;
 }

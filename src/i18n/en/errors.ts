@@ -33,6 +33,19 @@ export const errors = {
   purchaseInUse:
     'This subscription belongs to another Crossrate account. Sign in to that account to use it.',
   purchaseInvalid: 'The app store could not confirm this purchase. Please try again in a moment.',
+
+  aiKeyRejected: 'Your API key was not accepted. Check it under Settings → Security & Privacy.',
+  aiQuotaExceeded:
+    'Your API key is out of credit. Add credit with your provider, or remove the key.',
+  aiRefused: 'The AI declined this request.',
+  aiIncomplete: 'The AI’s answer was cut off. Please try again.',
+  aiUnreadable: 'The AI’s answer could not be understood. Please try again.',
+  aiDailyLimit: 'You have reached the limit of 200 AI requests a day. Try again tomorrow.',
+  mediaTooLarge: 'That recording or photo is too large to send.',
+  mediaMissing: 'The recording or photo is no longer on this phone.',
+  recordingFailed: 'Recording did not work. Another app may be using the microphone.',
+  cameraUnavailable: 'The camera is not available. Choose a photo from your library instead.',
+  photoUnreadable: 'That photo could not be opened. Try another one.',
 } satisfies Record<ErrorCode, string>;
 
 export const fieldErrors = {
@@ -54,4 +67,5 @@ export const fieldErrors = {
   moreThanOwed: 'That is more than is owed.',
   invalidParticipantCount: 'Include between 1 and 20 people.',
   splitTotalMismatch: 'The amounts must add up to the total.',
+  invalidApiKey: 'That doesn’t look like an API key. Paste it whole, without spaces.',
 } satisfies Record<FieldErrorCode, string>;
