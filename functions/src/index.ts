@@ -4,3 +4,5 @@ initializeApp();
 
 export { accountStatus, deleteAccount } from './account';
 export { verifyPurchases } from './plus';
+
+export { fxRates } from './rates';

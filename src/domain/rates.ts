@@ -14,11 +14,13 @@ export interface Rate {
   isFinal: boolean;
 }
 
-/** The rate that applies to `currency` on `date`. */
-export interface DailyRate extends Rate {
+export interface RateKey {
   currency: string;
   date: string;
 }
+
+/** The rate that applies to `currency` on `date`. */
+export type DailyRate = RateKey & Rate;
 
 /** Returns null when no rate of `currency` is cached. */
 export type RateLookup = (currency: string, date: string) => Rate | null;

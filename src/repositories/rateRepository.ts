@@ -1,6 +1,6 @@
 import type { SqlReader, SqlWriter } from '../database/Database';
 import { removeDuplicates } from '../domain/collections';
-import { createRateLookup, type DailyRate, type RateLookup } from '../domain/rates';
+import { createRateLookup, type DailyRate, type RateKey, type RateLookup } from '../domain/rates';
 import { JSON_LIST, upsertRows } from './sql';
 
 type RateRow = Omit<DailyRate, 'isFinal'> & { isFinal: number };
@@ -41,4 +41,43 @@ export async function loadRateLookup(
     [currencyList],
   );
   return createRateLookup(dailyRows.map(toDailyRate), latestRows.map(toDailyRate));
+}
+
+function encodeKeys(keys: readonly RateKey[]): string {
+  return JSON.stringify(keys.map(({ currency, date }) => [currency, date]));
+}
+
+/** The keys in one `encodeKeys` parameter that have no final rate. */
+const KEYS_WITHOUT_FINAL_RATE = `
+  (SELECT DISTINCT value ->> 0 AS currency, value ->> 1 AS date FROM json_each(?)) AS requested
+  WHERE NOT EXISTS (
+    SELECT 1 FROM fx_rates
+    WHERE currency = requested.currency AND date = requested.date AND is_final = 1)`;
+
+/** Returns the `keys` that have no final rate and no attempt with a `retry_at` after `nowMs`. */
+export function filterKeysToFetch(
+  reader: SqlReader,
+  keys: readonly RateKey[],
+  nowMs: number,
+): Promise<RateKey[]> {
+  return reader.query<RateKey>(
+    `SELECT currency, date FROM ${KEYS_WITHOUT_FINAL_RATE} AND NOT EXISTS (
+       SELECT 1 FROM fx_rate_attempts
+       WHERE currency = requested.currency AND date = requested.date AND retry_at > ?)`,
+    [encodeKeys(keys), nowMs],
+  );
+}
+
+/** Defers the next request for each of `keys` that has no final rate until `retryAtMs`. */
+export async function storeRateAttempts(
+  writer: SqlWriter,
+  keys: readonly RateKey[],
+  { nowMs, retryAtMs }: { nowMs: number; retryAtMs: number },
+): Promise<void> {
+  await writer.execute('DELETE FROM fx_rate_attempts WHERE retry_at <= ?', [nowMs]);
+  await writer.execute(
+    `INSERT OR REPLACE INTO fx_rate_attempts (currency, date, retry_at)
+     SELECT currency, date, ? FROM ${KEYS_WITHOUT_FINAL_RATE}`,
+    [retryAtMs, encodeKeys(keys)],
+  );
 }

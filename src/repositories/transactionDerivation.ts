@@ -4,10 +4,11 @@ import { isWithinAmountLimit, toMinorUnits } from '../domain/money';
 import type { Conversion, RateLookup } from '../domain/rates';
 import type { TransactionFields } from '../domain/records/transaction';
 import { normalizeSearchText } from '../domain/text';
-import { convertTransaction } from '../domain/transactionConversion';
+import { type ConvertibleTransaction, convertTransaction } from '../domain/transactionConversion';
 import { loadRateLookup } from './rateRepository';
 
-export type DerivedColumns = {
+/** The derived columns that depend on the rate cache, the account or the base currency. */
+export type ConversionColumns = {
   /** The currency of `base_amount`. Null while the row awaits recomputation for a new base. */
   base_currency: string | null;
   /** Null when the entry is not converted yet. */
@@ -17,16 +18,22 @@ export type DerivedColumns = {
   /** `final` only when both `base_amount` and `account_amount` can no longer change. */
   rate_status: 'final' | 'pending';
   account_amount: string | null;
-  /** Negative for a refund, so that a sum over one `type` is that type's total. */
-  amount_minor: number;
   /** Signed like `amount_minor`. */
   base_amount_minor: number | null;
   /** The signed change of the balance of `account_id`. */
   account_delta_minor: number | null;
+};
+
+export type DerivedColumns = ConversionColumns & {
+  /** Negative for a refund, so that a sum over one `type` is that type's total. */
+  amount_minor: number;
   to_amount_minor: number | null;
   merchant_key: string | null;
   search_text: string;
 };
+
+export type ConversionInput = ConvertibleTransaction &
+  Pick<TransactionFields, 'type' | 'accountId' | 'isRefund'>;
 
 interface ConversionContext {
   baseCurrency: string | null;
@@ -34,9 +41,9 @@ interface ConversionContext {
   findRate: RateLookup;
 }
 
-async function loadConversionContext(
+export async function loadConversionContext(
   reader: SqlReader,
-  transactions: readonly TransactionFields[],
+  transactions: readonly ConversionInput[],
 ): Promise<ConversionContext> {
   const [profile] = await reader.query<{ baseCurrency: string }>(
     'SELECT base_currency AS baseCurrency FROM profiles',
@@ -59,7 +66,14 @@ async function loadConversionContext(
   return { baseCurrency, currencyByAccountId, findRate };
 }
 
-function deriveColumns(transaction: TransactionFields, context: ConversionContext): DerivedColumns {
+function getTotalSign({ isRefund }: ConversionInput): number {
+  return isRefund ? -1 : 1;
+}
+
+export function deriveConversionColumns(
+  transaction: ConversionInput,
+  context: ConversionContext,
+): ConversionColumns {
   const { baseCurrency, currencyByAccountId, findRate } = context;
   const accountCurrency = currencyByAccountId.get(transaction.accountId) ?? null;
 
@@ -72,9 +86,7 @@ function deriveColumns(transaction: TransactionFields, context: ConversionContex
 
   const base = convertTo(baseCurrency);
   const account = accountCurrency === baseCurrency ? base : convertTo(accountCurrency);
-  const totalSign = transaction.isRefund ? -1 : 1;
   const balanceSign = transaction.type === 'income' || transaction.isRefund ? 1 : -1;
-  const merchantKey = transaction.merchant && normalizeSearchText(transaction.merchant);
   return {
     base_currency: baseCurrency,
     base_amount: base && base.amount,
@@ -82,9 +94,16 @@ function deriveColumns(transaction: TransactionFields, context: ConversionContex
     rate_date: base && base.rateDate,
     rate_status: base?.isFinal && account?.isFinal ? 'final' : 'pending',
     account_amount: account && account.amount,
-    amount_minor: totalSign * toMinorUnits(transaction.amount),
-    base_amount_minor: base && totalSign * toMinorUnits(base.amount),
+    base_amount_minor: base && getTotalSign(transaction) * toMinorUnits(base.amount),
     account_delta_minor: account && balanceSign * toMinorUnits(account.amount),
+  };
+}
+
+function deriveColumns(transaction: TransactionFields, context: ConversionContext): DerivedColumns {
+  const merchantKey = transaction.merchant && normalizeSearchText(transaction.merchant);
+  return {
+    ...deriveConversionColumns(transaction, context),
+    amount_minor: getTotalSign(transaction) * toMinorUnits(transaction.amount),
     to_amount_minor: transaction.toAmount === null ? null : toMinorUnits(transaction.toAmount),
     merchant_key: merchantKey,
     search_text: `${merchantKey ?? ''}\n${normalizeSearchText(transaction.note ?? '')}`,
@@ -101,7 +120,7 @@ export async function deriveTransactionColumns(
 
 /**
  * Runs in the SQLite transaction that stores the profile, so no total can mix two base currencies.
- * The cleared rows are pending, and the rate refresh converts them again.
+ * The cleared rows are pending, and `convertPendingTransactions` converts them again.
  */
 export async function clearConversionsOfOtherBases(
   writer: SqlWriter,

@@ -1,13 +1,17 @@
 import type { Unsubscribe } from '../domain/emitter';
 import type { Translator } from '../i18n/translator';
+import { startPendingConversion } from './conversion';
 import { startJobQueue, startMediaCleanup } from './jobQueue';
 import { startEntitlementRefresh } from './plus';
+import { startRateRefresh } from './rates';
 import type { Session } from './session';
 
 /** Starts work that runs while the app shows a user's data, and returns the function to stop it. */
 export type BackgroundTask = (session: Session, translator: Translator) => Unsubscribe;
 
 const BACKGROUND_TASKS: readonly BackgroundTask[] = [
+  startPendingConversion,
+  startRateRefresh,
   startJobQueue,
   startMediaCleanup,
   startEntitlementRefresh,

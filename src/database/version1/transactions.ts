@@ -54,4 +54,6 @@ export const TRANSACTION_TABLES = [
     ON transactions (import_id) WHERE deleted = 0 AND import_id IS NOT NULL`,
   `CREATE INDEX transactions_pending
     ON transactions (date, id) WHERE deleted = 0 AND rate_status = 'pending'`,
+  `CREATE INDEX transactions_awaiting_base
+    ON transactions (base_currency) WHERE deleted = 0 AND base_currency IS NULL`,
 ];

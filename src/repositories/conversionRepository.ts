@@ -1,0 +1,109 @@
+/** Recomputes pending conversions. No sync column changes, so a recomputation is not an edit. */
+import type { SqlReader, SqlWriter } from '../database/Database';
+import type { RateKey } from '../domain/rates';
+import {
+  type ConversionColumns,
+  type ConversionInput,
+  deriveConversionColumns,
+  loadConversionContext,
+} from './transactionDerivation';
+
+export interface PendingCursor {
+  date: string;
+  id: string;
+}
+
+export interface RecomputationProgress {
+  convertedCount: number;
+  totalCount: number;
+}
+
+type PendingRow = Omit<ConversionInput, 'isRefund'> &
+  ConversionColumns & { id: string; isRefund: number };
+
+/** Sorts after every transaction. */
+export const FIRST_PENDING_CURSOR: PendingCursor = { date: '9999-99-99', id: '' };
+
+const CONVERSION_COLUMN_NAMES = [
+  'base_currency',
+  'base_amount',
+  'fx_rate',
+  'rate_date',
+  'rate_status',
+  'account_amount',
+  'base_amount_minor',
+  'account_delta_minor',
+] as const satisfies readonly (keyof ConversionColumns)[];
+
+const PENDING_ROWS = `transactions INDEXED BY transactions_pending
+  WHERE deleted = 0 AND rate_status = 'pending'`;
+
+/** Its parameter is a JSON array of rows: the values of `CONVERSION_COLUMN_NAMES`, then the id. */
+const UPDATE_CONVERSIONS = `UPDATE transactions
+  SET ${CONVERSION_COLUMN_NAMES.map((name, index) => `${name} = changed.value ->> ${index}`)}
+  FROM json_each(?) AS changed
+  WHERE transactions.id = changed.value ->> ${CONVERSION_COLUMN_NAMES.length}`;
+
+/**
+ * Converts up to `rowCount` pending transactions older than `cursor`, and writes only those whose
+ * values change. Returns the next cursor, or null after the last chunk.
+ */
+export async function convertPendingChunk(
+  writer: SqlWriter,
+  cursor: PendingCursor,
+  rowCount: number,
+): Promise<PendingCursor | null> {
+  const rows = await writer.query<PendingRow>(
+    `SELECT id, type, amount, currency, date, account_id AS accountId, is_refund AS isRefund,
+       charged_amount AS chargedAmount, manual_rate AS manualRate,
+       manual_rate_currency AS manualRateCurrency, ${CONVERSION_COLUMN_NAMES}
+     FROM ${PENDING_ROWS} AND (date, id) < (?, ?) ORDER BY date DESC, id DESC LIMIT ?`,
+    [cursor.date, cursor.id, rowCount],
+  );
+  const transactions = rows.map(row => ({ ...row, isRefund: row.isRefund === 1 }));
+  const context = await loadConversionContext(writer, transactions);
+  const changedRows = transactions.flatMap(transaction => {
+    const columns = deriveConversionColumns(transaction, context);
+    return CONVERSION_COLUMN_NAMES.some(name => columns[name] !== transaction[name])
+      ? [[...CONVERSION_COLUMN_NAMES.map(name => columns[name]), transaction.id]]
+      : [];
+  });
+  if (changedRows.length > 0) {
+    await writer.execute(UPDATE_CONVERSIONS, [JSON.stringify(changedRows)]);
+  }
+  const lastRow = rows[rowCount - 1];
+  return lastRow ? { date: lastRow.date, id: lastRow.id } : null;
+}
+
+/** Returns the currencies and dates that the pending transactions can depend on. */
+export function listPendingRateKeys(reader: SqlReader): Promise<RateKey[]> {
+  return reader.query<RateKey>(
+    `WITH pending AS MATERIALIZED (
+       SELECT DISTINCT date, currency, manual_rate_currency, account_id FROM ${PENDING_ROWS})
+     SELECT currency, date FROM pending
+     UNION SELECT manual_rate_currency, date FROM pending WHERE manual_rate_currency IS NOT NULL
+     UNION SELECT accounts.currency, date FROM pending JOIN accounts ON accounts.id = account_id
+     UNION SELECT base_currency, date FROM pending, profiles`,
+  );
+}
+
+export async function countTransactions(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ rowCount: number }>(
+    'SELECT count(*) AS rowCount FROM transactions WHERE deleted = 0',
+  );
+  return row?.rowCount ?? 0;
+}
+
+/** Returns null unless transactions await recomputation for the current base currency. */
+export async function findRecomputationProgress(
+  reader: SqlReader,
+): Promise<RecomputationProgress | null> {
+  const [row] = await reader.query<{ remainingCount: number }>(
+    'SELECT count(*) AS remainingCount FROM transactions WHERE deleted = 0 AND base_currency IS NULL',
+  );
+  if (!row?.remainingCount) {
+    return null;
+  }
+  const totalCount = await countTransactions(reader);
+  return { convertedCount: Math.max(0, totalCount - row.remainingCount), totalCount };
+}

@@ -1,0 +1,81 @@
+import { CURRENCIES } from '../domain/currencies';
+import { listDates } from '../domain/dates';
+import type { Unsubscribe } from '../domain/emitter';
+import {
+  fxRatesContract,
+  listRateKeys,
+  planRateRequests,
+  RATE_RETRY_INTERVAL_MS,
+} from '../domain/rateRequests';
+import { PIVOT_CURRENCY, type RateKey } from '../domain/rates';
+import { listPendingRateKeys } from '../repositories/conversionRepository';
+import { filterKeysToFetch, storeRateAttempts, storeRates } from '../repositories/rateRepository';
+import { fetchMarketData } from './marketData';
+import { getToday, type Session } from './session';
+import { startTriggeredTask } from './triggeredTask';
+
+const REFRESH_INTERVAL_MS = 5 * 60_000;
+
+/** A future date has no rate yet, so it is replaced by today, whose rate it uses meanwhile. */
+async function fetchMissingRates(session: Session, keys: readonly RateKey[]): Promise<void> {
+  const { database, platform } = session;
+  if (!platform.isOnline.getValue()) {
+    return;
+  }
+  const today = getToday(session);
+  const missingKeys = await filterKeysToFetch(
+    database,
+    keys
+      .filter(({ currency }) => currency !== PIVOT_CURRENCY)
+      .map(({ currency, date }) => ({ currency, date: date < today ? date : today })),
+    platform.clock.getTime(),
+  );
+  for (const request of planRateRequests(missingKeys)) {
+    const response = await fetchMarketData(session, fxRatesContract, request);
+    if (response === null) {
+      return;
+    }
+    const nowMs = platform.clock.getTime();
+    await database.transact(async writer => {
+      await storeRates(writer, response.rates);
+      await storeRateAttempts(writer, listRateKeys(request.currencies, listDates(request)), {
+        nowMs,
+        retryAtMs: nowMs + RATE_RETRY_INTERVAL_MS,
+      });
+    });
+  }
+}
+
+/**
+ * Fetches the rates of `currencies` on `dates` that are not final yet. Resolves without them when
+ * the device is offline or the request fails.
+ */
+export function ensureRates(
+  session: Session,
+  currencies: readonly string[],
+  dates: readonly string[],
+): Promise<void> {
+  return fetchMissingRates(session, listRateKeys(currencies, dates));
+}
+
+/** Fetches today's rate of every currency, for offline entry, and those of pending transactions. */
+export async function refreshRates(session: Session): Promise<void> {
+  if (session.platform.isOnline.getValue()) {
+    const allCurrencies = CURRENCIES.map(({ code }) => code);
+    await ensureRates(session, allCurrencies, [getToday(session)]);
+    await fetchMissingRates(session, await listPendingRateKeys(session.database));
+  }
+}
+
+export function startRateRefresh(session: Session): Unsubscribe {
+  return startTriggeredTask(
+    session,
+    {
+      tableNames: ['transactions', 'accounts'],
+      onForeground: true,
+      onOnline: true,
+      intervalMs: REFRESH_INTERVAL_MS,
+    },
+    () => refreshRates(session),
+  );
+}
