@@ -3,11 +3,13 @@ import { once } from 'node:events';
 import { HOST, PORTS, PROVIDERS_URL } from '../settings';
 import { handleAiRequest } from './ai/aiProvider';
 import { type ProviderHandler, sendJson } from './http';
+import { handleQuotesCall } from './quotes';
 import { handleRatesCall } from './rates';
 import { handleStoreRequest } from './stores';
 
 /** The handler of each provider, by the first segment of the request path. */
 const HANDLERS: Record<string, ProviderHandler> = {
+  quotes: handleQuotesCall,
   rates: handleRatesCall,
   ai: handleAiRequest,
   stores: handleStoreRequest,

@@ -5,4 +5,5 @@ initializeApp();
 export { accountStatus, deleteAccount } from './account';
 export { verifyPurchases } from './plus';
 
+export { quotes, symbolSearch } from './quotes';
 export { fxRates } from './rates';

@@ -18,6 +18,8 @@ export const FIELD_ERROR_CODES = [
   'tooLargeAfterConversion',
   'divisionByZero',
   'sameAccount',
+  'invalidSymbol',
+  'exceedsQuantity',
   'duplicateCategory',
   'invalidEmail',
   'passwordTooShort',

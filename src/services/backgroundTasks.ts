@@ -3,6 +3,7 @@ import type { Translator } from '../i18n/translator';
 import { startPendingConversion } from './conversion';
 import { startJobQueue, startMediaCleanup } from './jobQueue';
 import { startEntitlementRefresh } from './plus';
+import { startQuoteRefresh } from './quotes';
 import { startRateRefresh } from './rates';
 import type { Session } from './session';
 
@@ -10,6 +11,7 @@ import type { Session } from './session';
 export type BackgroundTask = (session: Session, translator: Translator) => Unsubscribe;
 
 const BACKGROUND_TASKS: readonly BackgroundTask[] = [
+  startQuoteRefresh,
   startPendingConversion,
   startRateRefresh,
   startJobQueue,

@@ -61,6 +61,8 @@ export const fieldErrors = {
   divisionByZero: 'You can’t divide by zero.',
   sameAccount: 'Choose two different accounts.',
   duplicateCategory: 'You already have this category. It may be archived.',
+  invalidSymbol: 'Use up to 20 letters and digits, without spaces, like AAPL or BRK.B.',
+  exceedsQuantity: 'That is more than you hold.',
   invalidEmail: 'Enter a valid email address.',
   passwordTooShort: 'Use at least 8 characters.',
   invalidInviteCode: 'An invite code has 8 letters and digits.',
