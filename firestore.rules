@@ -150,7 +150,7 @@ service cloud.firestore {
     }
 
     function isBill(fields) {
-      return fields.size() == 14
+      return fields.size() == 15
         && isName(fields.name)
         && fields.type in ['expense', 'income']
         && isDecimal(fields.amount)
@@ -162,6 +162,7 @@ service cloud.firestore {
         && fields.frequency in ['daily', 'weekly', 'monthly', 'yearly']
         && fields.interval is int
         && isDate(fields.first_due)
+        && fields.due_day is int
         && (fields.end_date == null || isDate(fields.end_date))
         && (fields.remind_days == null || fields.remind_days is int)
         && fields.active is bool;

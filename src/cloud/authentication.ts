@@ -75,3 +75,9 @@ export async function requestPasswordReset({ auth }: Cloud, email: string): Prom
 export function signOutOfCloud({ auth }: Cloud): Promise<void> {
   return signOut(auth);
 }
+
+/** Waits until Authentication has restored its session, and returns null when it has none. */
+export async function getAuthUserId({ auth }: Cloud): Promise<string | null> {
+  await auth.authStateReady();
+  return auth.currentUser?.uid ?? null;
+}

@@ -27,6 +27,21 @@ export async function appendChange(storage: UserStorage, entry: ChangeLogEntry):
   );
 }
 
+export function setChangeStatus(
+  storage: UserStorage,
+  entry: ChangeLogEntry,
+  syncStatus: 'pending' | 'failed',
+): Promise<void> {
+  return storage.write({ key: CHANGE_QUEUE_PREFIX + entry.id }, { ...entry, syncStatus });
+}
+
+export function removeChanges(
+  storage: UserStorage,
+  entries: readonly ChangeLogEntry[],
+): Promise<void> {
+  return storage.remove(entries.map(entry => CHANGE_QUEUE_PREFIX + entry.id));
+}
+
 /** Queues an entry for dirty records whose entry was lost in a crash after the SQLite commit. */
 export async function recoverChanges(
   reader: SqlReader,

@@ -39,6 +39,11 @@ export function defineRecordTable<Fields>(
   return { ...definition, columns: listColumns({ ...METADATA_SHAPE, ...definition.schema.shape }) };
 }
 
+/** Returns the fields of `table.schema`, without the id and the sync metadata. */
+export function getRecordFields(table: RecordTable, record: object): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(record).filter(([name]) => name in table.schema.shape));
+}
+
 /** `clauses` is the SQL after `FROM`; it must exclude deleted records itself. */
 export async function selectRecords<Fields>(
   reader: SqlReader,

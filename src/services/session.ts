@@ -11,6 +11,7 @@ import { findProfile } from '../repositories/profileRepository';
 import { PERSONAL_TABLES } from '../repositories/recordTables';
 import { createRecordWriter, type RecordWriter } from '../repositories/recordWriter';
 import { createUserStorage, type UserStorage } from '../repositories/userStorage';
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 
 /** What an entry point passes to the app. */
 export interface AppDependencies {
@@ -24,6 +25,8 @@ export interface Session extends AppDependencies, User {
   database: Database;
   storage: UserStorage;
   records: RecordWriter;
+  /** Makes no request until it is started or asked to sync. */
+  sync: SyncEngine;
 }
 
 /** Opens the local data of `user` without using the network. */
@@ -36,10 +39,12 @@ export async function openSession(dependencies: AppDependencies, user: User): Pr
   await recoverChanges(database, storage, PERSONAL_TABLES).catch(
     platform.crashReporter.reportError,
   );
-  return { ...dependencies, ...user, deviceId, database, storage, records };
+  const localSession = { ...dependencies, ...user, deviceId, database, storage, records };
+  return { ...localSession, sync: createSyncEngine(localSession) };
 }
 
 export function closeSession(session: Session): Promise<void> {
+  session.sync.stop();
   return session.database.close();
 }
 

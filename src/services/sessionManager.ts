@@ -1,6 +1,8 @@
 import { signOutOfCloud } from '../cloud/authentication';
 import { createObservable, type Observable } from '../domain/emitter';
 import { findSignedInUser, storeSignedInUser, type User } from '../repositories/deviceRepository';
+import { deleteCloudAccount } from './accountDeletion';
+import { wipeLocalData } from './localWipe';
 import { type AppDependencies, closeSession, openSession, type Session } from './session';
 
 export type SessionState =
@@ -17,6 +19,8 @@ export interface SessionManager {
   startSession(user: User): Promise<void>;
   /** Keeps the user's local data, with any unsent changes, for their next sign-in. */
   signOut(): Promise<void>;
+  /** Deletes the user in the cloud and on this phone. A failure in the cloud changes nothing here. */
+  deleteAccount(session: Session): Promise<void>;
 }
 
 export function createSessionManager(dependencies: AppDependencies): SessionManager {
@@ -46,6 +50,12 @@ export function createSessionManager(dependencies: AppDependencies): SessionMana
     }
   }
 
+  async function signOut(): Promise<void> {
+    await storeSignedInUser(platform.storage, null);
+    await signOutOfCloud(cloud);
+    await restoreSession();
+  }
+
   return {
     state,
     restoreSession,
@@ -53,10 +63,19 @@ export function createSessionManager(dependencies: AppDependencies): SessionMana
       await storeSignedInUser(platform.storage, user);
       await restoreSession();
     },
-    async signOut() {
-      await storeSignedInUser(platform.storage, null);
-      await signOutOfCloud(cloud);
-      await restoreSession();
+    signOut,
+    async deleteAccount(session) {
+      await deleteCloudAccount(session);
+      // The screens and their background tasks end first, so that none writes after the wipe.
+      state.setValue({ status: 'opening' });
+      await platform.clock.yieldToUi();
+      try {
+        await wipeLocalData(session);
+        await signOut();
+      } catch (error) {
+        platform.crashReporter.reportError(error);
+        state.setValue({ status: 'failed', error });
+      }
     },
   };
 }

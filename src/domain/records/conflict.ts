@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { MAX_NAME_LENGTH } from '../limits';
 import { ENTITY_NAMES } from './entities';
-import { idSchema, nameSchema, type StoredRecord, timestampSchema } from './fields';
+import { idSchema, type StoredRecord, timestampSchema } from './fields';
+
+export const deviceNameSchema = z.string().max(MAX_NAME_LENGTH);
 
 /** The JSON of a record's fields. The longest is a transaction whose note is all escapes. */
 const serializedFieldsSchema = z.string().max(20_000);
@@ -14,12 +17,35 @@ export const conflictSchema = z.object({
   losingFields: serializedFieldsSchema,
   losingDeleted: z.boolean(),
   losingUpdatedAt: timestampSchema,
-  losingDeviceName: nameSchema,
+  losingDeviceName: deviceNameSchema,
   winningFields: serializedFieldsSchema,
   winningDeleted: z.boolean(),
   winningUpdatedAt: timestampSchema,
-  winningDeviceName: nameSchema,
+  winningDeviceName: deviceNameSchema,
 });
 
 export type ConflictFields = z.infer<typeof conflictSchema>;
 export type Conflict = StoredRecord<ConflictFields>;
+
+function sortKeys(_key: string, value: unknown): unknown {
+  return value !== null && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([left], [right]) => (left < right ? -1 : 1)))
+    : value;
+}
+
+/** Returns JSON with sorted keys, so that equal values have equal text. */
+export function serializeValue(value: unknown): string {
+  return JSON.stringify(value, sortKeys);
+}
+
+/** What the user can change about a record. */
+export interface RecordContent {
+  fields: object;
+  deleted: boolean;
+}
+
+export function hasSameContent(left: RecordContent, right: RecordContent): boolean {
+  return (
+    left.deleted === right.deleted && serializeValue(left.fields) === serializeValue(right.fields)
+  );
+}

@@ -1,0 +1,51 @@
+/** Reads and updates the sync columns that every synced table has. */
+import type { SqlReader, SqlWriter } from '../database/Database';
+import type { StoredRecord } from '../domain/records/fields';
+import { type RecordTable, selectRecords } from './recordTable';
+import { JSON_LIST } from './sql';
+
+/** `deleted` selects only tombstones or only live records; undefined selects both. */
+export function selectDirtyRecords(
+  reader: SqlReader,
+  table: RecordTable,
+  { deleted, limit }: { deleted?: boolean; limit: number },
+): Promise<StoredRecord<object>[]> {
+  const condition = deleted === undefined ? '' : `AND +deleted = ${Number(deleted)}`;
+  return selectRecords(reader, table, `WHERE is_dirty = 1 ${condition} LIMIT ?`, [limit]);
+}
+
+/** A record that was edited after `pushedRecords` was read has another version and stays dirty. */
+export function markRecordsPushed(
+  writer: SqlWriter,
+  { tableName }: RecordTable,
+  pushedRecords: readonly { id: string; version: number }[],
+  sequence: number,
+): Promise<void> {
+  const versionById = Object.fromEntries(pushedRecords.map(({ id, version }) => [id, version]));
+  return writer.execute(
+    `UPDATE ${tableName} SET sequence = ?, is_dirty = version != pushed.value
+     FROM json_each(?) AS pushed WHERE ${tableName}.id = pushed.key`,
+    [sequence, JSON.stringify(versionById)],
+  );
+}
+
+/** An edit that was already synced has its history entry, so its row gives up its `change_id`. */
+export function markAllRecordsDirty(writer: SqlWriter, { tableName }: RecordTable): Promise<void> {
+  return writer.execute(
+    `UPDATE ${tableName} SET change_id = iif(is_dirty, change_id, NULL), is_dirty = 1, sequence = 0`,
+  );
+}
+
+/** Returns the `change_id` of every dirty record, and those of `recordIds` that are dirty. */
+export async function listDirtyKeys(
+  reader: SqlReader,
+  tableName: string,
+  recordIds: readonly string[],
+): Promise<string[]> {
+  const rows = await reader.query<{ key: string }>(
+    `SELECT DISTINCT change_id AS key FROM ${tableName} WHERE is_dirty = 1 AND change_id IS NOT NULL
+     UNION ALL SELECT id FROM ${tableName} WHERE id IN ${JSON_LIST} AND +is_dirty = 1`,
+    [JSON.stringify(recordIds)],
+  );
+  return rows.map(row => row.key);
+}

@@ -1,0 +1,67 @@
+/** The Firestore form of a record. firestore.rules validates the same fields. */
+import { z } from 'zod';
+import type { CloudDocument } from '../cloud/CloudStore';
+import { AppError } from '../domain/errors';
+import { deviceNameSchema } from '../domain/records/conflict';
+import { toCamelCase, toSnakeCase } from '../domain/records/fieldNames';
+import { idSchema, SCHEMA_VERSION, timestampSchema } from '../domain/records/fields';
+import type { PulledRecord, SyncStream } from './syncSource';
+
+const envelopeSchema = z.object({
+  id: idSchema,
+  entity: z.string(),
+  version: z.int(),
+  updatedAt: timestampSchema,
+  deviceId: idSchema,
+  deviceName: deviceNameSchema,
+  changeId: idSchema.nullable(),
+  deleted: z.boolean(),
+  sequence: z.int(),
+  fields: z.record(z.string(), z.unknown()),
+});
+
+function renameKeys(source: object, rename: (key: string) => string): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(source).map(([key, value]) => [rename(key), value]));
+}
+
+export function encodeDocument({ id, fields, ...envelope }: PulledRecord): CloudDocument {
+  return {
+    id,
+    data: {
+      ...renameKeys(envelope, toSnakeCase),
+      schema_version: SCHEMA_VERSION,
+      fields: renameKeys(fields, toSnakeCase),
+    },
+  };
+}
+
+export function hasNewerSchema({ data }: CloudDocument): boolean {
+  return Number(data.schema_version) > SCHEMA_VERSION;
+}
+
+/** The message names the fields and never their values, because it goes to the crash reporter. */
+function createInvalidRecordError(id: string, fieldNames: readonly string[]): AppError {
+  return new AppError('invalidInput', `Pulled record ${id} has invalid ${fieldNames.join(', ')}`);
+}
+
+function parseFields<Result>(id: string, schema: z.ZodType<Result>, fields: object): Result {
+  const result = schema.safeParse(renameKeys(fields, toCamelCase));
+  if (!result.success) {
+    const fieldNames = result.error.issues.map(issue => String(issue.path[0] ?? 'fields'));
+    throw createInvalidRecordError(id, fieldNames);
+  }
+  return result.data;
+}
+
+/** Throws for a document that is not a valid record of one of `schemaByEntity`. */
+export function decodeDocument(
+  { id, data }: CloudDocument,
+  schemaByEntity: SyncStream['schemaByEntity'],
+): PulledRecord {
+  const envelope = parseFields(id, envelopeSchema, { ...data, id });
+  const schema = schemaByEntity[envelope.entity];
+  if (!schema) {
+    throw createInvalidRecordError(id, ['entity']);
+  }
+  return { ...envelope, fields: parseFields(id, schema, envelope.fields) };
+}
