@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { AppContext } from './hooks/appContext';
-import { createTranslator, resolveLanguage } from './i18n/translator';
+import { useDeviceTranslator } from './hooks/useDeviceTranslator';
 import { TranslatorProvider } from './i18n/TranslatorProvider';
 import { SessionSwitch } from './navigation/SessionSwitch';
 import type { AppDependencies } from './services/session';
@@ -16,10 +16,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
     () => ({ ...dependencies, sessionManager: createSessionManager(dependencies) }),
     [dependencies],
   );
-  const translator = useMemo(() => {
-    const locale = device.getLocale();
-    return createTranslator(resolveLanguage(locale.languageTags), locale);
-  }, [device]);
+  const translator = useDeviceTranslator(device, null);
 
   return (
     <GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { CaptureControls } from './standIns/captureDevices';
 import { isOnline } from './standIns/connectivity';
 import { ShareSheetControls } from './standIns/fileSharer';
 import { NotifierControls } from './standIns/notifier';
+import { AppLockControls } from './standIns/appLock';
 
 /** The state of the simulated phone. It is rendered beside the frame, never inside the app. */
 export function ControlPanel() {
@@ -12,6 +13,7 @@ export function ControlPanel() {
       <ControlGroup title="Network">
         <Toggle label="Online" setting={isOnline} />
       </ControlGroup>
+      <AppLockControls />
       <NotifierControls />
       <ShareSheetControls />
       <BillingControls />

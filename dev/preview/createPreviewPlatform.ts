@@ -1,7 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { systemClock } from '../../src/platform/Clock';
-import type { AppStatus, Platform } from '../../src/platform/Platform';
-import { createObservable } from '../../src/domain/emitter';
+import type { Platform } from '../../src/platform/Platform';
 import { consoleCrashReporter, emulatorGoogleAuthorizer } from '../vendorStandIns';
 import { billing } from './standIns/billing';
 import { audioRecorder, permissions, photoPicker } from './standIns/captureDevices';
@@ -13,8 +12,7 @@ import { filePicker } from './standIns/filePicker';
 import { fileSharer } from './standIns/fileSharer';
 import { notifier } from './standIns/notifier';
 import { keychain, mediaStore } from './standIns/privateStores';
-
-export const appStatus = createObservable<AppStatus>('active');
+import { appStatus, biometrics } from './standIns/appLock';
 
 export function createPreviewPlatform(): Platform {
   blockRequestsWhileOffline();
@@ -23,6 +21,7 @@ export function createPreviewPlatform(): Platform {
     appSwitcher: { setContentHidden: () => {} },
     audioRecorder,
     billing,
+    biometrics,
     clock: systemClock,
     crashReporter: consoleCrashReporter,
     databaseFiles,

@@ -4,6 +4,7 @@ import { App } from '../../src/App';
 import { createEmulatorCloud } from '../emulatorCloud';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewPlatform } from './createPreviewPlatform';
+import { withDemoData } from '../demo/withDemoData';
 
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
@@ -14,7 +15,7 @@ function getElement(id: string): HTMLElement {
 }
 
 const cloud = createEmulatorCloud(browserLocalPersistence);
-const dependencies = { cloud, platform: createPreviewPlatform() };
+const dependencies = withDemoData({ cloud, platform: createPreviewPlatform() });
 
 createRoot(getElement('phone')).render(<App dependencies={dependencies} />);
 createRoot(getElement('controls')).render(<ControlPanel />);

@@ -7,3 +7,4 @@ export { verifyPurchases } from './plus';
 
 export { quotes, symbolSearch } from './quotes';
 export { fxRates } from './rates';
+export { usageStats } from './usage';

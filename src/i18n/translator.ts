@@ -3,10 +3,9 @@ import 'intl-pluralrules';
 import { createInstance, type i18n as I18nInstance, type TFunction } from 'i18next';
 import { en } from './en';
 import { createFormatter, type Formatter, type NumberSeparators } from './formatter';
+import type { Language } from './languages';
 
-const TRANSLATIONS = { en };
-
-export type Language = keyof typeof TRANSLATIONS;
+const TRANSLATIONS: Record<Language, typeof en> = { en, de: en, es: en, ja: en, zh: en };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,15 +19,6 @@ export interface Translator {
   i18n: I18nInstance;
   t: TFunction;
   formatter: Formatter;
-}
-
-function isLanguage(code: string | undefined): code is Language {
-  return code !== undefined && code in TRANSLATIONS;
-}
-
-/** Returns the first supported language of the BCP 47 `languageTags`, or English. */
-export function resolveLanguage(languageTags: readonly string[]): Language {
-  return languageTags.map(tag => tag.split('-')[0]).find(isLanguage) ?? 'en';
 }
 
 export function createTranslator(

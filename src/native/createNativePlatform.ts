@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { systemClock } from '../platform/Clock';
 import type { Platform } from '../platform/Platform';
 import { audioRecorder } from './audioRecorder';
+import { biometrics } from './biometrics';
 import { databaseFiles } from './databaseFiles';
 import { datePicker } from './datePicker';
 import { device } from './device';
@@ -26,6 +27,7 @@ export function createNativePlatform(vendorServices: VendorServices): Platform {
       setContentHidden: isHidden => NativePrivacy.setAppSwitcherContentHidden(isHidden),
     },
     audioRecorder,
+    biometrics,
     clock: systemClock,
     databaseFiles,
     datePicker,

@@ -24,6 +24,7 @@ export type TabStackRoutes = {
   Export: undefined;
   SyncHistory: undefined;
   Settings: undefined;
+  SecurityAndPrivacy: undefined;
 };
 
 export type TabRoutes = Record<

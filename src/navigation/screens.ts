@@ -17,6 +17,7 @@ export const TAB_STACK_SCREENS = {
   LedgerDetail: lazy(() => import('../screens/Ledgers/LedgerDetailScreen')),
   Export: lazy(() => import('../screens/Export/ExportScreen')),
   SyncHistory: lazy(() => import('../screens/Sync/SyncHistoryScreen')),
+  SecurityAndPrivacy: lazy(() => import('../screens/Settings/SecurityAndPrivacyScreen')),
   Settings: lazy(() => import('../screens/Settings/SettingsScreen')),
 };
 

@@ -2,6 +2,7 @@ import type { Observable } from '../domain/emitter';
 import type { AppSwitcher } from './AppSwitcher';
 import type { AudioRecorder } from './AudioRecorder';
 import type { Billing } from './Billing';
+import type { Biometrics } from './Biometrics';
 import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
 import type { DatePicker } from './DatePicker';
@@ -26,6 +27,7 @@ export interface Platform {
   appSwitcher: AppSwitcher;
   audioRecorder: AudioRecorder;
   billing: Billing;
+  biometrics: Biometrics;
   clock: Clock;
   crashReporter: CrashReporter;
   databaseFiles: SqlDatabaseFiles;

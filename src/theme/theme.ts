@@ -21,6 +21,7 @@ const LIGHT_COLORS = {
   inversePrimary: '#a5b4fc',
   backdrop: '#0b0d1273',
   pressed: '#11182714',
+  shadow: '#11182740',
   switchThumb: '#ffffff',
 };
 
@@ -43,6 +44,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   inversePrimary: '#4338ca',
   backdrop: '#000000a6',
   pressed: '#f3f4f61a',
+  shadow: '#00000080',
   switchThumb: '#ffffff',
 };
 

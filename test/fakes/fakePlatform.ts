@@ -16,6 +16,7 @@ import { createFakeFileSharer } from './fakeFileSharer';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
+import type { AuthenticationResult } from '../../src/platform/Biometrics';
 
 export const TEST_LOCALE: DeviceLocale = {
   languageTags: ['en-SG'],
@@ -37,6 +38,7 @@ export function createFakePlatform(today = '2024-07-10') {
     appSwitcher: { isContentHidden, setContentHidden: isContentHidden.setValue },
     audioRecorder: createFakeAudioRecorder(),
     billing: createFakeBilling(),
+    biometrics: { authenticate: async (): Promise<AuthenticationResult> => 'succeeded' },
     clock: createFakeClock(new Date(`${today}T12:00:00`)),
     crashReporter: {
       reportedErrors,

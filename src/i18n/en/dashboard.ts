@@ -1,1 +1,16 @@
-export const dashboard = {};
+export const dashboard = {
+  savedThisMonth: 'Saved this month',
+  saved: 'Saved',
+  overspent: 'Spent more than earned',
+  income: 'Income',
+  expenses: 'Expenses',
+  savingsRate: 'Savings rate',
+  spendingByCategory: 'Spending by category',
+  reports: 'Reports',
+  addMenu: 'Add a transaction',
+  entryMethods: {
+    manual: { title: 'Manual', hint: 'Type the amount' },
+    voice: { title: 'Voice', hint: 'Say what you spent' },
+    scan: { title: 'Scan', hint: 'Photograph a receipt' },
+  },
+};
