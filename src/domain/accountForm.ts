@@ -1,9 +1,25 @@
 import { z } from 'zod';
-import { nameInput, parseTypedAmount, unwrapField } from './formInputs';
+import { nameInput, type ParseResult, parseTypedAmount, unwrapField } from './formInputs';
 import { negateAmount } from './money';
-import { ACCOUNT_KINDS } from './records/account';
+import { ACCOUNT_KINDS, type AccountFields, type AccountKind } from './records/account';
 
-/** For a credit card `balance` is what is owed, so it is stored negated. Empty means zero. */
+type BalanceFormat = Pick<AccountFields, 'kind' | 'currency'>;
+
+/** Converts between a stored balance and a typed one, which for a credit card is what is owed. */
+export function applyBalanceSign(amount: string, kind: AccountKind): string {
+  return kind === 'credit_card' ? negateAmount(amount) : amount;
+}
+
+function parseTypedBalance(
+  text: string,
+  { kind, currency }: BalanceFormat,
+  decimalSeparator: string,
+): ParseResult {
+  const result = parseTypedAmount(text, currency, decimalSeparator, 'any');
+  return result.error ? result : { value: applyBalanceSign(result.value, kind) };
+}
+
+/** An empty `balance` is zero. */
 export function createAccountFormSchema(decimalSeparator: string) {
   return z
     .object({
@@ -13,21 +29,18 @@ export function createAccountFormSchema(decimalSeparator: string) {
       balance: z.string(),
     })
     .transform(({ balance, ...account }, context) => {
-      const result = parseTypedAmount(
-        balance.trim() || '0',
-        account.currency,
-        decimalSeparator,
-        'any',
-      );
-      if (result.error) {
-        unwrapField(result, 'balance', context);
-        return z.NEVER;
-      }
-      const openingBalance =
-        account.kind === 'credit_card' ? negateAmount(result.value) : result.value;
-      return { ...account, openingBalance };
+      const result = parseTypedBalance(balance.trim() || '0', account, decimalSeparator);
+      return { ...account, openingBalance: unwrapField(result, 'balance', context) };
     });
 }
 
 export type AccountFormValues = z.input<ReturnType<typeof createAccountFormSchema>>;
 export type AccountFormOutput = z.output<ReturnType<typeof createAccountFormSchema>>;
+
+export function createAdjustmentFormSchema(account: BalanceFormat, decimalSeparator: string) {
+  return z.object({ balance: z.string() }).transform(({ balance }, context) => ({
+    balance: unwrapField(parseTypedBalance(balance, account, decimalSeparator), 'balance', context),
+  }));
+}
+
+export const groupFormSchema = z.object({ name: nameInput });

@@ -1,4 +1,8 @@
-import type { Money } from './money';
+import { removeDuplicates } from './collections';
+import { addDaysToDate, addMonthsToDate } from './dates';
+import { getAmountSign, type Money, sumAmounts } from './money';
+import { convertMoney, type RateLookup } from './rates';
+import type { Account } from './records/account';
 
 /** The opening balance plus the transactions, in the account's currency. */
 export interface AccountBalance extends Money {
@@ -10,4 +14,101 @@ export interface AccountBalance extends Money {
 export interface BalancePoint {
   date: string;
   amount: string;
+}
+
+export interface ConvertedSum {
+  amount: string;
+  /** The currencies of the amounts that `amount` leaves out because a rate is missing. */
+  omittedCurrencies: string[];
+}
+
+export interface AccountValue {
+  account: Account;
+  balance: AccountBalance;
+  /** In the account's currency; null for an account without holdings. */
+  holdings: ConvertedSum | null;
+  /** The balance and the holdings, in the account's currency. */
+  total: ConvertedSum;
+  /** The balance and the holdings, in the base currency. */
+  baseTotal: ConvertedSum;
+}
+
+/** What values an account besides its balance. Rates are those of `today`. */
+export interface Valuation {
+  baseCurrency: string;
+  today: string;
+  findRate: RateLookup;
+  holdingValuesByAccountId: ReadonlyMap<string, readonly Money[]>;
+}
+
+function mergeSums(sums: readonly ConvertedSum[], currency: string): ConvertedSum {
+  return {
+    amount: sumAmounts(
+      sums.map(sum => sum.amount),
+      currency,
+    ),
+    omittedCurrencies: removeDuplicates(sums.flatMap(sum => sum.omittedCurrencies)),
+  };
+}
+
+/** A zero amount needs no rate. */
+function sumConverted(
+  values: readonly Money[],
+  currency: string,
+  { today, findRate }: Valuation,
+): ConvertedSum {
+  const sums = values
+    .filter(value => getAmountSign(value.amount) !== 0)
+    .map(value => {
+      const conversion = convertMoney(value, currency, today, findRate);
+      return conversion
+        ? { amount: conversion.amount, omittedCurrencies: [] }
+        : { amount: '0', omittedCurrencies: [value.currency] };
+    });
+  return mergeSums(sums, currency);
+}
+
+export function computeAccountValue(
+  account: Account,
+  balance: AccountBalance,
+  valuation: Valuation,
+): AccountValue {
+  const holdingValues = valuation.holdingValuesByAccountId.get(account.id);
+  const values = [balance, ...(holdingValues ?? [])];
+  return {
+    account,
+    balance,
+    holdings: holdingValues ? sumConverted(holdingValues, account.currency, valuation) : null,
+    total: sumConverted(values, account.currency, valuation),
+    baseTotal: sumConverted(values, valuation.baseCurrency, valuation),
+  };
+}
+
+/** Returns the net worth of `values`, or the subtotal of a group. */
+export function sumAccountValues(
+  values: readonly AccountValue[],
+  baseCurrency: string,
+): ConvertedSum {
+  return mergeSums(
+    values.map(value => value.baseTotal),
+    baseCurrency,
+  );
+}
+
+export const TREND_SPANS = ['threeMonths', 'oneYear', 'fiveYears'] as const;
+export type TrendSpan = (typeof TREND_SPANS)[number];
+
+const TREND_STEP_COUNT = 12;
+
+const ADD_TREND_STEPS: Record<TrendSpan, (date: string, stepCount: number) => string> = {
+  threeMonths: (date, stepCount) => addDaysToDate(date, 7 * stepCount),
+  oneYear: addMonthsToDate,
+  fiveYears: (date, stepCount) => addMonthsToDate(date, 5 * stepCount),
+};
+
+/** Returns 13 evenly spaced dates that end on `today`, oldest first. */
+export function listTrendDates(span: TrendSpan, today: string): string[] {
+  return Array.from({ length: TREND_STEP_COUNT + 1 }, (_, stepIndex) =>
+    ADD_TREND_STEPS[span](today, stepIndex - TREND_STEP_COUNT),
+  );
 }

@@ -14,6 +14,7 @@ export type TabStackRoutes = {
 
   FilteredTransactions: { title: string; filter: TransactionFilter };
   AccountDetail: { accountId: string };
+  AccountOrder: undefined;
   Categories: undefined;
   Reports: undefined;
   Budgets: undefined;

@@ -8,6 +8,7 @@ export const TAB_STACK_SCREENS = {
   More: lazy(() => import('../screens/More/MoreScreen')),
   FilteredTransactions: lazy(() => import('../screens/Transactions/FilteredTransactionsScreen')),
   AccountDetail: lazy(() => import('../screens/Accounts/AccountDetailScreen')),
+  AccountOrder: lazy(() => import('../screens/Accounts/AccountOrderScreen')),
   Categories: lazy(() => import('../screens/Categories/CategoriesScreen')),
   Reports: lazy(() => import('../screens/Reports/ReportsScreen')),
   Budgets: lazy(() => import('../screens/Budgets/BudgetsScreen')),

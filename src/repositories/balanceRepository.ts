@@ -15,7 +15,8 @@ async function selectBalances(
   const month = getMonth(date);
   const rows = await reader.query<AccountBalance>(
     `WITH selected AS MATERIALIZED (
-       SELECT id, currency, CAST(replace(opening_balance, '.', '') AS INTEGER) AS opening_minor
+       SELECT id, currency, sort,
+         CAST(replace(opening_balance, '.', '') AS INTEGER) AS opening_minor
        FROM accounts WHERE deleted = 0 AND id = ifnull(?, id)
      )
      SELECT id AS accountId, currency,
@@ -38,7 +39,7 @@ async function selectBalances(
          AND to_account_id IS NOT NULL
        GROUP BY to_account_id
      ) ON account_id = id
-     GROUP BY id`,
+     GROUP BY id ORDER BY sort, id`,
     [accountId ?? null, month, `${month}-01`, date, `${month}-01`, date],
   );
   return rows.map(row => ({ ...row, amount: fromMinorUnits(row.amount, row.currency) }));

@@ -6,21 +6,24 @@ import { FieldFrame } from '../../components/FieldFrame';
 import { FormTextField } from '../../components/TextField';
 import type { AccountFormOutput, AccountFormValues } from '../../domain/accountForm';
 import { ACCOUNT_KINDS } from '../../domain/records/account';
+import { BalanceField } from './BalanceField';
 import { CurrencyField } from './CurrencyPicker';
 
-/** The fields of a new account, in Onboarding and in the account editor. */
-export function AccountFormFields({
-  control,
-}: {
+interface AccountFormFieldsProps {
   control: Control<AccountFormValues, unknown, AccountFormOutput>;
-}) {
+  /** Disables the currency and hides the balance. */
+  isExistingAccount?: boolean;
+}
+
+/** The fields of an account, in Onboarding and in the account editor. */
+export function AccountFormFields({ control, isExistingAccount }: AccountFormFieldsProps) {
   const { t } = useTranslation();
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: currency } = useController({ control, name: 'currency' });
   return (
     <>
-      <FormTextField control={control} name="name" label={t('auth.onboarding.accountName')} />
-      <FieldFrame label={t('auth.onboarding.accountKind')}>
+      <FormTextField control={control} name="name" label={t('accounts.form.name')} />
+      <FieldFrame label={t('accounts.form.kind')}>
         <ChipGroup>
           {ACCOUNT_KINDS.map(option => (
             <Chip
@@ -34,19 +37,20 @@ export function AccountFormFields({
           ))}
         </ChipGroup>
       </FieldFrame>
-      <CurrencyField currency={currency.value} onSelect={currency.onChange} />
-      <FormTextField
-        control={control}
-        name="balance"
-        label={
-          kind.value === 'credit_card'
-            ? t('auth.onboarding.amountOwed')
-            : t('auth.onboarding.balance')
-        }
-        prefix={currency.value}
-        placeholder="0"
-        inputMode="decimal"
+      <CurrencyField
+        currency={currency.value}
+        hint={t('accounts.form.currencyHint')}
+        isDisabled={isExistingAccount}
+        onSelect={currency.onChange}
       />
+      {!isExistingAccount && (
+        <BalanceField
+          control={control}
+          name="balance"
+          kind={kind.value}
+          currency={currency.value}
+        />
+      )}
     </>
   );
 }

@@ -18,7 +18,7 @@ interface OptionGridProps<Value> {
   accent: AccentColor;
   getOptionLabel(option: Value): string;
   renderOption(option: Value): ReactNode;
-  onSelect(option: Value): void;
+  onSelect(option: NoInfer<Value>): void;
 }
 
 function OptionGrid<Value extends string>(props: OptionGridProps<Value>) {

@@ -70,7 +70,7 @@ function BreakdownCard(input: BreakdownInput) {
       )}
       {(isCollapsed ? rows.slice(0, COLLAPSED_ROW_COUNT) : rows).map(row => (
         <TotalRow
-          key={row.categoryId}
+          key={row.categoryId ?? 'uncategorized'}
           total={row}
           title={row.title}
           appearance={row.appearance}

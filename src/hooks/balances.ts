@@ -1,0 +1,46 @@
+import { addDaysToDate } from '../domain/dates';
+import { listTrendDates, type TrendSpan } from '../domain/netWorth';
+import { getBalanceSeries } from '../repositories/balanceRepository';
+import { getAccountOverview, getNetWorthTrend } from '../services/netWorth';
+import { useRateFetch } from './rates';
+import { useLocalQuery } from './useLocalQuery';
+import { useToday } from './useToday';
+
+const SERIES_DAY_COUNT = 90;
+const BALANCE_TABLE_NAMES = ['accounts', 'transactions'];
+const VALUE_TABLE_NAMES = [...BALANCE_TABLE_NAMES, 'profiles', 'fx_rates', 'holdings', 'quotes'];
+
+/** Answers from the rate cache at once, and again when today's rates have been fetched. */
+export function useAccountOverview() {
+  const today = useToday();
+  const query = useLocalQuery({
+    queryKey: ['accountOverview', today],
+    tableNames: VALUE_TABLE_NAMES,
+    load: getAccountOverview,
+    keepsPreviousData: true,
+  });
+  const currencies = query.data?.currencies ?? [];
+  useRateFetch(currencies.length > 1 ? currencies : [], [today]);
+  return query;
+}
+
+export function useNetWorthTrend(span: TrendSpan) {
+  const today = useToday();
+  return useLocalQuery({
+    queryKey: ['netWorthTrend', span, today],
+    tableNames: VALUE_TABLE_NAMES,
+    load: session => getNetWorthTrend(session, listTrendDates(span, today)),
+    keepsPreviousData: true,
+  });
+}
+
+/** The balance, without holdings, on each of the 90 days that end today. */
+export function useBalanceSeries(accountId: string) {
+  const endDate = useToday();
+  const startDate = addDaysToDate(endDate, 1 - SERIES_DAY_COUNT);
+  return useLocalQuery({
+    queryKey: ['balanceSeries', accountId, endDate],
+    tableNames: BALANCE_TABLE_NAMES,
+    load: ({ database }) => getBalanceSeries(database, accountId, { startDate, endDate }),
+  });
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ACCOUNT_APPEARANCES } from '../../../components/appearance';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useErrorToast } from '../../../components/ToastProvider';
+import {
+  type AccountSection,
+  toAccountPositions,
+  toLayoutItems,
+} from '../../../domain/accountLayout';
+import { useSaveAccountPositions } from '../../../hooks/accounts';
+import { useStyles } from './AccountOrderList.styles';
+import { ReorderableList } from './ReorderableList';
+
+function GroupHeading({ name }: { name: string }) {
+  return (
+    <View style={useStyles().heading}>
+      <Text role="heading" variant="label" color="muted" numberOfLines={1}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+export function AccountOrderList({ sections }: { sections: readonly AccountSection[] }) {
+  const { t } = useTranslation();
+  const showError = useErrorToast();
+  const saving = useSaveAccountPositions();
+  if (sections.every(section => section.accounts.length === 0)) {
+    return <EmptyState icon="wallet-outline" message={t('accounts.empty')} />;
+  }
+  return (
+    <ReorderableList
+      items={toLayoutItems(sections)}
+      getName={item => (item.account ?? item.group).name}
+      renderRow={({ group, account }, handle) =>
+        group ? (
+          <GroupHeading name={group.name} />
+        ) : (
+          <Card>
+            <ListRow
+              title={account.name}
+              subtitle={`${t(`common.accountKinds.${account.kind}`)} · ${account.currency}`}
+              appearance={ACCOUNT_APPEARANCES[account.kind]}
+              trailing={handle}
+            />
+          </Card>
+        )
+      }
+      onReorder={items => saving.mutateAsync(toAccountPositions(items)).catch(showError)}
+    >
+      <Text variant="detail" color="muted">
+        {t('accounts.order.accountsHint')}
+      </Text>
+      {sections.length > 1 && <GroupHeading name={t('accounts.noGroup')} />}
+    </ReorderableList>
+  );
+}

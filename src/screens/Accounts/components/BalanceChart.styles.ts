@@ -1,0 +1,14 @@
+import { createStyles } from '../../../theme/createStyles';
+
+const SKELETON_HEIGHT = 142;
+
+export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  skeleton: { height: SKELETON_HEIGHT, borderRadius: radius.md, backgroundColor: colors.fill },
+  captionLine: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  caption: { flex: 1 },
+}));
