@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 initializeApp();
 
 export { accountStatus, deleteAccount } from './account';
+export { advisor, parseReceipt, parseVoice } from './ai';
 export { verifyPurchases } from './plus';
 
 export { quotes, symbolSearch } from './quotes';

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DraftCapture } from '../domain/ai/pendingJob';
 import type { CategoryKind } from '../domain/records/category';
 import type { TransactionDraft } from '../domain/transactionDraft';
 import type { TransactionFilter } from '../domain/transactionFilter';
@@ -26,6 +27,7 @@ export type TabStackRoutes = {
   SyncHistory: undefined;
   Settings: undefined;
   SecurityAndPrivacy: undefined;
+  Review: undefined;
 };
 
 export type TabRoutes = Record<
@@ -35,9 +37,14 @@ export type TabRoutes = Record<
 
 /** Screens that cover the tab bar. */
 export type ModalRoutes = {
-  TransactionEditor: { transactionId?: string; draft?: TransactionDraft } | undefined;
+  TransactionEditor:
+    | { transactionId?: string; draft?: TransactionDraft; capture?: DraftCapture }
+    | undefined;
   CategoryEditor: { categoryId?: string; kind?: CategoryKind; parentId?: string };
   AccountEditor: { accountId?: string } | undefined;
+  VoiceEntry: undefined;
+  ReceiptScan: undefined;
+  ReceiptPhoto: { receiptFile: string };
   Advisor: undefined;
   Import: undefined;
   Paywall: undefined;

@@ -20,12 +20,16 @@ export const TAB_STACK_SCREENS = {
   SyncHistory: lazy(() => import('../screens/Sync/SyncHistoryScreen')),
   SecurityAndPrivacy: lazy(() => import('../screens/Settings/SecurityAndPrivacyScreen')),
   Settings: lazy(() => import('../screens/Settings/SettingsScreen')),
+  Review: lazy(() => import('../screens/Capture/ReviewScreen')),
 };
 
 export const MODAL_SCREENS = {
   TransactionEditor: lazy(() => import('../screens/TransactionEditor/TransactionEditorScreen')),
   CategoryEditor: lazy(() => import('../screens/Categories/CategoryEditorScreen')),
   AccountEditor: lazy(() => import('../screens/Accounts/AccountEditorScreen')),
+  VoiceEntry: lazy(() => import('../screens/Capture/VoiceEntryScreen')),
+  ReceiptScan: lazy(() => import('../screens/Capture/ReceiptScanScreen')),
+  ReceiptPhoto: lazy(() => import('../screens/Capture/ReceiptPhotoScreen')),
   Advisor: lazy(() => import('../screens/Advisor/AdvisorScreen')),
   Import: lazy(() => import('../screens/Import/ImportScreen')),
   Paywall: lazy(() => import('../screens/Plus/PaywallScreen')),

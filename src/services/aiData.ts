@@ -1,7 +1,6 @@
 /** The AI data that is kept outside the database, per user: media files and the user's own key. */
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { AppError } from '../domain/errors';
-import type { Platform } from '../platform/Platform';
 import type { Session } from './session';
 
 /** `receiptFile` can come from another ledger member, so a name must not hold a directory. */
@@ -49,10 +48,7 @@ export function removeMedia({ platform, userId }: Session, fileName: string): Pr
   return platform.mediaStore.remove(`${userId}/${fileName}`);
 }
 
-export async function removeAiData(
-  { keychain, mediaStore }: Platform,
-  userId: string,
-): Promise<void> {
-  await keychain.removeSecret(getOwnKeyName(userId));
-  await mediaStore.remove(userId);
+export async function removeAiData(session: Session): Promise<void> {
+  await storeOwnKey(session, null);
+  await session.platform.mediaStore.remove(session.userId);
 }

@@ -14,5 +14,6 @@ function deleteUserDocument(collectionName: string): DeletionStep {
 
 export const DELETION_STEPS: readonly DeletionStep[] = [
   deleteUserDocument('users'),
+  deleteUserDocument('ai_usage'),
   deleteUserPurchases,
 ];

@@ -28,6 +28,7 @@ const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
   'unknown',
   'timeout',
   'providerUnavailable',
+  'storeUnavailable',
   'aiIncomplete',
   'aiUnreadable',
 ];

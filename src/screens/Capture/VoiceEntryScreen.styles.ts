@@ -1,0 +1,5 @@
+import { createStyles } from '../../theme/createStyles';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+}));

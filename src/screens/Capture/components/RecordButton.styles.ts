@@ -1,0 +1,17 @@
+import { createStyles } from '../../../theme/createStyles';
+
+const BUTTON_SIZE = 92;
+
+export const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  container: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xxl },
+  halo: { padding: spacing.lg, borderRadius: radius.full },
+  activeHalo: { backgroundColor: colors.primaryContainer },
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+  },
+}));
