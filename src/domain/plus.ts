@@ -15,7 +15,7 @@ export type Store = (typeof STORES)[number];
 
 const storePurchaseSchema = z.object({
   store: z.enum(STORES),
-  /** StoreKit's transaction id or Google Play's purchase token. It is used as a URL path segment. */
+  /** StoreKit's original transaction id or Google Play's purchase token; a URL path segment. */
   token: z.string().regex(/^[\w-][\w.-]{0,2047}$/),
 });
 export type StorePurchase = z.infer<typeof storePurchaseSchema>;

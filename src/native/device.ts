@@ -7,16 +7,9 @@ import {
 } from 'react-native-localize';
 import type { Device } from '../platform/Device';
 
-/** React Native exposes the model on Android and only the device family on iOS. */
-function getDeviceName(): string {
-  if (Platform.OS === 'android') {
-    return Platform.constants.Model;
-  }
-  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
-}
-
 export const device: Device = {
-  name: getDeviceName(),
+  // React Native does not expose the model on iOS.
+  name: Platform.OS === 'android' ? Platform.constants.Model : 'iPhone',
   getLocale: () => ({
     languageTags: getLocales().map(locale => locale.languageTag),
     region: getCountry(),

@@ -16,7 +16,7 @@ export interface Billing {
   purchase(productId: string, accountToken: string): Promise<PurchaseOutcome>;
   /** Like `getEntitlements`, but can prompt for the store account's credentials. */
   restore(): Promise<StorePurchase[]>;
-  /** Tells the store that the server has recorded `purchase`. */
+  /** Tells the store that the server has checked `purchase`. */
   finishPurchase(purchase: StorePurchase): Promise<void>;
   /** Reports a purchase that was completed, renewed or revoked outside `purchase`. */
   onChange(listener: (purchase: StorePurchase) => void): Unsubscribe;

@@ -57,9 +57,7 @@ async function verifyPurchases({ cloud, platform, storage }: Session, purchases:
     ...response.entitlement,
     verifiedAt: platform.clock.getTime(),
   });
-  if (response.refusal === null) {
-    await Promise.all(purchases.map(purchase => platform.billing.finishPurchase(purchase)));
-  }
+  await Promise.all(purchases.map(purchase => platform.billing.finishPurchase(purchase)));
   return response;
 }
 

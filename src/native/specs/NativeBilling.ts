@@ -7,7 +7,7 @@ export type NativePurchaseResult = {
   token?: string;
 };
 
-/** A token is a StoreKit transaction id or a Google Play purchase token. */
+/** A token is a StoreKit original transaction id or a Google Play purchase token. */
 export interface Spec extends TurboModule {
   getPrice(productId: string): Promise<string>;
   getPurchaseTokens(): Promise<string[]>;
