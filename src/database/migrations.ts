@@ -4,6 +4,7 @@ import { BILL_TABLES } from './version1/bills';
 import { BUDGET_TABLES } from './version1/budgets';
 import { CATEGORY_TABLES } from './version1/categories';
 import { HOLDING_TABLES } from './version1/holdings';
+import { IMPORT_TABLES } from './version1/imports';
 import { LEDGER_TABLES } from './version1/ledgers';
 import { PENDING_JOB_TABLES } from './version1/pendingJobs';
 import { PROFILE_TABLES } from './version1/profiles';
@@ -23,6 +24,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...BUDGET_TABLES,
     ...BILL_TABLES,
     ...HOLDING_TABLES,
+    ...IMPORT_TABLES,
     ...LEDGER_TABLES,
     ...SYNC_TABLES,
     ...PENDING_JOB_TABLES,

@@ -42,3 +42,9 @@ export function moveToFront<Item, Key>(
     ...items,
   ]);
 }
+
+/** Of equally frequent items, returns the first. Returns undefined when `items` is empty. */
+export function findMostFrequent<Item>(items: readonly Item[]): Item | undefined {
+  const groups = [...groupItems(items, item => item).values()];
+  return groups.sort((left, right) => right.length - left.length)[0]?.[0];
+}

@@ -42,6 +42,11 @@ export const ERROR_CODES = [
   'recordingFailed',
   'cameraUnavailable',
   'photoUnreadable',
+
+  'fileTooLarge',
+  'fileUnreadable',
+  'importNeedsAccount',
+  'exportFailed',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -12,12 +12,10 @@ import type { CsvFile, FileSharer } from '../platform/FileSharer';
 /** The Android file provider of react-native-share exposes the cache directory. */
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
-/** The receiving app can read a file after the sheet closes, so the next export removes it. */
-async function resetExportDirectory(): Promise<void> {
+async function removeSharedFiles(): Promise<void> {
   if (await exists(EXPORT_DIRECTORY)) {
     await unlink(EXPORT_DIRECTORY);
   }
-  await mkdir(EXPORT_DIRECTORY);
 }
 
 /** Returns the URL of the written file. */
@@ -32,11 +30,14 @@ async function writeCsvFile({ name, textChunks }: CsvFile): Promise<string> {
 
 export const fileSharer: FileSharer = {
   async shareCsvFiles(files) {
-    await resetExportDirectory();
+    // The receiving app can read a file after the sheet closes, so the next export removes it.
+    await removeSharedFiles();
+    await mkdir(EXPORT_DIRECTORY);
     const urls = await Promise.all(files.map(writeCsvFile));
     await Share.open({ urls, type: 'text/csv', failOnCancel: false });
   },
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
+  removeSharedFiles,
 };

@@ -9,4 +9,6 @@ export interface FileSharer {
   /** Writes `files` as UTF-8. */
   shareCsvFiles(files: readonly CsvFile[]): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Removes the files that were written for the share sheet. */
+  removeSharedFiles(): Promise<void>;
 }

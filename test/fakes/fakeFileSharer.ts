@@ -12,5 +12,8 @@ export function createFakeFileSharer() {
     async shareText(text: string) {
       sharedTexts.push(text);
     },
+    async removeSharedFiles() {
+      sharedFiles.length = 0;
+    },
   };
 }

@@ -20,6 +20,7 @@ export const fileSharer: FileSharer = {
     });
   },
   shareText: async text => shareSheet.setValue({ text }),
+  removeSharedFiles: async () => shareSheet.setValue(null),
 };
 
 /** Shows what the app last shared; files are download links. */

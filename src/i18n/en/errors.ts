@@ -46,6 +46,11 @@ export const errors = {
   recordingFailed: 'Recording did not work. Another app may be using the microphone.',
   cameraUnavailable: 'The camera is not available. Choose a photo from your library instead.',
   photoUnreadable: 'That photo could not be opened. Try another one.',
+
+  fileTooLarge: 'This file is larger than 20 MB. Split it and import each part.',
+  fileUnreadable: 'That file could not be opened. Save it to your phone and try again.',
+  importNeedsAccount: 'Add an account first, then import your file into it.',
+  exportFailed: 'The files could not be shared. Check your phone’s free space and try again.',
 } satisfies Record<ErrorCode, string>;
 
 export const fieldErrors = {
