@@ -12,13 +12,9 @@ export function useUsageStatistics(): (screenName: string | undefined) => void {
   const recorder = useRef<UsageRecorder | null>(null);
 
   useLayoutEffect(() => {
-    const { crashReporter } = session.platform;
-    crashReporter.setEnabled(usageStats);
+    session.platform.crashReporter.setEnabled(usageStats);
     recorder.current = usageStats ? startUsageStatistics(session) : null;
-    return () => {
-      crashReporter.setEnabled(false);
-      recorder.current?.stop();
-    };
+    return () => recorder.current?.stop();
   }, [session, usageStats]);
 
   return useCallback(screenName => screenName && recorder.current?.recordScreen(screenName), []);

@@ -7,9 +7,13 @@ import { ToastProvider } from '../components/ToastProvider';
 import { ProfileContext, SessionContext, useSession } from '../hooks/appContext';
 import { useProfileQuery } from '../hooks/profile';
 import { createQueryClient, startQueryInvalidation } from '../hooks/queryClient';
-import { useTranslator } from '../i18n/TranslatorProvider';
+import { useDeviceTranslator } from '../hooks/useDeviceTranslator';
+import { useStoredValue } from '../hooks/useStoredValue';
+import { TranslatorProvider, useTranslator } from '../i18n/TranslatorProvider';
+import { LockGate } from '../screens/Lock/LockGate';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { startBackgroundTasks } from '../services/backgroundTasks';
+import { LANGUAGE_SETTING, LOCK_ENABLED_SETTING } from '../services/deviceSettings';
 import type { Session } from '../services/session';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { AppNavigator } from './AppNavigator';
@@ -21,18 +25,34 @@ function OnboardedApp() {
   return <AppNavigator />;
 }
 
+/** Waits for the profile and the device settings, then applies the language, theme and lock. */
 function ProfileGate() {
-  const { data: profile, error, refetch } = useProfileQuery();
-  if (profile === undefined) {
-    return <Screen>{error && <ErrorState error={error} onRetry={refetch} />}</Screen>;
+  const { device } = useSession().platform;
+  const profileQuery = useProfileQuery();
+  const lockQuery = useStoredValue(LOCK_ENABLED_SETTING);
+  const languageQuery = useStoredValue(LANGUAGE_SETTING);
+  const translator = useDeviceTranslator(device, languageQuery.data ?? null);
+  const profile = profileQuery.data;
+
+  if (profile === undefined || lockQuery.data === undefined || languageQuery.isLoading) {
+    const failedQuery = [profileQuery, lockQuery].find(query => query.error);
+    return (
+      <Screen>
+        {failedQuery && <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />}
+      </Screen>
+    );
   }
   return (
     <ProfileContext.Provider value={profile}>
-      <ThemeProvider preference={profile?.theme ?? 'system'}>
-        <ToastProvider>
-          <ConfirmProvider>{profile ? <OnboardedApp /> : <OnboardingScreen />}</ConfirmProvider>
-        </ToastProvider>
-      </ThemeProvider>
+      <TranslatorProvider translator={translator}>
+        <ThemeProvider preference={profile?.theme ?? 'system'}>
+          <LockGate isEnabled={lockQuery.data}>
+            <ToastProvider>
+              <ConfirmProvider>{profile ? <OnboardedApp /> : <OnboardingScreen />}</ConfirmProvider>
+            </ToastProvider>
+          </LockGate>
+        </ThemeProvider>
+      </TranslatorProvider>
     </ProfileContext.Provider>
   );
 }
