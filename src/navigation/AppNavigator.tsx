@@ -1,16 +1,23 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { findFocusedRoute, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/useTheme';
 import { MODAL_SCREENS } from './screens';
 import { renderLazyScreen, renderScreens, Stack } from './ScreenStack';
 import { TabNavigator } from './TabNavigator';
+import { useUsageStatistics } from '../hooks/useUsageStatistics';
 
 export function AppNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const recordScreen = useUsageStatistics();
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      onReady={() => recordScreen('Dashboard')}
+      onStateChange={state => recordScreen(state && findFocusedRoute(state)?.name)}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderLazyScreen}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* Not native modals: on iOS those would cover sheets, dialogs and the app lock. */}
