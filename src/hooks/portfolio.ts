@@ -17,7 +17,7 @@ export function usePortfolio() {
 }
 
 /** The data is null when the holding does not exist. */
-export function usePosition(holdingId: string | undefined) {
+export function usePosition(holdingId: string) {
   const { data, error, refetch } = usePortfolio();
   const position = data && (data.positions.find(({ holding }) => holding.id === holdingId) ?? null);
   return { data: position, error, refetch };

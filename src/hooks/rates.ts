@@ -6,16 +6,16 @@ import { ensureRates } from '../services/rates';
 import { useIsOnline, useSession } from './appContext';
 import { useLocalQuery } from './useLocalQuery';
 
-/** Fetches the missing rates whenever the device is online. Returns true during the fetch. */
-export function useRateFetch(currencies: readonly string[], dates: readonly string[]): boolean {
+/** Fetches the missing rates whenever the device is online. */
+export function useRateFetch(currencies: readonly string[], dates: readonly string[]): void {
   const session = useSession();
-  return useQuery({
+  useQuery({
     queryKey: ['rateFetch', currencies, dates],
     queryFn: () => ensureRates(session, currencies, dates).then(() => null),
     enabled: useIsOnline(),
     staleTime: 0,
     gcTime: 0,
-  }).isFetching;
+  });
 }
 
 /** Answers from the cache at once, and again when the missing rates have been fetched. */

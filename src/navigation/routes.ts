@@ -2,6 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DraftCapture } from '../domain/ai/pendingJob';
 import type { CategoryKind } from '../domain/records/category';
+import type { WithId } from '../domain/records/fields';
+import type { HoldingFields } from '../domain/records/holding';
+import type { Trade } from '../domain/trades';
 import type { TransactionDraft } from '../domain/transactionDraft';
 import type { TransactionFilter } from '../domain/transactionFilter';
 
@@ -16,6 +19,7 @@ export type TabStackRoutes = {
   FilteredTransactions: { title: string; filter: TransactionFilter };
   AccountDetail: { accountId: string };
   AccountOrder: undefined;
+  HoldingDetail: { holdingId: string };
   Categories: undefined;
   Reports: undefined;
   Budgets: undefined;
@@ -26,6 +30,7 @@ export type TabStackRoutes = {
   Export: undefined;
   SyncHistory: undefined;
   Settings: undefined;
+  BaseCurrency: undefined;
   SecurityAndPrivacy: undefined;
   Review: undefined;
 };
@@ -45,6 +50,8 @@ export type ModalRoutes = {
   VoiceEntry: undefined;
   ReceiptScan: undefined;
   ReceiptPhoto: { receiptFile: string };
+  HoldingEditor: { holding: WithId<HoldingFields> } | undefined;
+  HoldingTrade: { kind: Trade['kind']; holding: WithId<HoldingFields>; marketPrice: string | null };
   Advisor: undefined;
   Import: undefined;
   Paywall: undefined;

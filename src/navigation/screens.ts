@@ -9,6 +9,7 @@ export const TAB_STACK_SCREENS = {
   FilteredTransactions: lazy(() => import('../screens/Transactions/FilteredTransactionsScreen')),
   AccountDetail: lazy(() => import('../screens/Accounts/AccountDetailScreen')),
   AccountOrder: lazy(() => import('../screens/Accounts/AccountOrderScreen')),
+  HoldingDetail: lazy(() => import('../screens/Invest/HoldingDetailScreen')),
   Categories: lazy(() => import('../screens/Categories/CategoriesScreen')),
   Reports: lazy(() => import('../screens/Reports/ReportsScreen')),
   Budgets: lazy(() => import('../screens/Budgets/BudgetsScreen')),
@@ -20,6 +21,7 @@ export const TAB_STACK_SCREENS = {
   SyncHistory: lazy(() => import('../screens/Sync/SyncHistoryScreen')),
   SecurityAndPrivacy: lazy(() => import('../screens/Settings/SecurityAndPrivacyScreen')),
   Settings: lazy(() => import('../screens/Settings/SettingsScreen')),
+  BaseCurrency: lazy(() => import('../screens/BaseCurrency/BaseCurrencyScreen')),
   Review: lazy(() => import('../screens/Capture/ReviewScreen')),
 };
 
@@ -30,6 +32,8 @@ export const MODAL_SCREENS = {
   VoiceEntry: lazy(() => import('../screens/Capture/VoiceEntryScreen')),
   ReceiptScan: lazy(() => import('../screens/Capture/ReceiptScanScreen')),
   ReceiptPhoto: lazy(() => import('../screens/Capture/ReceiptPhotoScreen')),
+  HoldingEditor: lazy(() => import('../screens/Invest/HoldingEditorScreen')),
+  HoldingTrade: lazy(() => import('../screens/Invest/HoldingTradeScreen')),
   Advisor: lazy(() => import('../screens/Advisor/AdvisorScreen')),
   Import: lazy(() => import('../screens/Import/ImportScreen')),
   Paywall: lazy(() => import('../screens/Plus/PaywallScreen')),

@@ -1,12 +1,18 @@
 /** Recomputes pending conversions. No sync column changes, so a recomputation is not an edit. */
 import type { SqlReader, SqlWriter } from '../database/Database';
+import type { DateRange } from '../domain/dates';
+import { negateAmount, sumAmounts } from '../domain/money';
 import type { RateKey } from '../domain/rates';
+import type { CashFlow } from '../domain/totals';
+import { selectRecords } from './recordTable';
 import {
   type ConversionColumns,
   type ConversionInput,
   deriveConversionColumns,
+  findBaseCurrency,
   loadConversionContext,
 } from './transactionDerivation';
+import { transactionTable } from './transactionRepository';
 
 export interface PendingCursor {
   date: string;
@@ -61,7 +67,7 @@ export async function convertPendingChunk(
     [cursor.date, cursor.id, rowCount],
   );
   const transactions = rows.map(row => ({ ...row, isRefund: row.isRefund === 1 }));
-  const context = await loadConversionContext(writer, transactions);
+  const context = await loadConversionContext(writer, transactions, await findBaseCurrency(writer));
   const changedRows = transactions.flatMap(transaction => {
     const columns = deriveConversionColumns(transaction, context);
     return CONVERSION_COLUMN_NAMES.some(name => columns[name] !== transaction[name])
@@ -106,4 +112,49 @@ export async function findRecomputationProgress(
   }
   const totalCount = await countTransactions(reader);
   return { convertedCount: Math.max(0, totalCount - row.remainingCount), totalCount };
+}
+
+export type CashFlowPreview = Pick<CashFlow, 'income' | 'expenses' | 'unconvertedCount'>;
+
+/** Returns the totals that `range` would have with `baseCurrency`, without storing anything. */
+export async function previewCashFlow(
+  reader: SqlReader,
+  { startDate, endDate }: DateRange,
+  baseCurrency: string,
+): Promise<CashFlowPreview> {
+  const transactions = await selectRecords(
+    reader,
+    transactionTable,
+    "WHERE deleted = 0 AND date BETWEEN ? AND ? AND type <> 'transfer'",
+    [startDate, endDate],
+  );
+  const context = await loadConversionContext(reader, transactions, baseCurrency);
+  const converted = transactions.flatMap(transaction => {
+    const { type, isRefund } = transaction;
+    const amount = deriveConversionColumns(transaction, context).base_amount;
+    return amount === null ? [] : [{ type, amount: isRefund ? negateAmount(amount) : amount }];
+  });
+  const sumType = (type: string) =>
+    sumAmounts(
+      converted.filter(row => row.type === type).map(row => row.amount),
+      baseCurrency,
+    );
+  return {
+    income: sumType('income'),
+    expenses: sumType('expense'),
+    unconvertedCount: transactions.length - converted.length,
+  };
+}
+
+/** Returns the currencies of all accounts and of the transactions in `range`. */
+export async function listUsedCurrencies(
+  reader: SqlReader,
+  { startDate, endDate }: DateRange,
+): Promise<string[]> {
+  const rows = await reader.query<{ currency: string }>(
+    `SELECT currency FROM transactions WHERE deleted = 0 AND date BETWEEN ? AND ?
+     UNION SELECT currency FROM accounts`,
+    [startDate, endDate],
+  );
+  return rows.map(row => row.currency);
 }

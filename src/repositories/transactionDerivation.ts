@@ -41,17 +41,21 @@ interface ConversionContext {
   findRate: RateLookup;
 }
 
-export async function loadConversionContext(
-  reader: SqlReader,
-  transactions: readonly ConversionInput[],
-): Promise<ConversionContext> {
+export async function findBaseCurrency(reader: SqlReader): Promise<string | null> {
   const [profile] = await reader.query<{ baseCurrency: string }>(
     'SELECT base_currency AS baseCurrency FROM profiles',
   );
+  return profile?.baseCurrency ?? null;
+}
+
+export async function loadConversionContext(
+  reader: SqlReader,
+  transactions: readonly ConversionInput[],
+  baseCurrency: string | null,
+): Promise<ConversionContext> {
   const accounts = await reader.query<{ id: string; currency: string }>(
     'SELECT id, currency FROM accounts',
   );
-  const baseCurrency = profile?.baseCurrency ?? null;
   const currencyByAccountId = new Map(accounts.map(({ id, currency }) => [id, currency]));
   const currencies = [
     baseCurrency,
@@ -114,7 +118,7 @@ export async function deriveTransactionColumns(
   reader: SqlReader,
   transactions: readonly TransactionFields[],
 ): Promise<DerivedColumns[]> {
-  const context = await loadConversionContext(reader, transactions);
+  const context = await loadConversionContext(reader, transactions, await findBaseCurrency(reader));
   return transactions.map(transaction => deriveColumns(transaction, context));
 }
 

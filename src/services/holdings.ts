@@ -3,7 +3,8 @@ import { AppError } from '../domain/errors';
 import type { HoldingFormOutput } from '../domain/holdingForm';
 import { createRandomId } from '../domain/ids';
 import { roundAmount } from '../domain/money';
-import type { Holding } from '../domain/records/holding';
+import type { WithId } from '../domain/records/fields';
+import type { Holding, HoldingFields } from '../domain/records/holding';
 import { applyTrade, findFiguresError, type Trade } from '../domain/trades';
 import { accountTable, listAccounts } from '../repositories/accountRepository';
 import { holdingTable } from '../repositories/holdingRepository';
@@ -51,7 +52,10 @@ export function deleteHolding({ records }: Session, holdingId: string): Promise<
 }
 
 /** Undoes a deletion or a trade; `holding` is the record as it was before. */
-export function restoreHolding({ records }: Session, holding: Holding): Promise<void> {
+export function restoreHolding(
+  { records }: Session,
+  holding: WithId<HoldingFields>,
+): Promise<void> {
   return records.write(batch => batch.save(holdingTable, [holding]));
 }
 

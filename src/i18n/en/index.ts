@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { advisor } from './advisor';
 import { auth } from './auth';
+import { baseCurrency } from './baseCurrency';
 import { bills } from './bills';
 import { budgets } from './budgets';
 import { capture } from './capture';
@@ -24,6 +25,7 @@ export const en = {
   accounts,
   advisor,
   auth,
+  baseCurrency,
   bills,
   budgets,
   capture,

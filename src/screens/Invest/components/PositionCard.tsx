@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import type { Appearance } from '../../../components/IconBadge';
+import { ListRow } from '../../../components/ListRow';
+import { getGainColor, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { Position } from '../../../domain/portfolio';
+import { useTranslator } from '../../../i18n/TranslatorProvider';
+import {
+  formatPrice,
+  formatQuantity,
+  getExchangeLabel,
+  getPriceStatusLabel,
+  type MarketContext,
+} from '../viewmodel/holdingLabels';
+import { useStyles } from './PositionCard.styles';
+
+interface PositionCardProps {
+  position: Position;
+  appearance: Appearance;
+  market: MarketContext;
+  onPress(): void;
+}
+
+export function PositionCard({ position, appearance, market, onPress }: PositionCardProps) {
+  const styles = useStyles();
+  const { t, formatter } = useTranslator();
+  const { holding, metrics, price, priceSource } = position;
+  const subtitle = [getExchangeLabel(t, holding.exchange), getPriceStatusLabel(t, position, market)]
+    .filter(Boolean)
+    .join(' · ');
+  const value = formatter.formatMoney(metrics.value, holding.currency);
+  const quantity = formatQuantity(formatter, holding.quantity);
+  const valueDetail = `${quantity} × ${formatPrice(formatter, price, holding.currency)}`;
+  const gains = [
+    { label: t('invest.today'), amount: metrics.dailyProfitLoss },
+    { label: t('invest.return'), amount: metrics.totalReturn },
+  ].map(gain => ({ ...gain, text: formatter.formatAmount(gain.amount, { isSigned: true }) }));
+  const gainLabels = gains.map(({ label, text }) => `${label} ${text}`);
+  return (
+    <Touchable
+      aria-label={[holding.symbol, subtitle, value, valueDetail, ...gainLabels].join(', ')}
+      onPress={() => onPress()}
+    >
+      <Card>
+        <ListRow
+          appearance={appearance}
+          title={holding.symbol}
+          subtitle={subtitle}
+          subtitleColor={priceSource === 'quote' ? 'muted' : 'warning'}
+          isMultiline
+          value={value}
+          valueDetail={valueDetail}
+          footer={
+            <View style={styles.gains}>
+              {gains.map(({ label, amount, text }) => (
+                <Text key={label} variant="caption" color="muted">
+                  {`${label} `}
+                  <Text variant="label" color={getGainColor(amount)}>
+                    {text}
+                  </Text>
+                </Text>
+              ))}
+            </View>
+          }
+        />
+      </Card>
+    </Touchable>
+  );
+}

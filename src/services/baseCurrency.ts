@@ -1,0 +1,45 @@
+import { addDaysToDate, listDates } from '../domain/dates';
+import { roundAmount } from '../domain/money';
+import { convertMoney } from '../domain/rates';
+import {
+  type CashFlowPreview,
+  countTransactions,
+  listUsedCurrencies,
+  previewCashFlow,
+} from '../repositories/conversionRepository';
+import { loadRateLookup } from '../repositories/rateRepository';
+import { getProfile, getToday, type Session } from './session';
+
+export const PREVIEW_DAY_COUNT = 30;
+
+export interface BaseCurrencyPreview {
+  /** Units of the new base currency per unit of the current one; null without a cached rate. */
+  rate: string | null;
+  transactionCount: number;
+  currentCashFlow: CashFlowPreview;
+  newCashFlow: CashFlowPreview;
+  /** The rates that the preview depends on. */
+  currencies: string[];
+  dates: string[];
+}
+
+/** Computes the totals of the last `PREVIEW_DAY_COUNT` days in both currencies, from the cache. */
+export async function previewBaseCurrency(
+  session: Session,
+  newCurrency: string,
+): Promise<BaseCurrencyPreview> {
+  const { database } = session;
+  const { baseCurrency } = await getProfile(session);
+  const today = getToday(session);
+  const range = { startDate: addDaysToDate(today, 1 - PREVIEW_DAY_COUNT), endDate: today };
+  const findRate = await loadRateLookup(database, [baseCurrency, newCurrency], [today]);
+  const oneUnit = { amount: roundAmount(1, baseCurrency), currency: baseCurrency };
+  return {
+    rate: convertMoney(oneUnit, newCurrency, today, findRate)?.rate ?? null,
+    transactionCount: await countTransactions(database),
+    currentCashFlow: await previewCashFlow(database, range, baseCurrency),
+    newCashFlow: await previewCashFlow(database, range, newCurrency),
+    currencies: [baseCurrency, newCurrency, ...(await listUsedCurrencies(database, range))],
+    dates: listDates(range),
+  };
+}
