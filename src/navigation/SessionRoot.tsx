@@ -7,11 +7,13 @@ import { ToastProvider } from '../components/ToastProvider';
 import { ProfileContext, SessionContext, useSession } from '../hooks/appContext';
 import { useProfileQuery } from '../hooks/profile';
 import { createQueryClient, startQueryInvalidation } from '../hooks/queryClient';
+import { useSyncEngine } from '../hooks/sync';
 import { useDeviceTranslator } from '../hooks/useDeviceTranslator';
 import { useStoredValue } from '../hooks/useStoredValue';
 import { TranslatorProvider, useTranslator } from '../i18n/TranslatorProvider';
 import { LockGate } from '../screens/Lock/LockGate';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { SyncGate } from '../screens/Sync/SyncGate';
 import { startBackgroundTasks } from '../services/backgroundTasks';
 import { LANGUAGE_SETTING, LOCK_ENABLED_SETTING } from '../services/deviceSettings';
 import type { Session } from '../services/session';
@@ -33,6 +35,7 @@ function ProfileGate() {
   const languageQuery = useStoredValue(LANGUAGE_SETTING);
   const translator = useDeviceTranslator(device, languageQuery.data ?? null);
   const profile = profileQuery.data;
+  useSyncEngine({ isEnabled: profile !== undefined });
 
   if (profile === undefined || lockQuery.data === undefined || languageQuery.isLoading) {
     const failedQuery = [profileQuery, lockQuery].find(query => query.error);
@@ -48,7 +51,11 @@ function ProfileGate() {
         <ThemeProvider preference={profile?.theme ?? 'system'}>
           <LockGate isEnabled={lockQuery.data}>
             <ToastProvider>
-              <ConfirmProvider>{profile ? <OnboardedApp /> : <OnboardingScreen />}</ConfirmProvider>
+              <ConfirmProvider>
+                <SyncGate hasProfile={profile !== null}>
+                  {profile ? <OnboardedApp /> : <OnboardingScreen />}
+                </SyncGate>
+              </ConfirmProvider>
             </ToastProvider>
           </LockGate>
         </ThemeProvider>

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CloudDocument } from '../cloud/CloudStore';
 import { AppError } from '../domain/errors';
 import { deviceNameSchema } from '../domain/records/conflict';
-import { toCamelCase, toSnakeCase } from '../domain/records/fieldNames';
+import { toCamelCaseKeys, toSnakeCaseKeys } from '../domain/records/fieldNames';
 import { idSchema, SCHEMA_VERSION, timestampSchema } from '../domain/records/fields';
 import type { PulledRecord, SyncStream } from './syncSource';
 
@@ -20,17 +20,13 @@ const envelopeSchema = z.object({
   fields: z.record(z.string(), z.unknown()),
 });
 
-function renameKeys(source: object, rename: (key: string) => string): Record<string, unknown> {
-  return Object.fromEntries(Object.entries(source).map(([key, value]) => [rename(key), value]));
-}
-
 export function encodeDocument({ id, fields, ...envelope }: PulledRecord): CloudDocument {
   return {
     id,
     data: {
-      ...renameKeys(envelope, toSnakeCase),
+      ...toSnakeCaseKeys(envelope),
       schema_version: SCHEMA_VERSION,
-      fields: renameKeys(fields, toSnakeCase),
+      fields: toSnakeCaseKeys(fields),
     },
   };
 }
@@ -45,7 +41,7 @@ function createInvalidRecordError(id: string, fieldNames: readonly string[]): Ap
 }
 
 function parseFields<Result>(id: string, schema: z.ZodType<Result>, fields: object): Result {
-  const result = schema.safeParse(renameKeys(fields, toCamelCase));
+  const result = schema.safeParse(toCamelCaseKeys(fields));
   if (!result.success) {
     const fieldNames = result.error.issues.map(issue => String(issue.path[0] ?? 'fields'));
     throw createInvalidRecordError(id, fieldNames);

@@ -6,6 +6,7 @@ import { listAccounts } from '../../repositories/accountRepository';
 async function openOnboarding() {
   const session = await createTestSession({ baseCurrency: null });
   await renderApp(session);
+  await pressButton('Continue without waiting');
   return session;
 }
 

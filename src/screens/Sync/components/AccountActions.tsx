@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { ErrorNotice } from '../../../components/Notice';
+import { Stack } from '../../../components/Stack';
+import { useSession } from '../../../hooks/appContext';
+import { useAccountActions } from '../viewmodel/useAccountActions';
+
+/** The Sign out and Delete account rows of Settings. */
+export function AccountActions() {
+  const { t } = useTranslation();
+  const { email } = useSession();
+  const { error, isDeleting, confirmSignOut, confirmDeletion } = useAccountActions();
+  return (
+    <Stack gap="sm">
+      <ErrorNotice error={error} />
+      <Card>
+        <ListRow
+          title={t('sync.signOut')}
+          subtitle={email}
+          appearance={{ icon: 'logout', accent: 'slate' }}
+          isDisabled={isDeleting}
+          onPress={confirmSignOut}
+        />
+        <ListRow
+          title={isDeleting ? t('sync.deletingAccount') : t('sync.deleteAccount')}
+          titleColor="negative"
+          appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
+          isDisabled={isDeleting}
+          onPress={confirmDeletion}
+        />
+      </Card>
+    </Stack>
+  );
+}

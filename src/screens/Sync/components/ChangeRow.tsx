@@ -1,0 +1,64 @@
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import type { SyncStatus } from '../../../domain/changeLog';
+import { toCalendarDate } from '../../../domain/dates';
+import { useTranslator } from '../../../i18n/TranslatorProvider';
+import type { HistoryRow } from '../../../services/syncHistory';
+import type { ColorName } from '../../../theme/theme';
+import { ENTITY_APPEARANCES, getRecordLabel, isUnsent } from '../viewmodel/historyItems';
+
+const STATUS_COLORS: Record<SyncStatus, ColorName> = {
+  pending: 'primary',
+  failed: 'negative',
+  conflict: 'warning',
+  synced: 'muted',
+};
+
+interface ChangeRowProps {
+  row: HistoryRow;
+  today: string;
+  isRetrying: boolean;
+  onRetry(): void;
+  onOpenConflict(conflictId: string): void;
+}
+
+export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: ChangeRowProps) {
+  const translator = useTranslator();
+  const { t, formatter } = translator;
+  const { syncStatus, recordCount: count } = row;
+  const entityLabel = t(`sync.entities.${row.entity}`);
+  const recordLabel =
+    count > 1
+      ? t('sync.itemCount', { count, formattedCount: formatter.formatCount(count) })
+      : row.record && getRecordLabel(translator, row.record);
+  const title = recordLabel ?? entityLabel;
+  const details = [recordLabel && entityLabel, t(`sync.actions.${row.action}`)].filter(Boolean);
+  // The section of unsent changes has no date in its heading.
+  const hasDate = isUnsent(row) && toCalendarDate(row.at) !== today;
+  const time = formatter.formatInstant(row.at, hasDate ? 'dayMonthTime' : 'time');
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={`${details.join(' · ')}\n${time} · ${row.deviceName}`}
+      isMultiline
+      appearance={ENTITY_APPEARANCES[row.entity]}
+      value={t(`sync.statuses.${syncStatus}`)}
+      valueColor={STATUS_COLORS[syncStatus]}
+      hasChevron={syncStatus === 'conflict'}
+      onPress={syncStatus === 'conflict' ? () => onOpenConflict(row.id) : undefined}
+      trailing={
+        syncStatus === 'failed' && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('common.retry')}
+            accessibilityLabel={t('sync.retryChange', { name: title })}
+            isDisabled={isRetrying}
+            onPress={onRetry}
+          />
+        )
+      }
+    />
+  );
+}
