@@ -1,3 +1,4 @@
+import { addDaysToDate } from './dates';
 import { createDeterministicId } from './ids';
 import type { Bill, BillFields } from './records/bill';
 import { getDayOfMonth, getOccurrenceDate } from './recurrence';
@@ -5,7 +6,7 @@ import { getDayOfMonth, getOccurrenceDate } from './recurrence';
 type Schedule = Pick<BillFields, 'firstDue' | 'dueDay' | 'frequency' | 'interval' | 'endDate'>;
 
 /** The due dates that are paid or skipped. */
-export type SettledDates = ReadonlySet<string>;
+type SettledDates = ReadonlySet<string>;
 
 export interface ScheduledBill {
   bill: Bill;
@@ -31,6 +32,8 @@ export interface BillHistoryEntry {
   amount: string | null;
   currency: string | null;
 }
+
+const UPCOMING_DAY_COUNT = 7;
 
 /** Calendar dates have four-digit years. */
 const MAX_YEAR = 9999;
@@ -102,7 +105,7 @@ export function getEditableDueDate({ bill, nextDue, settledDates }: ScheduledBil
   return nextDue ?? findNextDueDate({ ...bill, endDate: null }, settledDates) ?? bill.firstDue;
 }
 
-export interface ScheduleEdit extends Pick<BillFields, 'frequency' | 'interval'> {
+interface ScheduleEdit extends Pick<BillFields, 'frequency' | 'interval'> {
   dueDate: string;
 }
 
@@ -124,4 +127,29 @@ export function getScheduleStart(
   }
   const hasDueDay = frequency === 'monthly' || frequency === 'yearly';
   return hasDueDay ? { ...newStart, dueDay } : newStart;
+}
+
+/** Returns up to `count` due dates of `schedule` after `dueDate`. */
+export function listFollowingDates(schedule: Schedule, dueDate: string, count: number): string[] {
+  const dates: string[] = [];
+  for (const date of iterateOpenDates({ ...schedule, firstDue: dueDate }, new Set([dueDate]))) {
+    if (dates.length === count) {
+      break;
+    }
+    dates.push(date);
+  }
+  return dates;
+}
+
+/** Splits the bills by what they need from the user. Each group of due bills is sorted by date. */
+export function groupBills(scheduledBills: readonly ScheduledBill[], today: string) {
+  const dueBills = listDueBills(scheduledBills);
+  const lastUpcomingDate = addDaysToDate(today, UPCOMING_DAY_COUNT);
+  return {
+    overdue: dueBills.filter(({ nextDue }) => nextDue < today),
+    nextWeek: dueBills.filter(({ nextDue }) => nextDue >= today && nextDue <= lastUpcomingDate),
+    later: dueBills.filter(({ nextDue }) => nextDue > lastUpcomingDate),
+    paused: scheduledBills.filter(({ bill }) => !bill.active),
+    ended: scheduledBills.filter(({ bill, nextDue }) => bill.active && nextDue === null),
+  };
 }

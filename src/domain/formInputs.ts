@@ -18,6 +18,8 @@ export const FIELD_ERROR_CODES = [
   'tooLargeAfterConversion',
   'divisionByZero',
   'sameAccount',
+  'invalidInterval',
+  'endBeforeDue',
   'invalidSymbol',
   'exceedsQuantity',
   'duplicateCategory',

@@ -1,18 +1,27 @@
-import { findFocusedRoute, NavigationContainer } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
+import { InAppAlertBanner } from '../screens/Budgets/components/InAppAlertBanner';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/useTheme';
 import { MODAL_SCREENS } from './screens';
 import { renderLazyScreen, renderScreens, Stack } from './ScreenStack';
 import { TabNavigator } from './TabNavigator';
 import { useUsageStatistics } from '../hooks/useUsageStatistics';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 export function AppNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const recordScreen = useUsageStatistics();
+  const navigationRef = useNavigationContainerRef();
+  useNotificationNavigation(navigationRef);
   return (
     <NavigationContainer
+      ref={navigationRef}
       onReady={() => recordScreen('Dashboard')}
       onStateChange={state => recordScreen(state && findFocusedRoute(state)?.name)}
       theme={navigationTheme}
@@ -25,6 +34,7 @@ export function AppNavigator() {
           {renderScreens(MODAL_SCREENS)}
         </Stack.Group>
       </Stack.Navigator>
+      <InAppAlertBanner />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DraftCapture } from '../domain/ai/pendingJob';
+import type { BudgetKey } from '../domain/budgetProgress';
 import type { CategoryKind } from '../domain/records/category';
 import type { WithId } from '../domain/records/fields';
 import type { HoldingFields } from '../domain/records/holding';
@@ -22,7 +23,8 @@ export type TabStackRoutes = {
   HoldingDetail: { holdingId: string };
   Categories: undefined;
   Reports: undefined;
-  Budgets: undefined;
+  Budgets: { month: string } | undefined;
+  BudgetDetail: BudgetKey;
   Bills: undefined;
   BillDetail: { billId: string };
   Ledgers: undefined;
@@ -52,6 +54,9 @@ export type ModalRoutes = {
   ReceiptPhoto: { receiptFile: string };
   HoldingEditor: { holding: WithId<HoldingFields> } | undefined;
   HoldingTrade: { kind: Trade['kind']; holding: WithId<HoldingFields>; marketPrice: string | null };
+  /** Without `categoryId` the editor creates a budget; null is the monthly total. */
+  BudgetEditor: { month: string; categoryId?: string | null };
+  BillEditor: { billId: string } | undefined;
   Advisor: undefined;
   Import: undefined;
   Paywall: undefined;

@@ -1,5 +1,7 @@
 import type { Unsubscribe } from '../domain/emitter';
 import type { Translator } from '../i18n/translator';
+import { startBillReminders } from './billReminders';
+import { startBudgetAlerts } from './budgetAlerts';
 import { startPendingConversion } from './conversion';
 import { startJobQueue, startMediaCleanup } from './jobQueue';
 import { startEntitlementRefresh } from './plus';
@@ -17,6 +19,8 @@ const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   startJobQueue,
   startMediaCleanup,
   startEntitlementRefresh,
+  startBudgetAlerts,
+  startBillReminders,
 ];
 
 export function startBackgroundTasks(session: Session, translator: Translator): Unsubscribe {

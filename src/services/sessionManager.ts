@@ -54,6 +54,8 @@ export function createSessionManager(dependencies: AppDependencies): SessionMana
     await storeSignedInUser(platform.storage, null);
     await signOutOfCloud(cloud);
     await restoreSession();
+    // The session is closed, so nothing schedules this user's reminders again.
+    await platform.notifier.cancelAllNotifications();
   }
 
   return {

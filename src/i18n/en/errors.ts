@@ -68,6 +68,8 @@ export const fieldErrors = {
   duplicateCategory: 'You already have this category. It may be archived.',
   invalidSymbol: 'Use up to 20 letters and digits, without spaces, like AAPL or BRK.B.',
   exceedsQuantity: 'That is more than you hold.',
+  invalidInterval: 'Enter a whole number from 1 to 999.',
+  endBeforeDue: 'Choose a date on or after the due date.',
   invalidEmail: 'Enter a valid email address.',
   passwordTooShort: 'Use at least 8 characters.',
   invalidInviteCode: 'An invite code has 8 letters and digits.',

@@ -6,12 +6,14 @@ import { getMonthLabel } from '../../i18n/messages';
 import { useTranslator } from '../../i18n/TranslatorProvider';
 
 /** A selected month that follows the user's start day, and today's month until one is picked. */
-export function usePeriodSelection() {
+export function usePeriodSelection(initialMonth?: string) {
   const translator = useTranslator();
   const { monthStartDay } = useProfile();
   const today = useToday();
-  const [pickedMonth, setPickedMonth] = useState<string | null>(null);
   const currentMonth = getPeriodMonth(today, monthStartDay);
+  const [pickedMonth, setPickedMonth] = useState(
+    initialMonth === currentMonth ? null : initialMonth,
+  );
   const month = pickedMonth ?? currentMonth;
   const range = getPeriodOfMonth(month, monthStartDay);
   return {

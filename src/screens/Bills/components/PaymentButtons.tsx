@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Stack } from '../../../components/Stack';
+import type { DueBill } from '../../../domain/billSchedule';
+import type { BillActions } from '../viewmodel/useBillActions';
+import { useStyles } from './PaymentButtons.styles';
+import { PaymentSheet } from './PaymentSheet';
+
+/** The three ways to settle the next occurrence of a bill. */
+export function PaymentButtons({ dueBill, actions }: { dueBill: DueBill; actions: BillActions }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  // The sheet keeps its occurrence if another device settles it in the meantime.
+  const [sheetBill, setSheetBill] = useState<DueBill | null>(null);
+  return (
+    <Stack gap="sm">
+      <Button
+        icon="check"
+        label={t(`bills.${dueBill.bill.type}.pay`)}
+        onPress={() => actions.payBill(dueBill)}
+      />
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <Button
+            variant="outline"
+            label={t('bills.otherAmount')}
+            onPress={() => setSheetBill(dueBill)}
+          />
+        </View>
+        <View style={styles.cell}>
+          <Button
+            variant="outline"
+            label={t('bills.skip')}
+            onPress={() => actions.skipBill(dueBill)}
+          />
+        </View>
+      </View>
+      {sheetBill && (
+        <PaymentSheet
+          bill={sheetBill.bill}
+          onPay={amount => actions.payAmount(sheetBill, amount)}
+          onDismiss={() => setSheetBill(null)}
+        />
+      )}
+    </Stack>
+  );
+}
