@@ -69,3 +69,8 @@ body {
 #phone div[aria-hidden='true']:has([tabindex]) {
   visibility: hidden;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#phone div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

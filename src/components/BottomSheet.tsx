@@ -1,10 +1,11 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from './BottomSheet.styles';
 import { IconButton } from './IconButton';
+import { SheetPortal } from './SheetHost';
 import { Text } from './Text';
 
 interface BottomSheetProps {
@@ -43,7 +44,7 @@ export function BottomSheet({
   }, [translateY]);
 
   return (
-    <Portal>
+    <SheetPortal>
       <Modal
         visible
         overlayAccessibilityLabel={t('common.cancel')}
@@ -84,6 +85,6 @@ export function BottomSheet({
           </Animated.View>
         </KeyboardAvoidingView>
       </Modal>
-    </Portal>
+    </SheetPortal>
   );
 }

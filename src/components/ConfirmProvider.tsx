@@ -1,9 +1,10 @@
 import { createContext, type PropsWithChildren, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { Button } from './Button';
 import { useStyles } from './ConfirmProvider.styles';
+import { ModalBackground, SheetHost } from './SheetHost';
 import { Text } from './Text';
 
 export interface Confirmation {
@@ -43,38 +44,36 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
 
   return (
     <ConfirmContext.Provider value={requestConfirmation}>
-      <Portal.Host>
-        {children}
-        {confirmation && (
-          <Portal>
-            <Modal
-              visible
-              overlayAccessibilityLabel={t('common.close')}
-              contentContainerStyle={styles.container}
-              onDismiss={() => closeDialog(false)}
-            >
-              <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
-                <Text role="heading" variant="heading">
-                  {confirmation.title}
-                </Text>
-                <Text color="muted">{confirmation.message}</Text>
-                <View style={styles.actions}>
-                  <Button
-                    variant="text"
-                    label={confirmation.cancelLabel ?? t('common.cancel')}
-                    onPress={() => closeDialog(false)}
-                  />
-                  <Button
-                    variant={confirmation.isDestructive ? 'destructive' : 'text'}
-                    label={confirmation.confirmLabel}
-                    onPress={() => closeDialog(true)}
-                  />
-                </View>
-              </View>
-            </Modal>
-          </Portal>
-        )}
-      </Portal.Host>
+      <ModalBackground isCovered={confirmation !== null}>
+        <SheetHost>{children}</SheetHost>
+      </ModalBackground>
+      {confirmation && (
+        <Modal
+          visible
+          overlayAccessibilityLabel={t('common.close')}
+          contentContainerStyle={styles.container}
+          onDismiss={() => closeDialog(false)}
+        >
+          <View role="alertdialog" aria-label={confirmation.title} style={styles.dialog}>
+            <Text role="heading" variant="heading">
+              {confirmation.title}
+            </Text>
+            <Text color="muted">{confirmation.message}</Text>
+            <View style={styles.actions}>
+              <Button
+                variant="text"
+                label={confirmation.cancelLabel ?? t('common.cancel')}
+                onPress={() => closeDialog(false)}
+              />
+              <Button
+                variant={confirmation.isDestructive ? 'destructive' : 'text'}
+                label={confirmation.confirmLabel}
+                onPress={() => closeDialog(true)}
+              />
+            </View>
+          </View>
+        </Modal>
+      )}
     </ConfirmContext.Provider>
   );
 }

@@ -43,17 +43,17 @@ export type NumberRange = 'positive' | 'nonNegative' | 'any';
 
 const DECIMAL_TEXT = /^-?(\d+\.?\d*|\.\d+)$/;
 
+function normalizeNumberText(text: string, decimalSeparator: string): string {
+  return text.normalize('NFKC').trim().replace('−', '-').replace(decimalSeparator, '.');
+}
+
 /** Accepts `decimalSeparator` or a point, and no grouping marks. Does not round. */
 export function parseTypedDecimal(
   text: string,
   decimalSeparator: string,
   range: NumberRange = 'positive',
 ): ParseResult {
-  const normalizedText = text
-    .normalize('NFKC')
-    .trim()
-    .replace('−', '-')
-    .replace(decimalSeparator, '.');
+  const normalizedText = normalizeNumberText(text, decimalSeparator);
   if (normalizedText === '') {
     return { error: 'required' };
   }
@@ -83,7 +83,9 @@ export function parseTypedAmount(
   if (result.error) {
     return result;
   }
-  if (new Decimal(result.value).decimalPlaces() > getMinorUnits(currency)) {
+  // Trailing zeros count, so that a grouped 1.000 is refused instead of being read as 1.
+  const [, fractionDigits = ''] = normalizeNumberText(text, decimalSeparator).split('.');
+  if (fractionDigits.length > getMinorUnits(currency)) {
     return { error: 'tooManyDecimals' };
   }
   const amount = roundAmount(result.value, currency);

@@ -51,6 +51,7 @@ export function createSessionManager(dependencies: AppDependencies): SessionMana
   }
 
   async function signOut(): Promise<void> {
+    platform.crashReporter.setEnabled(false);
     await storeSignedInUser(platform.storage, null);
     await signOutOfCloud(cloud);
     await restoreSession();
