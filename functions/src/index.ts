@@ -4,6 +4,7 @@ initializeApp();
 
 export { accountStatus, deleteAccount } from './account';
 export { advisor, parseReceipt, parseVoice } from './ai';
+export * from './ledgers';
 export { verifyPurchases } from './plus';
 
 export { quotes, symbolSearch } from './quotes';

@@ -1,5 +1,5 @@
 import type { SqlReader } from '../database/Database';
-import type { ConvertibleEntry } from '../domain/ledgers/balances';
+import type { ConvertibleEntry, RateNeed } from '../domain/ledgers/balances';
 import type { Ledger } from '../domain/ledgers/ledger';
 import { fromMinorUnits, toMinorUnits } from '../domain/money';
 import {
@@ -67,6 +67,15 @@ export async function listEntryTotals(
     })),
     ...separateRows,
   ].map(row => decodeRow(CONVERTIBLE_COLUMNS, row));
+}
+
+export function listEntryRateNeeds(reader: SqlReader, ledgerId: string): Promise<RateNeed[]> {
+  return reader.query(
+    `SELECT DISTINCT currency, charged_currency AS chargedCurrency,
+       manual_rate_currency AS manualRateCurrency, date
+     FROM ledger_entries WHERE ledger_id = ? AND deleted = 0`,
+    [ledgerId],
+  );
 }
 
 /** Includes deleted entries; the latest change is first. */

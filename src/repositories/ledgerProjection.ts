@@ -1,18 +1,15 @@
 /** Derives the user's ledger entries from their shared transactions. */
-import type { SqlReader, SqlWriter } from '../database/Database';
+import type { Database, SqlReader, SqlWriter } from '../database/Database';
 import { indexById } from '../domain/collections';
 import type { Account } from '../domain/records/account';
 import type { Category } from '../domain/records/category';
 import { SCHEMA_VERSION } from '../domain/records/fields';
-import {
-  getStreamIdPrefix,
-  type LedgerEntry,
-  type LedgerEntryFields,
-} from '../domain/records/ledgerEntry';
+import type { LedgerEntry, LedgerEntryFields } from '../domain/records/ledgerEntry';
 import type { Transaction } from '../domain/records/transaction';
 import { accountTable } from './accountRepository';
 import { categoryTable } from './categoryRepository';
 import { ledgerEntryTable } from './ledgerEntryRepository';
+import { toLocalId } from './ledgerStreamRepository';
 import { selectRecords, selectRecordsById, storeRecords } from './recordTable';
 import { transactionTable } from './transactionRepository';
 
@@ -85,7 +82,7 @@ async function rewriteEntries(
     return;
   }
   const getEntryId = ({ ledgerId, transactionId }: StaleEntry) =>
-    getStreamIdPrefix(ledgerId, authorId) + transactionId;
+    toLocalId({ ledgerId, authorId }, transactionId);
   const transactionIds = staleEntries.map(entry => entry.transactionId);
   const transactionById = indexById(
     await selectRecordsById(writer, transactionTable, transactionIds),
@@ -126,13 +123,18 @@ async function rewriteEntries(
 }
 
 /**
- * Rewrites a chunk of the entries that are missing or older than their transaction, and returns
- * whether more may remain. It is idempotent, so a crash after a save loses no entry.
+ * Rewrites the entries that are missing or older than their transaction. It is idempotent, so a
+ * crash between a save and this step loses no entry.
  */
-export async function projectEntryChunk(writer: SqlWriter, userId: string): Promise<boolean> {
-  const entriesToDerive = await listEntriesToDerive(writer, userId);
-  await rewriteEntries(writer, userId, entriesToDerive, false);
-  const entriesToDelete = await listEntriesToDelete(writer, userId);
-  await rewriteEntries(writer, userId, entriesToDelete, true);
-  return [entriesToDerive, entriesToDelete].some(entries => entries.length === CHUNK_SIZE);
+export async function projectEntries(database: Database, userId: string): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    hasMore = await database.transact(async writer => {
+      const entriesToDerive = await listEntriesToDerive(writer, userId);
+      await rewriteEntries(writer, userId, entriesToDerive, false);
+      const entriesToDelete = await listEntriesToDelete(writer, userId);
+      await rewriteEntries(writer, userId, entriesToDelete, true);
+      return [entriesToDerive, entriesToDelete].some(entries => entries.length === CHUNK_SIZE);
+    });
+  }
 }

@@ -8,6 +8,7 @@ import {
   type LedgerWithMembers,
 } from '../domain/ledgers/ledger';
 import { decodeRow, encodeRecord, listColumns } from './columns';
+import { type RecordTable, selectRecords } from './recordTable';
 import { upsertRows } from './sql';
 
 const COLUMNS = listColumns({
@@ -40,6 +41,11 @@ export async function storeLedger(writer: SqlWriter, ledger: LedgerWithMembers):
 
 export function deleteLedger(writer: SqlWriter, id: string): Promise<void> {
   return writer.execute('DELETE FROM ledgers WHERE id = ?', [id]);
+}
+
+/** Returns the user's own transactions or bills that name the ledger. */
+export function listLedgerRecords(reader: SqlReader, table: RecordTable, ledgerId: string) {
+  return selectRecords(reader, table, 'WHERE ledger_id = ? AND deleted = 0', [ledgerId]);
 }
 
 export function listLedgerNotices(reader: SqlReader): Promise<LedgerNotice[]> {

@@ -4,6 +4,7 @@ import { startBillReminders } from './billReminders';
 import { startBudgetAlerts } from './budgetAlerts';
 import { startPendingConversion } from './conversion';
 import { startJobQueue, startMediaCleanup } from './jobQueue';
+import { startEntryProjection, startLedgerRateRefresh } from './ledgers';
 import { startEntitlementRefresh } from './plus';
 import { startQuoteRefresh } from './quotes';
 import { startRateRefresh } from './rates';
@@ -19,6 +20,8 @@ const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   startJobQueue,
   startMediaCleanup,
   startEntitlementRefresh,
+  startEntryProjection,
+  startLedgerRateRefresh,
   startBudgetAlerts,
   startBillReminders,
 ];

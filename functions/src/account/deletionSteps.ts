@@ -1,4 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import { deleteLedgerData } from '../ledgers/accountDeletion';
 import { deleteUserPurchases } from '../plus';
 
 /** Removes one feature's data of a user. It runs again after a failure, so it is idempotent. */
@@ -13,6 +14,8 @@ function deleteUserDocument(collectionName: string): DeletionStep {
 }
 
 export const DELETION_STEPS: readonly DeletionStep[] = [
+  deleteLedgerData,
+  deleteUserDocument('invite_attempts'),
   deleteUserDocument('users'),
   deleteUserDocument('ai_usage'),
   deleteUserPurchases,

@@ -16,6 +16,11 @@ import { allocateShares, type SplitAmount } from './shares';
 export type ConvertibleEntry = ConvertibleTransaction &
   Pick<LedgerEntryFields, 'authorId' | 'isRefund' | 'chargedCurrency' | 'splitWeights'>;
 
+export type RateNeed = Pick<
+  ConvertibleEntry,
+  'currency' | 'chargedCurrency' | 'manualRateCurrency' | 'date'
+>;
+
 export interface LedgerRecords {
   /** Excludes deleted entries. */
   entries: readonly ConvertibleEntry[];
@@ -54,7 +59,7 @@ export function convertEntry(
 }
 
 /** Returns the rates that converting `entries` to `currency` can need. */
-export function listRequiredRates(entries: readonly ConvertibleEntry[], currency: string) {
+export function listRequiredRates(entries: readonly RateNeed[], currency: string) {
   const foreignEntries = entries.filter(entry => entry.currency !== currency);
   const currencies = foreignEntries
     .flatMap(entry => [currency, entry.currency, entry.chargedCurrency, entry.manualRateCurrency])

@@ -7,6 +7,10 @@ export function normalizeInviteCode(text: string): string {
   return text.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
 }
 
+export function isInviteCode(text: string): boolean {
+  return new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`).test(text);
+}
+
 /** Returns the code in two groups, for reading aloud. */
 export function formatInviteCode(inviteCode: string): string {
   const groupLength = INVITE_CODE_LENGTH / 2;

@@ -1,5 +1,6 @@
 /** The ledger and member documents, which only the server writes. */
 import { z } from 'zod';
+import { toCamelCaseKeys } from '../records/fieldNames';
 import { currencySchema, nameSchema, timestampSchema, userIdSchema } from '../records/fields';
 import type { TransactionFields } from '../records/transaction';
 
@@ -28,8 +29,6 @@ export const ledgerMemberSchema = z.object({
 
 export type LedgerMember = z.infer<typeof ledgerMemberSchema>;
 
-export const membershipsSchema = z.object({ ledgerIds: z.array(z.string()) });
-
 export interface LedgerWithMembers extends Ledger {
   /** Includes former members, in the order of joining. */
   members: LedgerMember[];
@@ -40,6 +39,22 @@ export type Sharing = Pick<TransactionFields, 'ledgerId' | 'splitWeights'>;
 
 export const NO_SHARING: Sharing = { ledgerId: null, splitWeights: null };
 
+/** Reads the document `memberships/{userId}`, which is missing until the user joins a ledger. */
+export function parseLedgerIds(document: Record<string, unknown> | null | undefined): string[] {
+  return z.array(z.string()).parse(document?.ledger_ids ?? []);
+}
+
+export function parseLedger(
+  id: string,
+  ledgerDocument: object,
+  memberDocuments: readonly object[],
+): LedgerWithMembers {
+  const members = memberDocuments
+    .map(document => ledgerMemberSchema.parse(toCamelCaseKeys(document)))
+    .sort((left, right) => left.joinedAt - right.joinedAt);
+  return { id, ...ledgerSchema.parse(toCamelCaseKeys(ledgerDocument)), members };
+}
+
 export function createMember(
   fields: Pick<LedgerMember, 'userId' | 'role' | 'displayName' | 'joinedAt'>,
 ): LedgerMember {
@@ -48,6 +63,19 @@ export function createMember(
 
 export function listActiveMembers({ members }: LedgerWithMembers): LedgerMember[] {
   return members.filter(member => member.status === 'active');
+}
+
+export function findMember(ledger: LedgerWithMembers, userId: string): LedgerMember | undefined {
+  return ledger.members.find(member => member.userId === userId);
+}
+
+export function isActiveMember(ledger: LedgerWithMembers, userId: string): boolean {
+  return findMember(ledger, userId)?.status === 'active';
+}
+
+/** Returns the member who becomes the owner when the owner leaves: the earliest to join. */
+export function findSuccessor(ledger: LedgerWithMembers): LedgerMember | undefined {
+  return listActiveMembers(ledger).find(member => member.userId !== ledger.ownerId);
 }
 
 /** Returns the members whose streams exist. */

@@ -70,8 +70,3 @@ export const settlementSchema = z
 
 export type SettlementFields = z.infer<typeof settlementSchema>;
 export type Settlement = StoredRecord<SettlementFields>;
-
-/** Both tables hold every stream, so a local id starts with its stream's prefix. */
-export function getStreamIdPrefix(ledgerId: string, authorId: string): string {
-  return `${ledgerId}/${authorId}/`;
-}

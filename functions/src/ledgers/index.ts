@@ -1,0 +1,4 @@
+export { joinLedger } from './joining';
+export { createLedger, deleteLedger, renameLedger, rotateInviteCode } from './lifecycle';
+export { leaveLedger, removeLedgerMember, transferLedgerOwnership } from './membership';
+export { settleUp } from './settleUp';

@@ -1,0 +1,128 @@
+import { callFunction } from '../cloud/callFunction';
+import type { Unsubscribe } from '../domain/emitter';
+import { AppError } from '../domain/errors';
+import type { FunctionContract } from '../domain/functionContract';
+import { createRandomId } from '../domain/ids';
+import { listRequiredRates } from '../domain/ledgers/balances';
+import {
+  deleteLedgerContract,
+  joinLedgerContract,
+  leaveLedgerContract,
+} from '../domain/ledgers/contracts';
+import { createMember, type Ledger } from '../domain/ledgers/ledger';
+import { PROFILE_ID } from '../domain/records/profile';
+import { listEntryRateNeeds } from '../repositories/ledgerEntryRepository';
+import { projectEntries } from '../repositories/ledgerProjection';
+import { deleteLedgerNotice, listLedgers, storeLedger } from '../repositories/ledgerRepository';
+import { profileTable } from '../repositories/profileRepository';
+import { ensureRates } from './rates';
+import { getProfile, type Session } from './session';
+import { startTriggeredTask } from './triggeredTask';
+
+const RATE_REFRESH_INTERVAL_MS = 5 * 60_000;
+
+async function rememberDisplayName(session: Session, displayName: string): Promise<void> {
+  if ((await getProfile(session)).displayName !== displayName) {
+    await session.records.write(batch => batch.update(profileTable, PROFILE_ID, { displayName }));
+  }
+}
+
+/** Stores the ledger on this device and returns its id. Sync creates it on the server. */
+export async function createLedger(
+  session: Session,
+  {
+    name,
+    baseCurrency,
+    displayName,
+  }: Pick<Ledger, 'name' | 'baseCurrency'> & { displayName: string },
+): Promise<string> {
+  const { userId, platform, database } = session;
+  const id = createRandomId();
+  const createdAt = platform.clock.getTime();
+  const members = [createMember({ userId, role: 'owner', displayName, joinedAt: createdAt })];
+  await rememberDisplayName(session, displayName);
+  await database.transact(writer =>
+    storeLedger(writer, {
+      id,
+      name,
+      baseCurrency,
+      ownerId: userId,
+      inviteCode: null,
+      createdAt,
+      members,
+    }),
+  );
+  session.sync.requestSync();
+  return id;
+}
+
+/**
+ * Calls a function that changes a ledger or its members. The sync before it sends what the command
+ * may depend on, and the sync after it stores the result. Every command is safe to repeat.
+ */
+export async function runLedgerCommand<Request, Response>(
+  session: Session,
+  contract: FunctionContract<Request, Response>,
+  request: NoInfer<Request>,
+): Promise<Response> {
+  if (!session.platform.isOnline.getValue()) {
+    throw new AppError('offline', `${contract.name} requires a connection`);
+  }
+  await session.sync.syncNow();
+  const response = await callFunction(session.cloud, contract, request);
+  await session.sync.syncNow();
+  return response;
+}
+
+/** Returns the id of the ledger, once it is on this device. */
+export async function joinLedger(
+  session: Session,
+  request: { inviteCode: string; displayName: string },
+): Promise<string> {
+  const { ledgerId } = await runLedgerCommand(session, joinLedgerContract, request);
+  await rememberDisplayName(session, request.displayName);
+  return ledgerId;
+}
+
+export function dismissLedgerNotice({ database }: Session, ledgerId: string): Promise<void> {
+  return database.transact(writer => deleteLedgerNotice(writer, ledgerId));
+}
+
+/** The user asked for it, so no notice says that the ledger is gone. */
+export async function exitLedger(
+  session: Session,
+  { ledgerId, method }: { ledgerId: string; method: 'leave' | 'delete' },
+): Promise<void> {
+  const contract = method === 'leave' ? leaveLedgerContract : deleteLedgerContract;
+  await runLedgerCommand(session, contract, { ledgerId });
+  await dismissLedgerNotice(session, ledgerId);
+}
+
+/** Fetches the rates that convert every member's entries to their ledger's currency. */
+export async function refreshLedgerRates(session: Session): Promise<void> {
+  for (const { id, baseCurrency } of await listLedgers(session.database)) {
+    const rateNeeds = await listEntryRateNeeds(session.database, id);
+    const { currencies, dates } = listRequiredRates(rateNeeds, baseCurrency);
+    await ensureRates(session, currencies, dates);
+  }
+}
+
+export function startLedgerRateRefresh(session: Session): Unsubscribe {
+  return startTriggeredTask(
+    session,
+    {
+      tableNames: ['ledger_entries'],
+      onForeground: true,
+      onOnline: true,
+      intervalMs: RATE_REFRESH_INTERVAL_MS,
+    },
+    () => refreshLedgerRates(session),
+  );
+}
+
+/** Sync projects entries too; this task shows them in the ledger while the device is offline. */
+export function startEntryProjection(session: Session): Unsubscribe {
+  return startTriggeredTask(session, { tableNames: ['transactions'] }, () =>
+    projectEntries(session.database, session.userId),
+  );
+}
