@@ -1,0 +1,27 @@
+import { createFormatter } from './formatter';
+
+const english = createFormatter('en-SG', { decimalSeparator: '.', groupingSeparator: ',' });
+const german = createFormatter('de-DE', { decimalSeparator: ',', groupingSeparator: '.' });
+
+test.each([
+  ['4800', '4,800'],
+  ['1.250', '1.250'],
+  ['-1234.50', '−1,234.50'],
+  ['90071992547409.93', '90,071,992,547,409.93'],
+])('the amount %s shows as %s', (amount, expected) => {
+  expect(english.formatAmount(amount)).toBe(expected);
+});
+
+test('amounts use the separators of the device', () => {
+  expect(german.formatAmount('1234567.89')).toBe('1.234.567,89');
+});
+
+test('amounts in India are grouped in lakhs and crores', () => {
+  const indian = createFormatter('en-IN', { decimalSeparator: '.', groupingSeparator: ',' });
+
+  expect(indian.formatAmount('12345678.00')).toBe('1,23,45,678.00');
+});
+
+test('dates follow the locale', () => {
+  expect(german.formatDate('2024-03-01', 'dayMonthYear')).toBe('1. März 2024');
+});
