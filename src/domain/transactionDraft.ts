@@ -13,6 +13,7 @@ export type TransactionDraft = Partial<
     | 'merchant'
     | 'note'
     | 'ledgerId'
+    | 'splitWeights'
     | 'source'
     | 'receiptFile'
   >

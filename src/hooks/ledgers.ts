@@ -67,6 +67,12 @@ export function useJoinLedger() {
   return useSessionMutation(joinLedger);
 }
 
+export function useShareInvitation() {
+  return useSessionMutation(({ platform }, message: string) =>
+    platform.fileSharer.shareText(message),
+  );
+}
+
 export function useExitLedger() {
   return useSessionMutation(exitLedger);
 }

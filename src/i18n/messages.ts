@@ -43,6 +43,6 @@ export function getMonthLabel({ formatter }: Translator, month: string, today: s
   return formatter.formatDate(month, isSameYear(month, today) ? 'month' : 'monthYear');
 }
 
-function isSameYear(leftDate: string, rightDate: string): boolean {
+export function isSameYear(leftDate: string, rightDate: string): boolean {
   return leftDate.slice(0, 4) === rightDate.slice(0, 4);
 }

@@ -28,7 +28,11 @@ export type TabStackRoutes = {
   Bills: undefined;
   BillDetail: { billId: string };
   Ledgers: undefined;
+  LedgerCreate: undefined;
+  LedgerJoin: undefined;
   LedgerDetail: { ledgerId: string };
+  LedgerSettings: { ledgerId: string };
+  SettleUp: { ledgerId: string };
   Export: undefined;
   SyncHistory: undefined;
   Settings: undefined;

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { toCamelCaseKeys } from '../records/fieldNames';
 import { currencySchema, nameSchema, timestampSchema, userIdSchema } from '../records/fields';
-import type { TransactionFields } from '../records/transaction';
+import type { SplitWeights, TransactionFields } from '../records/transaction';
 
 export const ledgerSchema = z.object({
   name: nameSchema,
@@ -87,9 +87,8 @@ export function isPendingCreation(ledger: Ledger): boolean {
   return ledger.inviteCode === null;
 }
 
-export function shareEqually(ledger: LedgerWithMembers): Sharing {
-  const weights = listActiveMembers(ledger).map(member => [member.userId, '1']);
-  return { ledgerId: ledger.id, splitWeights: Object.fromEntries(weights) };
+export function getEqualWeights(ledger: LedgerWithMembers): SplitWeights {
+  return Object.fromEntries(listActiveMembers(ledger).map(member => [member.userId, '1']));
 }
 
 /** Tells the user why a ledger is gone. */

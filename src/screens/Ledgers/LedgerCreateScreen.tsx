@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { FormTextField } from '../../components/TextField';
+import { createFormSchema } from '../../domain/ledgers/forms';
+import { useProfile } from '../../hooks/appContext';
+import { useCreateLedger } from '../../hooks/ledgers';
+import { CurrencyField } from '../shared/CurrencyPicker';
+import { DisplayNameField } from './components/DisplayNameField';
+import { useOpenNewLedger } from './viewmodel/useOpenNewLedger';
+
+export default function LedgerCreateScreen() {
+  const { t } = useTranslation();
+  const { baseCurrency, displayName } = useProfile();
+  const creation = useCreateLedger();
+  const form = useForm({
+    resolver: zodResolver(createFormSchema),
+    defaultValues: { name: '', baseCurrency, displayName: displayName ?? '' },
+  });
+  useOpenNewLedger(creation.data, form.formState.isDirty);
+
+  return (
+    <Screen
+      title={t('ledgers.list.create')}
+      footer={
+        <>
+          <ErrorNotice error={creation.error} />
+          <Button
+            label={t('ledgers.form.create')}
+            isLoading={creation.isPending || creation.isSuccess}
+            onPress={form.handleSubmit(values => creation.mutate(values))}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('ledgers.form.name')}
+        placeholder={t('ledgers.form.namePlaceholder')}
+      />
+      <CurrencyField
+        currency={form.watch('baseCurrency')}
+        hint={t('ledgers.form.currencyHint')}
+        onSelect={currency => form.setValue('baseCurrency', currency, { shouldDirty: true })}
+      />
+      <DisplayNameField control={form.control} name="displayName" />
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import {
+  type LedgerMember,
+  type LedgerWithMembers,
+  listActiveMembers,
+} from '../../domain/ledgers/ledger';
+import type { ScreenProps } from '../../navigation/routes';
+import { MemberAvatar } from '../shared/MemberAvatar';
+import { useMemberLabels } from '../shared/useMemberLabels';
+import { LedgerGate } from './components/LedgerGate';
+import { RenameSheet } from './components/RenameSheet';
+import { useLedgerSettingsViewModel } from './viewmodel/useLedgerSettingsViewModel';
+
+function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
+  const { t } = useTranslation();
+  const viewModel = useLedgerSettingsViewModel(ledger);
+  const { isOwner, isDisabled } = viewModel;
+  const getLabel = useMemberLabels(ledger);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const [openMember, setOpenMember] = useState<LedgerMember | null>(null);
+
+  function changeMember(action: 'makeOwner' | 'remove', member: LedgerMember): void {
+    setOpenMember(null);
+    void viewModel.changeMember(action, member);
+  }
+
+  return (
+    <Screen
+      title={t('ledgers.settings.title')}
+      footer={viewModel.isBusy && <Notice icon="sync" message={t('ledgers.settings.working')} />}
+    >
+      {!viewModel.isOnline && (
+        <Notice icon="cloud-off-outline" message={t('ledgers.settings.offline')} />
+      )}
+      <Card>
+        <ListRow
+          appearance={{ icon: 'account-multiple-outline', accent: 'emerald' }}
+          title={ledger.name}
+          subtitle={t('ledgers.settings.currency', { currency: ledger.baseCurrency })}
+          hasChevron={isOwner}
+          isDisabled={isDisabled}
+          onPress={isOwner ? () => setIsRenaming(true) : undefined}
+        />
+      </Card>
+      <Section title={t('ledgers.settings.members')}>
+        <Card>
+          {listActiveMembers(ledger).map(member => {
+            const { name, ...avatar } = getLabel(member.userId);
+            const isManageable = isOwner && member.role === 'member';
+            return (
+              <ListRow
+                key={member.userId}
+                leading={<MemberAvatar {...avatar} />}
+                title={name}
+                subtitle={member.role === 'owner' ? t('ledgers.settings.owner') : undefined}
+                hasChevron={isManageable}
+                isDisabled={isDisabled}
+                onPress={isManageable ? () => setOpenMember(member) : undefined}
+              />
+            );
+          })}
+        </Card>
+      </Section>
+      <Card>
+        {viewModel.canLeave && (
+          <ListRow
+            title={t('ledgers.settings.leave')}
+            titleColor="negative"
+            isDisabled={isDisabled}
+            onPress={() => viewModel.exitLedger('leave')}
+          />
+        )}
+        {isOwner && (
+          <ListRow
+            title={t('ledgers.settings.delete')}
+            titleColor="negative"
+            isDisabled={isDisabled}
+            onPress={() => viewModel.exitLedger('delete')}
+          />
+        )}
+      </Card>
+      {isRenaming && <RenameSheet ledger={ledger} onDismiss={() => setIsRenaming(false)} />}
+      {openMember && (
+        <BottomSheet
+          title={getLabel(openMember.userId).name}
+          layout="rows"
+          onDismiss={() => setOpenMember(null)}
+        >
+          <ListRow
+            appearance={{ icon: 'crown-outline', accent: 'amber' }}
+            title={t('ledgers.settings.makeOwner')}
+            onPress={() => changeMember('makeOwner', openMember)}
+          />
+          <ListRow
+            appearance={{ icon: 'account-remove-outline', accent: 'rose' }}
+            title={t('ledgers.settings.remove')}
+            onPress={() => changeMember('remove', openMember)}
+          />
+        </BottomSheet>
+      )}
+    </Screen>
+  );
+}
+
+export default function LedgerSettingsScreen({ route }: ScreenProps<'LedgerSettings'>) {
+  return (
+    <LedgerGate ledgerId={route.params.ledgerId}>
+      {({ ledger }) => <LedgerSettings ledger={ledger} />}
+    </LedgerGate>
+  );
+}

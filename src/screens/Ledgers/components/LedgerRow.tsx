@@ -1,0 +1,27 @@
+import { ListRow } from '../../../components/ListRow';
+import { isPendingCreation, listActiveMembers } from '../../../domain/ledgers/ledger';
+import { useTranslator } from '../../../i18n/TranslatorProvider';
+import type { LedgerOverview } from '../../../services/ledgerOverview';
+import { useOwnBalance } from '../viewmodel/useOwnBalance';
+
+export function LedgerRow({ overview, onPress }: { overview: LedgerOverview; onPress(): void }) {
+  const { t, formatter } = useTranslator();
+  const { ledger, balances } = overview;
+  const { direction, amount } = useOwnBalance(overview);
+  const prefix = balances.isFinal && balances.unconvertedCount === 0 ? '' : '≈ ';
+  return (
+    <ListRow
+      appearance={{ icon: 'account-multiple-outline', accent: 'emerald' }}
+      title={ledger.name}
+      subtitle={
+        isPendingCreation(ledger)
+          ? t('ledgers.list.pending')
+          : t('ledgers.list.memberCount', { count: listActiveMembers(ledger).length })
+      }
+      value={prefix + formatter.formatMoney(amount, ledger.baseCurrency)}
+      valueColor={direction === 'owed' ? 'positive' : 'text'}
+      valueDetail={t(`ledgers.list.${direction}`)}
+      onPress={onPress}
+    />
+  );
+}

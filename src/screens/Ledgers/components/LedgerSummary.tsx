@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { HeadlineAmount } from '../../../components/HeadlineAmount';
+import { ListRow } from '../../../components/ListRow';
+import { Section, SectionHeader } from '../../../components/Section';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { moveToFront } from '../../../domain/collections';
+import { getEqualWeights, type LedgerMember } from '../../../domain/ledgers/ledger';
+import { getAmountSign } from '../../../domain/money';
+import { useIsOnline, useSession } from '../../../hooks/appContext';
+import { useSyncState } from '../../../hooks/sync';
+import { useTranslator } from '../../../i18n/TranslatorProvider';
+import type { LedgerOverview } from '../../../services/ledgerOverview';
+import { MemberAvatar } from '../../shared/MemberAvatar';
+import { useMemberLabels } from '../../shared/useMemberLabels';
+import { useOwnBalance } from '../viewmodel/useOwnBalance';
+import { BalanceCaveat } from './BalanceCaveat';
+import { useStyles } from './LedgerSummary.styles';
+
+const STATUS_COLORS = { live: 'positive', connecting: 'warning', offline: 'muted' } as const;
+
+function ConnectionStatus() {
+  const { t } = useTranslator();
+  const { isLive } = useSyncState();
+  const onlineStatus = isLive ? 'live' : 'connecting';
+  const status = useIsOnline() ? onlineStatus : 'offline';
+  return (
+    <Text variant="detail" color={STATUS_COLORS[status]}>
+      {`● ${t(`ledgers.detail.${status}`)}`}
+    </Text>
+  );
+}
+
+function BalanceRow({ overview, member }: { overview: LedgerOverview; member: LedgerMember }) {
+  const { t, formatter } = useTranslator();
+  const { name, ...avatar } = useMemberLabels(overview.ledger)(member.userId);
+  const net = overview.balances.netByUserId[member.userId] ?? '0';
+  const paid = formatter.formatAmount(overview.balances.paidByUserId[member.userId] ?? '0');
+  const standing = member.status === 'active' ? member.role : member.status;
+  return (
+    <ListRow
+      leading={<MemberAvatar {...avatar} />}
+      title={name}
+      subtitle={t(`ledgers.detail.standings.${standing}`, { paid })}
+      value={formatter.formatAmount(net, { isSigned: true })}
+      valueColor={getAmountSign(net) > 0 ? 'positive' : 'text'}
+    />
+  );
+}
+
+/** Everything above a ledger's activity. */
+export function LedgerSummary(props: { overview: LedgerOverview; onInvite(): void }) {
+  const { overview } = props;
+  const { ledger } = overview;
+  const styles = useStyles();
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const { direction, amount } = useOwnBalance(overview);
+  const members = moveToFront(ledger.members, [userId], member => member.userId);
+  const draft = { ledgerId: ledger.id, splitWeights: getEqualWeights(ledger) };
+
+  return (
+    <Stack>
+      <HeadlineAmount
+        label={t(`ledgers.detail.${direction}`)}
+        labelAccessory={<ConnectionStatus />}
+        amount={amount}
+        currency={ledger.baseCurrency}
+      />
+      <BalanceCaveat balances={overview.balances} />
+      <View style={styles.actions}>
+        <View style={styles.action}>
+          <Button
+            label={t('ledgers.settle.title')}
+            onPress={() => navigation.navigate('SettleUp', { ledgerId: ledger.id })}
+          />
+        </View>
+        <View style={styles.action}>
+          <Button
+            variant="secondary"
+            label={t('ledgers.detail.addExpense')}
+            onPress={() => navigation.navigate('TransactionEditor', { draft })}
+          />
+        </View>
+      </View>
+      <Section title={t('ledgers.detail.balances')}>
+        <Card>
+          {members.map(member => (
+            <BalanceRow key={member.userId} overview={overview} member={member} />
+          ))}
+          {members.length === 1 && (
+            <ListRow
+              appearance={{ icon: 'account-plus-outline', accent: 'slate' }}
+              title={t('ledgers.detail.inviteFamily')}
+              titleColor="primary"
+              onPress={props.onInvite}
+            />
+          )}
+        </Card>
+      </Section>
+      <SectionHeader title={t('ledgers.activity.title')} />
+    </Stack>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import type { Ledger } from '../../../domain/ledgers/ledger';
+import type { SettlementFields } from '../../../domain/records/ledgerEntry';
+import type { Transfer } from '../../../domain/settleUp';
+import {
+  usePostSettlement,
+  useRecordSettlement,
+  useUndoSettlement,
+} from '../../../hooks/settlements';
+
+export function useSettlementActions(ledger: Ledger) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const recording = useRecordSettlement();
+  const undoing = useUndoSettlement();
+  const posting = usePostSettlement();
+  const merchant = t('ledgers.settle.postingTitle');
+
+  const undoPayment = (settlement: SettlementFields) =>
+    undoing.mutateAsync(settlement).catch(showError);
+
+  return {
+    recording,
+    undoPayment,
+    postPayment: (settlement: SettlementFields, accountId: string) =>
+      posting.mutateAsync({ settlement, posting: { accountId, merchant } }).catch(showError),
+    recordPayment(transfer: Transfer, accountId: string | null, onRecorded: () => void) {
+      recording.mutate(
+        { ledgerId: ledger.id, transfer, posting: accountId ? { accountId, merchant } : null },
+        {
+          onSuccess(settlement) {
+            onRecorded();
+            showToast({
+              message: t('ledgers.settle.recordedToast'),
+              action: { label: t('common.undo'), onPress: () => undoPayment(settlement) },
+            });
+          },
+        },
+      );
+    },
+  };
+}
