@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { AccentColor } from '../domain/records/category';
+import { AiMark, labelAiField } from './AiMark';
 import { useStyles } from './Chip.styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,17 +17,19 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   hasMenu?: boolean;
+  isAiFilled?: boolean;
   onPress(): void;
 }
 
 export function Chip(props: ChipProps) {
   const { label, icon, accent, role = 'button', isSelected = false, hasMenu, onPress } = props;
   const styles = useStyles();
+  const { t } = useTranslation();
   const color = isSelected ? 'primary' : 'text';
   return (
     <Touchable
       role={role}
-      aria-label={props.accessibilityLabel ?? label}
+      aria-label={labelAiField(t, props.accessibilityLabel ?? label, props.isAiFilled)}
       aria-checked={role === 'button' ? undefined : isSelected}
       style={styles.touchTarget}
       onPress={() => onPress()}
@@ -37,6 +41,7 @@ export function Chip(props: ChipProps) {
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {props.isAiFilled && <AiMark />}
         {hasMenu && <Icon name="chevron-down" size="sm" color={color} />}
       </View>
     </Touchable>

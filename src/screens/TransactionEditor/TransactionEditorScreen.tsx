@@ -12,6 +12,7 @@ import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { TRANSACTION_TYPES } from '../../domain/records/transaction';
 import type { ScreenProps } from '../../navigation/routes';
 import { AmountDisplay } from './components/AmountDisplay';
+import { CaptureNotice } from './components/CaptureNotice';
 import { CategoryChips } from './components/CategoryChips';
 import { DetailChips } from './components/DetailChips';
 import { Keypad } from './components/Keypad';
@@ -70,6 +71,7 @@ function TransactionEditor({ input }: { input: EditorInput }) {
         </>
       }
     >
+      {input.capture && <CaptureNotice capture={input.capture} />}
       <AmountDisplay transactionForm={transactionForm} />
       <View style={styles.details}>
         <Stack gap="xs">
@@ -79,11 +81,12 @@ function TransactionEditor({ input }: { input: EditorInput }) {
             <CategoryChips
               kind={values.type}
               categoryId={values.categoryId}
+              isAiFilled={transactionForm.isAiFilled('categoryId')}
               onSelect={transactionForm.selectCategory}
             />
           )}
           <TextFields transactionForm={transactionForm} />
-          <DetailChips transactionForm={transactionForm} />
+          <DetailChips transactionForm={transactionForm} receiptFile={viewModel.receiptFile} />
           {values.accountId === null && (
             <Notice
               tone="warning"
@@ -103,7 +106,7 @@ function TransactionEditor({ input }: { input: EditorInput }) {
 export default function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>) {
   const query = useEditorInput(route.params?.transactionId, route.params?.draft);
   return query.data ? (
-    <TransactionEditor input={query.data} />
+    <TransactionEditor input={{ ...query.data, capture: route.params?.capture }} />
   ) : (
     <Screen kind="modal" title={null}>
       <QueryView query={query}>{() => null}</QueryView>

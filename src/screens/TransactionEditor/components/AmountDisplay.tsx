@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { AiMark, labelAiField } from '../../../components/AiMark';
 import { Chip } from '../../../components/Chip';
 import { FieldError } from '../../../components/FieldFrame';
 import { Text } from '../../../components/Text';
@@ -25,6 +26,7 @@ export function AmountDisplay({ transactionForm }: { transactionForm: Transactio
   const { t, formatter } = useTranslator();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { values, preview, form } = transactionForm;
+  const isAmountAiFilled = transactionForm.isAiFilled('amount');
   const tokens = splitExpression(values.expression);
   const amountText =
     tokens.map(token => (isOperator(token) ? token : formatter.formatAmount(token))).join(' ') ||
@@ -43,12 +45,13 @@ export function AmountDisplay({ transactionForm }: { transactionForm: Transactio
           label={values.currency}
           accessibilityLabel={`${t('common.currency')}, ${values.currency}`}
           hasMenu
+          isAiFilled={transactionForm.isAiFilled('currency')}
           onPress={() => setIsPickerOpen(true)}
         />
       )}
       {/* Hiding the system keyboard brings the keypad back. */}
       <Touchable
-        aria-label={`${t('common.amount')}, ${amountText}`}
+        aria-label={labelAiField(t, `${t('common.amount')}, ${amountText}`, isAmountAiFilled)}
         aria-live="polite"
         style={styles.amount}
         onPress={Keyboard.dismiss}
@@ -58,9 +61,11 @@ export function AmountDisplay({ transactionForm }: { transactionForm: Transactio
           color={tokens.length === 0 ? 'muted' : 'text'}
           align="center"
           maxFontSizeMultiplier={1}
+          style={styles.amountText}
         >
           {amountText}
         </Text>
+        {isAmountAiFilled && <AiMark />}
       </Touchable>
       {preview && tokens.length > 2 && (
         <Text variant="subheading">{`= ${formatter.formatAmount(preview.amount)}`}</Text>

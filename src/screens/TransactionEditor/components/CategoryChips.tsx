@@ -14,13 +14,14 @@ import { useStyles } from './CategoryChips.styles';
 interface CategoryChipsProps {
   kind: CategoryKind;
   categoryId: string | null;
+  isAiFilled: boolean;
   onSelect(categoryId: string | null): void;
 }
 
 const MAX_CHIP_COUNT = 12;
 
 /** Recent categories first. A category that was not chosen by its chip moves to the front. */
-export function CategoryChips({ kind, categoryId, onSelect }: CategoryChipsProps) {
+export function CategoryChips({ kind, categoryId, isAiFilled, onSelect }: CategoryChipsProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { data: categories = [] } = useCategories();
@@ -55,6 +56,7 @@ export function CategoryChips({ kind, categoryId, onSelect }: CategoryChipsProps
             label={category.name}
             {...getCategoryAppearance(category)}
             isSelected={category.id === categoryId}
+            isAiFilled={isAiFilled && category.id === categoryId}
             onPress={() => pressChip(category.id)}
           />
         ))}

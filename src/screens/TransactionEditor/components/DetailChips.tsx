@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ACCOUNT_APPEARANCES } from '../../../components/appearance';
 import { Chip, ChipGroup } from '../../../components/Chip';
@@ -8,10 +9,16 @@ import { AccountPickerSheet } from '../../shared/AccountPicker';
 import { DatePickerSheet } from '../../shared/DatePicker';
 import type { TransactionForm } from '../viewmodel/useTransactionForm';
 
+interface DetailChipsProps {
+  transactionForm: TransactionForm;
+  receiptFile: string | null;
+}
+
 /** The prefilled details: account, date and, for an expense, refund. */
-export function DetailChips({ transactionForm }: { transactionForm: TransactionForm }) {
+export function DetailChips({ transactionForm, receiptFile }: DetailChipsProps) {
   const translator = useTranslator();
   const { t } = translator;
+  const navigation = useNavigation();
   const today = useToday();
   const [openPicker, setOpenPicker] = useState<'account' | 'date' | null>(null);
   const { values, account, changeValues } = transactionForm;
@@ -33,8 +40,16 @@ export function DetailChips({ transactionForm }: { transactionForm: TransactionF
         icon="calendar-blank-outline"
         label={dateLabel}
         accessibilityLabel={`${t('common.date')}, ${dateLabel}`}
+        isAiFilled={transactionForm.isAiFilled('date')}
         onPress={() => setOpenPicker('date')}
       />
+      {receiptFile !== null && (
+        <Chip
+          icon="paperclip"
+          label={t('capture.photo.chip')}
+          onPress={() => navigation.navigate('ReceiptPhoto', { receiptFile })}
+        />
+      )}
       {values.type === 'expense' && (
         <Chip
           role="checkbox"

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AiMark } from '../../../components/AiMark';
 import { Card, Divider } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { FieldError } from '../../../components/FieldFrame';
@@ -18,9 +19,10 @@ interface TextLineProps extends TextInputProps {
   control: TransactionForm['form']['control'];
   name: 'merchant' | 'note';
   icon: IconName;
+  isAiFilled?: boolean;
 }
 
-function TextLine({ control, name, icon, ...inputProps }: TextLineProps) {
+function TextLine({ control, name, icon, isAiFilled, ...inputProps }: TextLineProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
@@ -35,6 +37,7 @@ function TextLine({ control, name, icon, ...inputProps }: TextLineProps) {
           onChangeText={field.onChange}
           {...inputProps}
         />
+        {isAiFilled && <AiMark />}
       </View>
       <FieldError message={getFieldErrorMessage(t, fieldState.error?.message)} />
     </Stack>
@@ -90,6 +93,7 @@ export function TextFields({ transactionForm }: { transactionForm: TransactionFo
             label={merchantLabel}
             placeholder={merchantLabel}
             autoCapitalize="words"
+            isAiFilled={transactionForm.isAiFilled('merchant')}
           />
           <MerchantSuggestions transactionForm={transactionForm} />
           <Divider />

@@ -1,3 +1,4 @@
+import type { DraftCapture } from '../../../domain/ai/pendingJob';
 import { moveToFront } from '../../../domain/collections';
 import { Decimal } from '../../../domain/decimal';
 import type { Account } from '../../../domain/records/account';
@@ -9,6 +10,8 @@ export interface EditorInput {
   /** Null for a new transaction. */
   transaction: Transaction | null;
   draft: TransactionDraft;
+  /** Is set when `draft` comes from a recording or a receipt. */
+  capture?: DraftCapture;
   accounts: Account[];
   recentAccountIds: string[];
   baseCurrency: string;

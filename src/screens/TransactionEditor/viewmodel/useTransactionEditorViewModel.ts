@@ -27,7 +27,7 @@ export function useTransactionEditorViewModel(input: EditorInput) {
   const [fixedFields] = useState(
     () =>
       transaction ?? {
-        id: createRandomId(),
+        id: input.capture?.jobId ?? createRandomId(),
         source: draft.source ?? 'manual',
         receiptFile: draft.receiptFile ?? null,
         importId: null,
@@ -64,6 +64,7 @@ export function useTransactionEditorViewModel(input: EditorInput) {
 
   return {
     transactionForm,
+    receiptFile: fixedFields.receiptFile,
     saveError: saving.error,
     isSaving: saving.isPending || saving.isSuccess,
     submitForm: form.handleSubmit(saveFields),

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { type Resolver, useForm } from 'react-hook-form';
+import type { ParsedFields } from '../../../domain/ai/parsing';
 import { applyKey, type KeypadKey } from '../../../domain/calculator';
 import type { MerchantUse } from '../../../domain/merchants';
 import { createRateLookup } from '../../../domain/rates';
@@ -85,6 +86,12 @@ export function useTransactionForm(input: EditorInput) {
     toAccount,
     preview: computeAmountPreview(values, context),
     changeValues,
+    /** Is true until the user changes the value that AI filled in. */
+    isAiFilled(fieldName: keyof ParsedFields): boolean {
+      const valueName = fieldName === 'amount' ? 'expression' : fieldName;
+      const isUnchanged = values[valueName] === defaultValues[valueName];
+      return isUnchanged && Boolean(input.capture?.aiFieldNames.includes(fieldName));
+    },
     pressKey(key: KeypadKey) {
       changeValues({
         expression: applyKey(form.getValues('expression'), key),
