@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { DecimalSeparator } from '../domain/csv/amountCells';
 import type { SkippedRow, StatementProblem } from '../domain/csv/problems';
 
 export function getSkipMessage(t: TFunction, { reason, value }: SkippedRow): string {
@@ -17,4 +18,8 @@ export function getProblemMessage(t: TFunction, problem: StatementProblem): stri
     return t(`dataTransfer.problems.${code}`, { lineNumber, value });
   }
   return t(`dataTransfer.problems.${problem.code}`);
+}
+
+export function getSeparatorLabel(t: TFunction, separator: DecimalSeparator): string {
+  return t(`dataTransfer.import.${separator === '.' ? 'decimalPoint' : 'decimalComma'}`);
 }

@@ -128,3 +128,7 @@ export async function shareExport(session: Session, request: ExportRequest): Pro
     throw new AppError('exportFailed', 'FileSharer.shareCsvFiles failed', error);
   });
 }
+
+export function removeExportedFiles({ platform }: Session): Promise<void> {
+  return platform.fileSharer.removeSharedFiles();
+}

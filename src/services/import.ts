@@ -55,6 +55,9 @@ export function insertTransactions(
     const missingTransactions = await filterMissingTransactions(batch.sql, chunk);
     const records = missingTransactions.map(transaction => ({ ...transaction, importId }));
     await batch.save(transactionTable, records, { changeId: importId });
+    if (chunk[chunk.length - 1] === transactions[transactions.length - 1]) {
+      await markImportComplete(batch.sql, importId);
+    }
   }
 
   return writeInChunks(session, transactions, insertChunk, request);
@@ -79,7 +82,6 @@ export async function runImport(session: Session, request: ImportRequest): Promi
     );
   });
   await insertTransactions(session, { importId, transactions, onProgress });
-  await database.transact(writer => markImportComplete(writer, importId));
   return importId;
 }
 

@@ -25,7 +25,7 @@ import {
 } from '../domain/csv/statement';
 import { readTable, type Table } from '../domain/csv/table';
 import { AppError } from '../domain/errors';
-import { createDeterministicId } from '../domain/ids';
+import { createDeterministicId, createRandomId } from '../domain/ids';
 import type { Account } from '../domain/records/account';
 import { normalizeSearchText } from '../domain/text';
 import { listAccounts } from '../repositories/accountRepository';
@@ -42,6 +42,8 @@ export type ImportSettings = z.infer<typeof importSettingsSchema>;
 export type ImportChoices = Partial<ImportSettings> & { encoding?: string };
 
 export interface ImportFile {
+  /** Differs each time a file is picked. */
+  id: string;
   name: string;
   bytes: Uint8Array;
 }
@@ -91,7 +93,7 @@ export async function pickImportFile({ platform }: Session): Promise<ImportFile 
   checkImportByteCount(file.byteCount ?? 0);
   const bytes = await file.readBytes().catch(throwFileError);
   checkImportByteCount(bytes.length);
-  return { name: file.name, bytes };
+  return { id: createRandomId(), name: file.name, bytes };
 }
 
 /** The settings of the last import of a file with `header`. */

@@ -1,4 +1,5 @@
 /** Decides the date and number formats once per column, from all of its cells. */
+import { removeDuplicates } from '../collections';
 import { getMinorUnits } from '../currencies';
 import {
   type AmountCell,
@@ -61,8 +62,8 @@ export function decideDateOrder(
   if (!ambiguousRow) {
     return { value: firstOrder, options: [firstOrder] };
   }
-  if (chosenOrder && options.includes(chosenOrder)) {
-    return { value: chosenOrder, options };
+  if (chosenOrder && ambiguousRow.date?.[chosenOrder]) {
+    return { value: chosenOrder, options: removeDuplicates([...options, chosenOrder]) };
   }
   const value = getCell(ambiguousRow, mapping.date);
   if (DOTTED_DATE.test(value)) {

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { assignColumn, type ColumnRole } from '../../../domain/csv/columnMapping';
+import { DEFAULT_ENCODING } from '../../../domain/csv/decoding';
+import { useImportPreview } from '../../../hooks/import';
+import type { ImportChoices, ImportFile } from '../../../services/importPreview';
+
+export function usePreviewViewModel(file: ImportFile) {
+  const [choices, setChoices] = useState<ImportChoices>({});
+  const { query, progress } = useImportPreview(file, choices);
+  const storedLayout = query.data?.layout;
+  // The controls show a choice at once, before the preview has been computed for it.
+  const layout = storedLayout && {
+    ...storedLayout,
+    settings: { ...storedLayout.settings, ...choices },
+  };
+
+  function updateChoices(changes: ImportChoices): void {
+    setChoices({ ...choices, ...changes });
+  }
+
+  return {
+    query,
+    progress,
+    layout,
+    encoding: choices.encoding ?? DEFAULT_ENCODING,
+    updateChoices,
+    /** Another encoding can reveal another header, so the other choices are dropped. */
+    selectEncoding: (encoding: string) => setChoices({ encoding }),
+    assignRole: (columnIndex: number, role: ColumnRole | null) =>
+      updateChoices({ mapping: assignColumn(layout?.settings.mapping ?? {}, columnIndex, role) }),
+  };
+}
