@@ -59,6 +59,12 @@ export async function openFromMore(page: Page, name: string) {
   await pressButton(page, name);
 }
 
+/** Rejects at once with the cause when the app throws before it shows Sign-in. */
+async function openApp(page: Page) {
+  const failure = new Promise((_, reject) => page.once('pageerror', reject));
+  await Promise.race([failure, page.goto('/').then(() => getButton(page, 'Sign in').waitFor())]);
+}
+
 async function submitCredentials(page: Page, email: string, buttonName: string) {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', TEST_PASSWORD);
@@ -66,14 +72,14 @@ async function submitCredentials(page: Page, email: string, buttonName: string) 
 }
 
 export async function signIn(page: Page, email: string) {
-  await page.goto('/');
+  await openApp(page);
   await submitCredentials(page, email, 'Sign in');
 }
 
 /** Creates a user, who then sees Onboarding, and returns the email. */
 export async function register(page: Page, emailPrefix = 'user') {
   const email = `${emailPrefix}-${randomUUID().slice(0, 8)}@example.com`;
-  await page.goto('/');
+  await openApp(page);
   await pressButton(page, 'New here? Create an account');
   await submitCredentials(page, email, 'Create account');
   return email;
