@@ -16,6 +16,7 @@ import {
 import { TEST_LOGINS } from '../logins';
 import { DEMO_ACCOUNTS, DEMO_COFFEE_CATEGORY, DEMO_GROUPS } from './demoAccounts';
 import { createDemoTransactions } from './demoTransactions';
+import { seedDemoHoldings } from './holdings';
 
 const { userId, email } = TEST_LOGINS.demo;
 
@@ -39,6 +40,7 @@ async function seedDemoRecords(batch: RecordBatch, today: string): Promise<void>
   ]);
   await batch.seed(accountGroupTable, DEMO_GROUPS);
   await batch.seed(accountTable, Object.values(DEMO_ACCOUNTS));
+  await seedDemoHoldings(batch);
   await batch.seed(transactionTable, createDemoTransactions(today));
 }
 
