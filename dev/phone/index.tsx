@@ -5,6 +5,7 @@ import { App } from '../../src/App';
 import { authPersistence } from '../../src/native/authPersistence';
 import { createNativePlatform } from '../../src/native/createNativePlatform';
 import { createFakeBilling, STORE_BEHAVIORS } from '../billing/fakeBilling';
+import { withDemoData } from '../demo/withDemoData';
 import { createEmulatorCloud } from '../emulatorCloud';
 import { consoleCrashReporter, emulatorGoogleAuthorizer } from '../vendorStandIns';
 
@@ -16,13 +17,13 @@ for (const behavior of STORE_BEHAVIORS) {
   DevSettings.addMenuItem(`Store calls: ${behavior}`, () => billing.behavior.setValue(behavior));
 }
 
-const dependencies = {
+const dependencies = withDemoData({
   cloud: createEmulatorCloud(authPersistence),
   platform: createNativePlatform({
     billing,
     crashReporter: consoleCrashReporter,
     googleAuthorizer: emulatorGoogleAuthorizer,
   }),
-};
+});
 
 AppRegistry.registerComponent(appName, () => () => <App dependencies={dependencies} />);

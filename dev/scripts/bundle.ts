@@ -53,7 +53,7 @@ async function main(): Promise<void> {
   const results = await Promise.allSettled([checkNativeModules(), ...PLATFORMS.map(buildBundle)]);
   const failures = results.filter(result => result.status === 'rejected');
   if (failures.length > 0) {
-    exitWithMessage(failures.map(({ reason }) => `${reason}\n${reason.stdout ?? ''}`).join('\n'));
+    exitWithMessage(failures.map(({ reason }) => String(reason)).join('\n'));
   }
 }
 

@@ -15,12 +15,13 @@ export function findForbiddenSources(sourcePaths: readonly string[]): string[] {
     .filter(path => /^(dev|test|bench)\/|^src\/.*\.test\.tsx?$/.test(path));
 }
 
-/** Returns the packages with a podspec that `config` does not link on both platforms. */
+/** Returns the libraries with a podspec that `config` does not link on both platforms. */
 export function findUnlinkedPackages(
   packageNames: readonly string[],
   config: AutolinkingConfig,
 ): string[] {
   return packageNames
+    .filter(name => name !== 'react-native')
     .filter(name => readdirSync(`node_modules/${name}`).some(file => file.endsWith('.podspec')))
     .filter(name => PLATFORMS.some(platform => !config.dependencies[name]?.platforms[platform]));
 }

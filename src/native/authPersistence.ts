@@ -1,5 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { getReactNativePersistence } from 'firebase/auth';
+import {
+  getReactNativePersistence,
+  type Persistence,
+  type ReactNativeAsyncStorage,
+} from 'firebase/auth';
 
 // The React Native build exports this function, but the package's typings omit it.
 declare module 'firebase/auth' {

@@ -2,7 +2,7 @@ import { type DB, open } from '@op-engineering/op-sqlite';
 import type { SqlDatabaseFiles, SqlRow } from '../platform/SqlDatabase';
 
 /** Relative to op-sqlite's default directory. BackupExclusion.swift keeps it out of iCloud. */
-export const DATABASE_DIRECTORY = 'records';
+const DATABASE_DIRECTORY = 'records';
 
 function openConnection(name: string): DB {
   return open({ name, location: DATABASE_DIRECTORY });

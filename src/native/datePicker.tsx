@@ -8,7 +8,7 @@ import type { DatePicker, DatePickerProps } from '../platform/DatePicker';
 import { useTheme } from '../theme/useTheme';
 
 /** The calendar also reports a change when its month or year wheel turns, so Done confirms. */
-function InlineDatePicker({ date, locale, onSelect }: DatePickerProps) {
+export function InlineDatePicker({ date, locale, onSelect }: DatePickerProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const [selectedDate, setSelectedDate] = useState(date);
@@ -31,7 +31,7 @@ function InlineDatePicker({ date, locale, onSelect }: DatePickerProps) {
 }
 
 /** The library's component reopens the dialog, and resets its date, whenever a callback changes. */
-function DatePickerDialog({ date, onSelect, onDismiss }: DatePickerProps) {
+export function DatePickerDialog({ date, onSelect, onDismiss }: DatePickerProps) {
   const selectDate = useEffectEvent((value: Date) => onSelect(toCalendarDate(value)));
   const dismissDialog = useEffectEvent(onDismiss);
   useEffect(() => {

@@ -10,7 +10,7 @@ export interface GoogleClientIds {
 }
 
 /** Google accepts the application id as the scheme. Both native projects register it. */
-export const GOOGLE_REDIRECT_URL = `${APPLICATION_ID}:/oauth2redirect/google`;
+const GOOGLE_REDIRECT_URL = `${APPLICATION_ID}:/oauth2redirect/google`;
 
 /**
  * The library has no error code for cancellation. AppAuth for Android describes it in English; on
