@@ -17,6 +17,7 @@ import { TEST_LOGINS } from '../logins';
 import { DEMO_ACCOUNTS, DEMO_COFFEE_CATEGORY, DEMO_GROUPS } from './demoAccounts';
 import { createDemoTransactions } from './demoTransactions';
 import { seedDemoHoldings } from './holdings';
+import { seedDemoPlanning } from './planning';
 
 const { userId, email } = TEST_LOGINS.demo;
 
@@ -42,6 +43,7 @@ async function seedDemoRecords(batch: RecordBatch, today: string): Promise<void>
   await batch.seed(accountTable, Object.values(DEMO_ACCOUNTS));
   await seedDemoHoldings(batch);
   await batch.seed(transactionTable, createDemoTransactions(today));
+  await seedDemoPlanning(batch, today);
 }
 
 async function loadDemoData(dependencies: AppDependencies): Promise<void> {

@@ -1,9 +1,12 @@
 /** Adds bills and budgets, with defaults for what a test does not state. */
-import { getDefaultAccountId } from '../../src/domain/defaultRecords';
+import { getPeriodMonth } from '../../src/domain/budgetPeriod';
+import { getDefaultAccountId, getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import { roundAmount } from '../../src/domain/money';
 import type { BillFields } from '../../src/domain/records/bill';
+import type { BudgetFields } from '../../src/domain/records/budget';
 import { getDayOfMonth } from '../../src/domain/recurrence';
 import { billTable } from '../../src/repositories/billRepository';
+import { saveBudget } from '../../src/services/budgets';
 import { getProfile, getToday, type Session } from '../../src/services/session';
 import { addRecord } from './records';
 
@@ -27,6 +30,19 @@ export async function addBill(session: Session, fields: Partial<BillFields> = {}
     endDate: null,
     remindDays: null,
     active: true,
+    ...fields,
+  });
+}
+
+/** The default is a Food limit of 100 in the base currency, from today's month on. */
+export async function addBudget(session: Session, fields: Partial<BudgetFields> = {}) {
+  const { baseCurrency, monthStartDay } = await getProfile(session);
+  return saveBudget(session, {
+    categoryId: getDefaultCategoryId('food'),
+    month: getPeriodMonth(getToday(session), monthStartDay),
+    limitAmount: roundAmount(100, baseCurrency),
+    currency: baseCurrency,
+    hasRollover: false,
     ...fields,
   });
 }
