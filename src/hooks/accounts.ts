@@ -1,4 +1,5 @@
-import { listAccountGroups, listAccounts } from '../repositories/accountRepository';
+import { accountTable, listAccountGroups, listAccounts } from '../repositories/accountRepository';
+import { findRecord } from '../repositories/recordTable';
 import {
   adjustBalance,
   deleteAccountGroup,
@@ -12,6 +13,7 @@ import {
   setAccountArchived,
 } from '../services/accounts';
 import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** Includes archived accounts. */
 export function useAccounts() {
@@ -32,6 +34,13 @@ export function useAccountsAndGroups() {
       groups: await listAccountGroups(database),
     }),
   });
+}
+
+/** The data is null when `accountId` is undefined or the account is deleted. */
+export function useAccountSnapshot(accountId: string | undefined) {
+  return useSnapshotQuery(['accountSnapshot', accountId], async ({ database }) =>
+    accountId === undefined ? null : findRecord(database, accountTable, accountId),
+  );
 }
 
 export function useSaveAccount() {

@@ -2,26 +2,22 @@ import { addDaysToDate } from '../domain/dates';
 import { listTrendDates, type TrendSpan } from '../domain/netWorth';
 import { getBalanceSeries } from '../repositories/balanceRepository';
 import { getAccountOverview, getNetWorthTrend } from '../services/netWorth';
-import { useRateFetch } from './rates';
+import { PORTFOLIO_TABLE_NAMES } from '../services/portfolio';
 import { useLocalQuery } from './useLocalQuery';
 import { useToday } from './useToday';
 
 const SERIES_DAY_COUNT = 90;
 const BALANCE_TABLE_NAMES = ['accounts', 'transactions'];
-const VALUE_TABLE_NAMES = [...BALANCE_TABLE_NAMES, 'profiles', 'fx_rates', 'holdings', 'quotes'];
+const VALUE_TABLE_NAMES = [...BALANCE_TABLE_NAMES, ...PORTFOLIO_TABLE_NAMES];
 
-/** Answers from the rate cache at once, and again when today's rates have been fetched. */
 export function useAccountOverview() {
   const today = useToday();
-  const query = useLocalQuery({
+  return useLocalQuery({
     queryKey: ['accountOverview', today],
     tableNames: VALUE_TABLE_NAMES,
     load: getAccountOverview,
     keepsPreviousData: true,
   });
-  const currencies = query.data?.currencies ?? [];
-  useRateFetch(currencies.length > 1 ? currencies : [], [today]);
-  return query;
 }
 
 export function useNetWorthTrend(span: TrendSpan) {

@@ -1,6 +1,7 @@
 import { listCategories } from '../repositories/categoryRepository';
 import { saveCategory, setCategoryArchived } from '../services/categories';
 import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** Includes archived categories. */
 export function useCategories() {
@@ -9,6 +10,10 @@ export function useCategories() {
     tableNames: ['categories'],
     load: ({ database }) => listCategories(database),
   });
+}
+
+export function useCategoriesSnapshot() {
+  return useSnapshotQuery(['categoriesSnapshot'], ({ database }) => listCategories(database));
 }
 
 export function useSaveCategory() {

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useMutation, useQuery } from '@tanstack/react-query';
-import { useCallback, useContext, useId, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import type { Session } from '../services/session';
 import { useSession } from './appContext';
 import type { QuerySources } from './queryClient';
@@ -11,8 +11,6 @@ interface LocalQueryOptions<Data> extends QuerySources {
   isEnabled?: boolean;
   /** Shows the previous key's data while a new key loads. */
   keepsPreviousData?: boolean;
-  /** Never starts from cached data, which can be stale. For the initial values of a form. */
-  bypassesCache?: boolean;
 }
 
 /** Is true outside a navigator too, where `useIsFocused` throws. */
@@ -35,9 +33,8 @@ export function useIsVisible(): boolean {
 export function useLocalQuery<Data>(options: LocalQueryOptions<Data>) {
   const { queryKey, load, tableNames, storageKeys, isEnabled, keepsPreviousData } = options;
   const session = useSession();
-  const componentId = useId();
   return useQuery({
-    queryKey: options.bypassesCache ? [...queryKey, componentId] : queryKey,
+    queryKey,
     queryFn: () => load(session),
     meta: { tableNames, storageKeys },
     enabled: isEnabled ?? true,

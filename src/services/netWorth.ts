@@ -1,4 +1,4 @@
-import { indexById, removeDuplicates } from '../domain/collections';
+import { indexById } from '../domain/collections';
 import {
   type AccountValue,
   type BalancePoint,
@@ -19,10 +19,8 @@ async function createAccountValuer(session: Session) {
   const { baseCurrency } = await getProfile(session);
   const accounts = await listAccounts(database);
   const holdingValuesByAccountId = await getHoldingValuesByAccount(session);
-  const currencies = removeDuplicates([
-    baseCurrency,
-    ...[...accounts, ...[...holdingValuesByAccountId.values()].flat()].map(item => item.currency),
-  ]);
+  const holdingValues = [...holdingValuesByAccountId.values()].flat();
+  const currencies = [baseCurrency, ...[...accounts, ...holdingValues].map(item => item.currency)];
   const findRate = await loadRateLookup(database, currencies, [today]);
   const valuation: Valuation = { baseCurrency, today, findRate, holdingValuesByAccountId };
   const accountById = indexById(accounts);
@@ -34,20 +32,18 @@ async function createAccountValuer(session: Session) {
     });
   }
 
-  return { baseCurrency, currencies, getValues };
+  return { baseCurrency, getValues };
 }
 
 export interface AccountOverview {
   baseCurrency: string;
-  /** The currencies whose latest rates the values depend on. */
-  currencies: string[];
   /** Includes archived accounts. */
   values: AccountValue[];
 }
 
 export async function getAccountOverview(session: Session): Promise<AccountOverview> {
-  const { baseCurrency, currencies, getValues } = await createAccountValuer(session);
-  return { baseCurrency, currencies, values: await getValues(getToday(session)) };
+  const { baseCurrency, getValues } = await createAccountValuer(session);
+  return { baseCurrency, values: await getValues(getToday(session)) };
 }
 
 /** Every point uses the latest rates and holding values, so only transactions move the line. */

@@ -1,29 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ErrorNotice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import type { Account, AccountGroup } from '../../domain/records/account';
-import { useAccountsAndGroups } from '../../hooks/accounts';
+import type { Account } from '../../domain/records/account';
+import { useAccountSnapshot } from '../../hooks/accounts';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountFormFields } from '../shared/AccountFormFields';
 import { GroupField } from './components/GroupField';
 import { useAccountEditorViewModel } from './viewmodel/useAccountEditorViewModel';
 
-interface AccountFormProps {
-  title: string;
-  accountId: string | undefined;
-  accounts: readonly Account[];
-  groups: readonly AccountGroup[];
-}
-
-function AccountForm({ title, accountId, accounts, groups }: AccountFormProps) {
+function AccountForm({ title, account }: { title: string; account?: Account }) {
   const { t } = useTranslation();
-  // Read once, so that saving an account that sync has deleted fails and creates no copy.
-  const [account] = useState(accounts.find(({ id }) => id === accountId));
   const viewModel = useAccountEditorViewModel(account);
   return (
     <Screen
@@ -41,7 +32,7 @@ function AccountForm({ title, accountId, accounts, groups }: AccountFormProps) {
       }
     >
       <AccountFormFields control={viewModel.control} isExistingAccount={account !== undefined} />
-      <GroupField groups={groups} groupId={viewModel.groupId} onSelect={viewModel.selectGroup} />
+      <GroupField groupId={viewModel.groupId} onSelect={viewModel.selectGroup} />
       {account && (
         <Card>
           {!account.archived && (
@@ -67,14 +58,16 @@ function AccountForm({ title, accountId, accounts, groups }: AccountFormProps) {
 
 export default function AccountEditorScreen({ route }: ScreenProps<'AccountEditor'>) {
   const { t } = useTranslation();
-  const query = useAccountsAndGroups();
   const accountId = route.params?.accountId;
+  const query = useAccountSnapshot(accountId);
   const title = accountId ? t('accounts.detail.edit') : t('accounts.form.newTitle');
-  return query.data ? (
-    <AccountForm title={title} accountId={accountId} {...query.data} />
+  return accountId === undefined || query.data ? (
+    <AccountForm title={title} account={query.data ?? undefined} />
   ) : (
     <Screen title={title} kind="modal">
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query}>
+        {() => <EmptyState icon="wallet-outline" message={t('errors.recordNotFound')} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export default function AccountOrderScreen() {
             { value: 'groups', label: t('accounts.order.groups') },
           ]}
           value={listName}
-          onChange={setListName}
+          onChange={value => setListName(value)}
         />
       </Stack>
       <QueryView

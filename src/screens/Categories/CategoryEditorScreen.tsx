@@ -8,7 +8,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
-import { useCategories } from '../../hooks/categories';
+import { useCategoriesSnapshot } from '../../hooks/categories';
 import type { ScreenProps } from '../../navigation/routes';
 import { AppearancePickers } from './components/AppearancePickers';
 import { CategoryKindControl } from './components/CategoryKindControl';
@@ -75,7 +75,7 @@ function CategoryForm({ title, ...input }: CategoryEditorInput & { title: string
 
 export default function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation();
-  const query = useCategories();
+  const query = useCategoriesSnapshot();
   const title = route.params.categoryId ? t('categories.editTitle') : t('categories.newTitle');
   return query.data ? (
     <CategoryForm title={title} categories={query.data} {...route.params} />

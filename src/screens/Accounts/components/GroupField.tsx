@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { SelectField } from '../../../components/SelectField';
-import type { AccountGroup } from '../../../domain/records/account';
+import { useAccountsAndGroups } from '../../../hooks/accounts';
 import { GroupSheet } from './GroupSheet';
 
 const NEW_GROUP_OPTION = 'newGroup';
 
 interface GroupFieldProps {
-  groups: readonly AccountGroup[];
   groupId: string | null;
   onSelect(groupId: string | null): void;
 }
 
-export function GroupField({ groups, groupId, onSelect }: GroupFieldProps) {
+export function GroupField({ groupId, onSelect }: GroupFieldProps) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'picker' | 'creation' | null>(null);
+  const groups = useAccountsAndGroups().data?.groups ?? [];
   const group = groups.find(({ id }) => id === groupId);
   return (
     <>

@@ -1,0 +1,136 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addAccount, addRates, addTransaction } from '../../../test/support/records';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../test/support/renderApp';
+import { createTestSession, type TestSession } from '../../../test/support/sessions';
+import { listAccounts } from '../../repositories/accountRepository';
+import { saveAccountGroup } from '../../services/accounts';
+
+async function openAccounts(session: TestSession) {
+  await renderApp(session);
+  await openTab('Accounts');
+}
+
+async function openEditor(accountName: string) {
+  await pressButton(new RegExp(`^${accountName},`));
+  await pressButton('Edit account');
+}
+
+async function expectButton(name: string | RegExp) {
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+}
+
+async function expectText(text: string | RegExp) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+test('a card with 800 owed and a charge of 100 shows 900 owed and −900 in net worth', async () => {
+  const session = await createTestSession();
+  const card = await addAccount(session, {
+    name: 'Travel card',
+    kind: 'credit_card',
+    openingBalance: '-800.00',
+  });
+  await addTransaction(session, { accountId: card.id, amount: '100.00' });
+
+  await openAccounts(session);
+
+  await expectButton('Travel card, Credit card · SGD, 900.00, owed');
+  await expectText(/^SGD\s−900\.00$/);
+});
+
+test('a new account can be put in a new group', async () => {
+  await openAccounts(await createTestSession());
+
+  await pressButton('Add account');
+  await fillField('Account name', 'Savings');
+  await fillField('Current balance', '1200.5');
+  await pressButton(/^Group,/);
+  await selectOption('New group');
+  await fillField('Group name', 'Singapore');
+  await pressButton('Save group');
+  await expectButton('Group, Singapore');
+  await pressButton('Save');
+
+  await expectButton('Savings, Bank · SGD, 1,200.50');
+  await expectText('Singapore');
+});
+
+test('the detail shows the balance in the base currency too', async () => {
+  const session = await createTestSession();
+  await addRates(session, '2024-07-10', { SGD: '1.4605' });
+  await addAccount(session, { name: 'Euros', currency: 'EUR', openingBalance: '100.00' });
+  await openAccounts(session);
+
+  await pressButton(/^Euros,/);
+
+  await expectText(/^SGD\s146\.05 at the latest rate$/);
+});
+
+test('net worth says how many unconverted entries it leaves out', async () => {
+  const session = await createTestSession();
+  await addTransaction(session, { currency: 'USD' });
+
+  await openAccounts(session);
+
+  await expectText('Leaves out 1 entry that is not converted yet.');
+});
+
+test('Undo reverts a balance adjustment', async () => {
+  const session = await createTestSession();
+  await addTransaction(session, { amount: '10.00' });
+  await openAccounts(session);
+  await pressButton(/^Cash,/);
+  await pressButton('Adjust balance');
+  await fillField('Current balance', '250');
+  await pressButton('Save');
+  await expectText(/^SGD\s250\.00$/);
+
+  await pressButton('Undo');
+
+  await expectText(/^SGD\s−10\.00$/);
+});
+
+test('deleting a used account offers Archive', async () => {
+  const session = await createTestSession();
+  await addTransaction(session);
+  await openAccounts(session);
+  await openEditor('Cash');
+
+  await pressButton('Delete account');
+  await pressButton('Archive');
+
+  await expectButton(/Archived \(1\)/);
+  expect(screen.queryByRole('button', { name: /^Cash,/ })).toBeNull();
+});
+
+test('Undo restores a deleted account', async () => {
+  await openAccounts(await createTestSession());
+  await openEditor('Cash');
+  await pressButton('Delete account');
+  await expectText('Add the accounts you pay from to see your net worth.');
+
+  await pressButton('Undo');
+
+  await expectButton(/^Cash,/);
+});
+
+test('the Move down action moves an account into the group below', async () => {
+  const session = await createTestSession();
+  const groupId = await saveAccountGroup(session, { name: 'Abroad' });
+  await openAccounts(session);
+  await pressButton('Reorder and group');
+
+  fireEvent(await screen.findByLabelText('Reorder Cash'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+
+  await waitFor(async () =>
+    expect(await listAccounts(session.database)).toMatchObject([{ groupId }]),
+  );
+});
