@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@notifee/react-native',
   '@shopify/flash-list',
   '@exodus/bytes',
   'gifted-charts-core',
