@@ -7,7 +7,7 @@ import {
 import type { Session } from './session';
 import { startTriggeredTask } from './triggeredTask';
 
-const CHUNK_ROW_COUNT = 500;
+export const CONVERSION_CHUNK_ROW_COUNT = 500;
 
 /** Converts all pending transactions from the rate cache, newest first. Needs no connection. */
 export async function convertPendingTransactions(
@@ -18,7 +18,7 @@ export async function convertPendingTransactions(
   while (nextCursor && !signal?.aborted) {
     const cursor: PendingCursor = nextCursor;
     nextCursor = await database.transact(writer =>
-      convertPendingChunk(writer, cursor, CHUNK_ROW_COUNT),
+      convertPendingChunk(writer, cursor, CONVERSION_CHUNK_ROW_COUNT),
     );
     await platform.clock.yieldToUi();
   }
