@@ -18,11 +18,17 @@ import { DEMO_ACCOUNTS, DEMO_COFFEE_CATEGORY, DEMO_GROUPS } from './demoAccounts
 import { createDemoTransactions } from './demoTransactions';
 import { seedDemoHoldings } from './holdings';
 import { seedDemoPlanning } from './planning';
+import { addDaysToDate } from '../../src/domain/dates';
+import { storeRates } from '../../src/repositories/rateRepository';
+import { listSyntheticRates } from '../providers/syntheticRates';
 
 const { userId, email } = TEST_LOGINS.demo;
+const DEMO_CURRENCIES = ['SGD', 'USD', 'JPY', 'GBP'];
 
 /** Every record is seeded, so an edit that is already in the cloud replaces it without a conflict. */
 async function seedDemoRecords(batch: RecordBatch, today: string): Promise<void> {
+  const range = { startDate: addDaysToDate(today, -366), endDate: today };
+  await storeRates(batch.sql, listSyntheticRates(DEMO_CURRENCIES, range, Date.now()));
   await batch.seed(profileTable, [
     {
       id: PROFILE_ID,

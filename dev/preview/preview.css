@@ -74,3 +74,8 @@ body {
 #phone div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
+
+/* react-native-safe-area-context measures this element; give it a status bar and a home bar. */
+body > div[style*='safe-area-inset'] {
+  padding: 36px 0 16px !important;
+}

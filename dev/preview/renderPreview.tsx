@@ -5,6 +5,7 @@ import { createEmulatorCloud } from '../emulatorCloud';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewPlatform } from './createPreviewPlatform';
 import { withDemoData } from '../demo/withDemoData';
+import { loadBenchHistory } from './loadBenchHistory';
 
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
@@ -17,5 +18,7 @@ function getElement(id: string): HTMLElement {
 const cloud = createEmulatorCloud(browserLocalPersistence);
 const dependencies = withDemoData({ cloud, platform: createPreviewPlatform() });
 
-createRoot(getElement('phone')).render(<App dependencies={dependencies} />);
+void loadBenchHistory(dependencies).then(() =>
+  createRoot(getElement('phone')).render(<App dependencies={dependencies} />),
+);
 createRoot(getElement('controls')).render(<ControlPanel />);

@@ -1,6 +1,6 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from './Icon';
 import { useStyles } from './SwipeToDelete.styles';
 
@@ -14,6 +14,17 @@ interface SwipeToDeleteProps {
 }
 
 const DELETE_THRESHOLD = 96;
+
+/** Is transparent at rest, where its color would show around the row's rounded corners. */
+function DeleteAction({ progress }: { progress: SharedValue<number> }) {
+  const styles = useStyles();
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }));
+  return (
+    <Animated.View style={[styles.action, visibility]}>
+      <Icon name="trash-can-outline" size="lg" color="onPrimary" />
+    </Animated.View>
+  );
+}
 
 /** Deletes on a swipe to the left. The row must offer the same as an accessibility action. */
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
@@ -33,11 +44,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       ref={swipeable}
       rightThreshold={DELETE_THRESHOLD}
       childrenContainerStyle={styles.row}
-      renderRightActions={() => (
-        <View style={styles.action}>
-          <Icon name="trash-can-outline" size="lg" color="onPrimary" />
-        </View>
-      )}
+      renderRightActions={progress => <DeleteAction progress={progress} />}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableWillOpen={async () => (await onDelete()) || swipeable.current?.close()}

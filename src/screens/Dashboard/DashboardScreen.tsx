@@ -5,9 +5,14 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
+import { ConversionNotice } from '../BaseCurrency/components/ConversionNotice';
+import { UpcomingBillsSection } from '../Bills/components/UpcomingBillsSection';
 import { BudgetSummaryCard } from '../Budgets/components/BudgetSummaryCard';
 import { ReviewRow } from '../Capture/components/ReviewRow';
+import { PortfolioCard } from '../Invest/components/PortfolioCard';
 import { CategoryBreakdown } from '../Reports/components/CategoryBreakdown';
+import { SyncIndicator } from '../Sync/components/SyncIndicator';
+import { SyncNotice } from '../Sync/components/SyncNotice';
 import { AddButton } from './components/AddButton';
 import { CashFlowSummary } from './components/CashFlowSummary';
 import { MonthTitle } from './components/MonthTitle';
@@ -20,21 +25,15 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
     <Screen
       kind="tab"
       title={<MonthTitle month={period.month} label={period.label} onSelect={period.selectMonth} />}
+      actions={<SyncIndicator />}
       floatingAction={<AddButton />}
     >
+      <SyncNotice />
+      <ConversionNotice />
       <QueryView query={cashFlowQuery} skeleton={<Skeleton hasHeadline />}>
         {cashFlow => <CashFlowSummary cashFlow={cashFlow} isCurrentMonth={period.isCurrent} />}
       </QueryView>
       <ReviewRow />
-      <BudgetSummaryCard month={period.month} />
-      {hasExpenses && (
-        <Section
-          title={t('dashboard.spendingByCategory')}
-          action={{ label: t('dashboard.reports'), onPress: () => navigation.navigate('Reports') }}
-        >
-          <CategoryBreakdown range={period.range} />
-        </Section>
-      )}
       {isEmpty && (
         <EmptyState
           icon="wallet-plus-outline"
@@ -44,6 +43,17 @@ export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>
             onPress: () => navigation.navigate('TransactionEditor'),
           }}
         />
+      )}
+      <BudgetSummaryCard month={period.month} />
+      <UpcomingBillsSection />
+      <PortfolioCard />
+      {hasExpenses && (
+        <Section
+          title={t('dashboard.spendingByCategory')}
+          action={{ label: t('dashboard.reports'), onPress: () => navigation.navigate('Reports') }}
+        >
+          <CategoryBreakdown range={period.range} />
+        </Section>
       )}
     </Screen>
   );

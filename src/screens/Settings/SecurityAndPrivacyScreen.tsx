@@ -6,6 +6,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useErrorToast } from '../../components/ToastProvider';
 import { useProfile } from '../../hooks/appContext';
 import { useUpdateProfile } from '../../hooks/profile';
+import { OwnKeySection } from '../Capture/components/OwnKeySection';
 import { PrivacyNotice } from '../shared/PrivacyNotice';
 
 export default function SecurityAndPrivacyScreen() {
@@ -23,6 +24,7 @@ export default function SecurityAndPrivacyScreen() {
           onChange={usageStats => updateProfile({ usageStats }, { onError: showError })}
         />
       </Card>
+      <OwnKeySection />
       <Section title={t('settings.privacyNotice')}>
         <PrivacyNotice />
       </Section>

@@ -11,6 +11,9 @@ import { THEME_PREFERENCES } from '../../domain/records/profile';
 import { useProfile } from '../../hooks/appContext';
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import type { ScreenProps } from '../../navigation/routes';
+import { MonthStartRow } from '../Budgets/components/MonthStartRow';
+import { SubscriptionRow } from '../Plus/components/SubscriptionRow';
+import { AccountActions } from '../Sync/components/AccountActions';
 import { ChoiceRow } from './components/ChoiceRow';
 import { useSettingsViewModel } from './viewmodel/useSettingsViewModel';
 
@@ -30,6 +33,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
             hasChevron
             onPress={() => navigation.navigate('BaseCurrency')}
           />
+          <MonthStartRow />
           <ChoiceRow
             appearance={{ icon: 'theme-light-dark', accent: 'violet' }}
             title={t('settings.theme')}
@@ -74,6 +78,10 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
           onPress={() => navigation.navigate('SecurityAndPrivacy')}
         />
       </Card>
+      <Card>
+        <SubscriptionRow />
+      </Card>
+      <AccountActions />
       <Text variant="caption" color="muted" align="center">
         {t('settings.version', { version })}
       </Text>
