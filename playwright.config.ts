@@ -1,13 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumPath } from './dev/scripts/prerequisites';
+import { getChromiumOptions } from './dev/scripts/prerequisites';
 import { PREVIEW_URL } from './dev/settings';
-
-const CHROMIUM_FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-sync',
-  '--disable-quic',
-];
 
 export default defineConfig({
   outputDir: 'build/playwright',
@@ -20,7 +13,7 @@ export default defineConfig({
     locale: 'en-SG',
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: getChromiumPath(), args: CHROMIUM_FLAGS },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', use: { viewport: { width: 1000, height: 900 } } },
@@ -31,7 +24,7 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: 'vite build --logLevel warn && vite preview',
+    command: 'npm run preview',
     url: PREVIEW_URL,
     reuseExistingServer: true,
     timeout: 180_000,

@@ -24,12 +24,14 @@ export function checkEmulatorPrerequisites(): void {
   }
 }
 
-export function getChromiumPath(): string {
-  return (
+/** Returns Playwright's launch options for the installed Chromium. */
+export function getChromiumOptions() {
+  const executablePath =
     process.env.CHROMIUM_PATH ??
     findExecutable('chromium') ??
-    exitWithMessage('Chromium is not on PATH: install it, or set CHROMIUM_PATH.')
-  );
+    exitWithMessage('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
+  const disabledFeatures = ['background-networking', 'component-update', 'sync', 'quic'];
+  return { executablePath, args: disabledFeatures.map(feature => `--disable-${feature}`) };
 }
 
 export async function checkPortsAreFree(ports: readonly number[]): Promise<void> {
