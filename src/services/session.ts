@@ -7,6 +7,7 @@ import type { Profile } from '../domain/records/profile';
 import type { Platform } from '../platform/Platform';
 import { recoverChanges } from '../repositories/changeQueue';
 import { loadDeviceId, type User } from '../repositories/deviceRepository';
+import { settlementTable } from '../repositories/ledgerEntryRepository';
 import { findProfile } from '../repositories/profileRepository';
 import { PERSONAL_TABLES } from '../repositories/recordTables';
 import { createRecordWriter, type RecordWriter } from '../repositories/recordWriter';
@@ -36,7 +37,7 @@ export async function openSession(dependencies: AppDependencies, user: User): Pr
   const database = await openDatabase(platform.databaseFiles, user.userId);
   const storage = createUserStorage(platform.storage, user.userId);
   const records = createRecordWriter({ database, storage, deviceId, platform });
-  await recoverChanges(database, storage, PERSONAL_TABLES).catch(
+  await recoverChanges(database, storage, [...PERSONAL_TABLES, settlementTable]).catch(
     platform.crashReporter.reportError,
   );
   const localSession = { ...dependencies, ...user, deviceId, database, storage, records };

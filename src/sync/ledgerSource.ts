@@ -37,12 +37,33 @@ const REASON_BY_REFUSAL: Partial<Record<ErrorCode, LedgerNotice['reason']>> = {
 
 const getMembershipsPath = (userId: string) => `memberships/${userId}`;
 
-/** Keeps the user's own transactions and bills, which are in the personal stream. */
+function makeRecordsPersonal(
+  { records }: SyncSession,
+  ledgerId: string,
+  tables: readonly RecordTable[],
+): Promise<void> {
+  return records.write(async batch => {
+    for (const table of tables) {
+      const sharedRecords = await listLedgerRecords(batch.sql, table, ledgerId);
+      await batch.save(
+        table,
+        sharedRecords.map(record => ({ ...record, ...NO_SHARING })),
+      );
+    }
+  });
+}
+
+/**
+ * Keeps the user's own transactions. Those of a ledger that exists keep its id, because their
+ * entries stay in it and would be deleted if the user joined again.
+ */
 async function dropLedger(
   cycle: SyncCycle,
   ledger: LedgerWithMembers,
   reason: LedgerNotice['reason'],
 ): Promise<void> {
+  const tables = reason === 'removed' ? [billTable] : [billTable, transactionTable];
+  await makeRecordsPersonal(cycle.session, ledger.id, tables);
   const streams = ledger.members.map(({ userId }) => ({ ledgerId: ledger.id, authorId: userId }));
   for (const stream of streams) {
     await cycle.dropStream(getStreamPath(stream));
@@ -53,19 +74,6 @@ async function dropLedger(
     }
     await deleteLedger(writer, ledger.id);
     await storeLedgerNotice(writer, { ledgerId: ledger.id, ledgerName: ledger.name, reason });
-  });
-}
-
-function makeRecordsPersonal({ records }: SyncSession, ledgerId: string): Promise<void> {
-  const tables: RecordTable[] = [transactionTable, billTable];
-  return records.write(async batch => {
-    for (const table of tables) {
-      const sharedRecords = await listLedgerRecords(batch.sql, table, ledgerId);
-      await batch.save(
-        table,
-        sharedRecords.map(record => ({ ...record, ...NO_SHARING })),
-      );
-    }
   });
 }
 
@@ -83,7 +91,6 @@ async function createOnServer(cycle: SyncCycle, ledger: LedgerWithMembers): Prom
     if (!reason) {
       throw error;
     }
-    await makeRecordsPersonal(session, ledger.id);
     await dropLedger(cycle, ledger, reason);
   }
 }

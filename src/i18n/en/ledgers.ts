@@ -2,6 +2,7 @@ export const ledgers = {
   title: 'Ledgers',
   ledger: 'Ledger',
   allLedgers: 'All transactions',
+  sharedIn: '{{name}} ledger',
   you: 'You',
   formerMember: 'Former member',
   list: {

@@ -12,6 +12,7 @@ import {
   listActiveMembers,
 } from '../../domain/ledgers/ledger';
 import type { ScreenProps } from '../../navigation/routes';
+import { LEDGER_APPEARANCE } from '../shared/LedgerPicker';
 import { MemberAvatar } from '../shared/MemberAvatar';
 import { useMemberLabels } from '../shared/useMemberLabels';
 import { LedgerGate } from './components/LedgerGate';
@@ -41,7 +42,7 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
       )}
       <Card>
         <ListRow
-          appearance={{ icon: 'account-multiple-outline', accent: 'emerald' }}
+          appearance={LEDGER_APPEARANCE}
           title={ledger.name}
           subtitle={t('ledgers.settings.currency', { currency: ledger.baseCurrency })}
           hasChevron={isOwner}

@@ -86,7 +86,11 @@ function TransactionEditor({ input }: { input: EditorInput }) {
             />
           )}
           <TextFields transactionForm={transactionForm} />
-          <DetailChips transactionForm={transactionForm} receiptFile={viewModel.receiptFile} />
+          <DetailChips
+            transactionForm={transactionForm}
+            isSettlement={input.transaction?.source === 'settlement'}
+            receiptFile={viewModel.receiptFile}
+          />
           {values.accountId === null && (
             <Notice
               tone="warning"

@@ -14,6 +14,7 @@ import { groupByDay, type TransactionListItem } from '../../domain/transactionLi
 import { useAccounts } from '../../hooks/accounts';
 import { useProfile } from '../../hooks/appContext';
 import { useCategories } from '../../hooks/categories';
+import { useLedgers } from '../../hooks/ledgers';
 import { useTransactionPages } from '../../hooks/transactions';
 import { useToday } from '../../hooks/useToday';
 import { getDayLabel } from '../../i18n/messages';
@@ -34,14 +35,16 @@ function useRowContext(): RowContext {
   const { baseCurrency } = useProfile();
   const { data: accounts } = useAccounts();
   const { data: categories } = useCategories();
+  const { data: ledgers } = useLedgers();
   return useMemo(
     () => ({
       translator,
       baseCurrency,
       accountById: indexById(accounts ?? []),
       categoryById: indexById(categories ?? []),
+      ledgerById: indexById(ledgers ?? []),
     }),
-    [translator, baseCurrency, accounts, categories],
+    [translator, baseCurrency, accounts, categories, ledgers],
   );
 }
 

@@ -1,5 +1,6 @@
 import { getCategoryAppearance, TRANSFER_APPEARANCE } from '../../components/appearance';
 import type { ListRowProps } from '../../components/ListRow';
+import type { Ledger } from '../../domain/ledgers/ledger';
 import { negateAmount } from '../../domain/money';
 import type { Account } from '../../domain/records/account';
 import type { Category } from '../../domain/records/category';
@@ -11,6 +12,7 @@ export interface RowContext {
   baseCurrency: string;
   accountById: Map<string, Account>;
   categoryById: Map<string, Category>;
+  ledgerById: Map<string, Ledger>;
 }
 
 function describeTransfer(
@@ -72,12 +74,15 @@ export function describeTransaction(
   }
   const { t } = context.translator;
   const category = context.categoryById.get(transaction.categoryId ?? '');
+  const ledger = context.ledgerById.get(transaction.ledgerId ?? '');
   const typeLabel = t(`transactions.types.${transaction.type}`);
   const ownTitle = transaction.merchant ?? transaction.note;
   const subtitleParts = [
     transaction.isRefund && t('transactions.refund'),
     ownTitle !== null && category?.name,
-    context.accountById.get(transaction.accountId)?.name,
+    ledger
+      ? t('ledgers.sharedIn', { name: ledger.name })
+      : context.accountById.get(transaction.accountId)?.name,
   ];
   return {
     appearance: getCategoryAppearance(category),

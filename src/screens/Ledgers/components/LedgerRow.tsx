@@ -2,6 +2,7 @@ import { ListRow } from '../../../components/ListRow';
 import { isPendingCreation, listActiveMembers } from '../../../domain/ledgers/ledger';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { LedgerOverview } from '../../../services/ledgerOverview';
+import { LEDGER_APPEARANCE } from '../../shared/LedgerPicker';
 import { useOwnBalance } from '../viewmodel/useOwnBalance';
 
 export function LedgerRow({ overview, onPress }: { overview: LedgerOverview; onPress(): void }) {
@@ -11,7 +12,7 @@ export function LedgerRow({ overview, onPress }: { overview: LedgerOverview; onP
   const prefix = balances.isFinal && balances.unconvertedCount === 0 ? '' : '≈ ';
   return (
     <ListRow
-      appearance={{ icon: 'account-multiple-outline', accent: 'emerald' }}
+      appearance={LEDGER_APPEARANCE}
       title={ledger.name}
       subtitle={
         isPendingCreation(ledger)

@@ -7,6 +7,7 @@ import { getDayLabel } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { AccountPickerSheet } from '../../shared/AccountPicker';
 import { DatePickerSheet } from '../../shared/DatePicker';
+import { LedgerSplitChip } from '../../shared/LedgerSplitSheet';
 import type { TransactionForm } from '../viewmodel/useTransactionForm';
 
 interface DetailChipsProps {
@@ -14,14 +15,20 @@ interface DetailChipsProps {
   receiptFile: string | null;
 }
 
-/** The prefilled details: account, date and, for an expense, refund. */
+interface DetailChipsProps {
+  transactionForm: TransactionForm;
+  /** A posted settlement names its ledger but is never shared. */
+  isSettlement: boolean;
+}
+
+/** The prefilled details: account, date and, for an expense, ledger and refund. */
 export function DetailChips({ transactionForm, receiptFile }: DetailChipsProps) {
   const translator = useTranslator();
   const { t } = translator;
   const navigation = useNavigation();
   const today = useToday();
   const [openPicker, setOpenPicker] = useState<'account' | 'date' | null>(null);
-  const { values, account, changeValues } = transactionForm;
+  const { values, account, preview, changeValues } = transactionForm;
   const accountLabel = account?.name ?? t('common.choose');
   const dateLabel = getDayLabel(translator, values.date, today);
   const closePicker = () => setOpenPicker(null);
@@ -48,6 +55,13 @@ export function DetailChips({ transactionForm, receiptFile }: DetailChipsProps) 
           icon="paperclip"
           label={t('capture.photo.chip')}
           onPress={() => navigation.navigate('ReceiptPhoto', { receiptFile })}
+        />
+      )}
+      {values.type === 'expense' && !isSettlement && (
+        <LedgerSplitChip
+          sharing={values}
+          money={preview && { amount: preview.amount, currency: values.currency }}
+          onChange={changeValues}
         />
       )}
       {values.type === 'expense' && (

@@ -73,5 +73,6 @@ export function createInitialValues(input: EditorInput): TransactionFormValues {
     merchant: draft.merchant ?? '',
     note: draft.note ?? '',
     ledgerId: draft.ledgerId ?? null,
+    splitWeights: draft.splitWeights ?? null,
   };
 }

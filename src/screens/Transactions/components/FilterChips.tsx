@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { useAccounts } from '../../../hooks/accounts';
 import { useCategories } from '../../../hooks/categories';
+import { useLedgers } from '../../../hooks/ledgers';
 import { AccountPickerSheet } from '../../shared/AccountPicker';
 import { CategoryPickerSheet } from '../../shared/CategoryPicker';
+import { LedgerPickerSheet } from '../../shared/LedgerPicker';
 import { MonthPickerSheet } from '../../shared/MonthPickerSheet';
 import type { TransactionsViewModel } from '../viewmodel/useTransactionsViewModel';
 
@@ -31,9 +33,12 @@ function FilterChip({
 export function FilterChips({ viewModel }: { viewModel: TransactionsViewModel }) {
   const { t } = useTranslation();
   const { period, chipFilter, isAllMonths, changeFilter } = viewModel;
-  const [openPicker, setOpenPicker] = useState<'month' | 'account' | 'category' | null>(null);
+  const [openPicker, setOpenPicker] = useState<'month' | 'account' | 'category' | 'ledger' | null>(
+    null,
+  );
   const account = useAccounts().data?.find(({ id }) => id === chipFilter.accountId);
   const category = useCategories().data?.find(({ id }) => id === chipFilter.categoryId);
+  const { data: ledgers = [] } = useLedgers();
   const closePicker = () => setOpenPicker(null);
 
   return (
@@ -54,6 +59,13 @@ export function FilterChips({ viewModel }: { viewModel: TransactionsViewModel })
           value={category?.name}
           onPress={() => setOpenPicker('category')}
         />
+        {(ledgers.length > 0 || chipFilter.ledgerId !== undefined) && (
+          <FilterChip
+            name={t('ledgers.ledger')}
+            value={ledgers.find(({ id }) => id === chipFilter.ledgerId)?.name}
+            onPress={() => setOpenPicker('ledger')}
+          />
+        )}
       </ChipRow>
       {openPicker === 'month' && (
         <MonthPickerSheet
@@ -83,6 +95,14 @@ export function FilterChips({ viewModel }: { viewModel: TransactionsViewModel })
           categoryId={chipFilter.categoryId ?? null}
           emptyLabel={t('transactions.allCategories')}
           onSelect={id => changeFilter({ categoryId: id ?? undefined })}
+          onDismiss={closePicker}
+        />
+      )}
+      {openPicker === 'ledger' && (
+        <LedgerPickerSheet
+          ledgers={ledgers}
+          ledgerId={chipFilter.ledgerId ?? null}
+          onSelect={id => changeFilter({ ledgerId: id ?? undefined })}
           onDismiss={closePicker}
         />
       )}
