@@ -13,7 +13,12 @@ import { extractFromReceipt, extractFromRecording } from './extraction';
 import { aiApiKey, callProvider, type Provider } from './provider';
 import { recordCall, releaseFreeEntry, reserveFreeEntry } from './usage';
 
-const OPTIONS = { secrets: [aiApiKey, ...PLUS_SECRETS] };
+/** A request holds several copies of up to 4 MB of media, so concurrency is bounded by memory. */
+const OPTIONS = {
+  secrets: [aiApiKey, ...PLUS_SECRETS],
+  memory: '512MiB' as const,
+  concurrency: 10,
+};
 
 async function requirePlus(userId: string): Promise<void> {
   if (!(await hasPlus(userId))) {

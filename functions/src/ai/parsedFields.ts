@@ -28,10 +28,16 @@ function validateValue<Value>(schema: z.ZodType<Value>, value: unknown): Value |
   return schema.safeParse(value).data ?? null;
 }
 
+/** Models write yen as 4800.00. Three zeros are not removed, because they may be a digit group. */
+const ZERO_FRACTION = /\.00?$/;
+
 /** Never rounds: an amount with more decimals than `currency` has is invalid. */
 function validateAmount(text: string, currency: string | null): string | null {
+  const amountText = text.replace(ZERO_FRACTION, '');
   const { value } =
-    currency === null ? parseTypedDecimal(text, '.') : parseTypedAmount(text, currency, '.');
+    currency === null
+      ? parseTypedDecimal(amountText, '.')
+      : parseTypedAmount(amountText, currency, '.');
   return validateValue(amountSchema, value);
 }
 

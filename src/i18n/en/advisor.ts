@@ -14,8 +14,7 @@ export const advisor = {
   thinking: 'Thinking…',
   stopped: 'Stopped.',
   offlineTitle: 'You’re offline',
-  offlineMessage:
-    'The advisor needs a connection. Your question stays here until you are back online.',
+  offlineMessage: 'The advisor needs an internet connection.',
   lockedTitle: 'The advisor is part of Plus',
   lockedMessage:
     'Ask about your spending and get answers from your own numbers. It also works with your own API key.',

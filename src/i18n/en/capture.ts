@@ -78,7 +78,7 @@ export const capture = {
     notSet: 'Use the AI features without Plus',
     suffix: 'Ends in {{suffix}}',
     explanation:
-      'With your own key, voice entry, receipt scans and the advisor work without Plus, and your AI provider bills you. The key is kept in this phone’s keychain and sent only with your AI requests. It is never synced or stored on our servers.',
+      'With your own key for the AI provider that Crossrate uses, voice entry, receipt scans and the advisor work without Plus, and the provider bills you. The key is kept in this phone’s keychain and sent only with your AI requests. It is never synced or stored on our servers.',
     label: 'API key',
     replacementLabel: 'New API key',
     remove: 'Remove key',

@@ -104,6 +104,7 @@ export function CropEditor({ photo, area, onChange }: CropEditorProps) {
       <View style={styles.center}>
         <View style={size}>
           <Image
+            accessible
             accessibilityLabel={t('capture.photo.title')}
             source={{ uri: photo.uri }}
             style={size}

@@ -7,6 +7,7 @@ export function ReceiptPhoto({ uri }: { uri: string }) {
   const { t } = useTranslation();
   return (
     <Image
+      accessible
       accessibilityLabel={t('capture.photo.title')}
       source={{ uri }}
       resizeMode="contain"
