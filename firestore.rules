@@ -109,8 +109,8 @@ service cloud.firestore {
       return fields.size() == 7
         && isName(fields.name)
         && fields.kind in ['expense', 'income']
-        && isText(fields.icon, 60)
-        && isText(fields.color, 20)
+        && fields.icon.matches('[a-z0-9-]{1,60}')
+        && fields.color.matches('[a-z]{1,20}')
         && (fields.parent_id == null || isId(fields.parent_id))
         && fields.sort is int
         && fields.archived is bool;
@@ -190,7 +190,7 @@ service cloud.firestore {
 
     function isConflict(fields) {
       return fields.size() == 11
-        && isText(fields.record_entity, 20)
+        && fields.record_entity.matches('[a-z_]{1,20}')
         && isId(fields.record_id)
         && (fields.losing_change_id == null || isId(fields.losing_change_id))
         && isText(fields.losing_fields, 20000)
