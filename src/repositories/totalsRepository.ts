@@ -18,6 +18,13 @@ const TOP_MERCHANT_COUNT = 10;
 const TOTAL_COLUMNS = `CAST(ifnull(sum(base_amount_minor), 0) AS TEXT) AS amount,
   count(*) AS transactionCount, count(*) - count(base_amount_minor) AS unconvertedCount`;
 
+/** Has no GROUP BY, so it needs no sort and returns one row for an empty period too. */
+const PERIOD_TOTAL_QUERY = `SELECT ? AS month,
+    CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'income'), 0) AS TEXT) AS income,
+    CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'expense'), 0) AS TEXT) AS expenses,
+    count(*) FILTER (WHERE base_amount_minor IS NULL AND type <> 'transfer') AS unconvertedCount
+  FROM transactions INDEXED BY transactions_totals WHERE deleted = 0 AND date BETWEEN ? AND ?`;
+
 /** `clauses` continues the `WHERE` clause and groups the rows. */
 async function selectTotals<Row extends Total>(
   reader: SqlReader,
@@ -81,30 +88,19 @@ export async function getTwelveMonthTrend(
   lastMonth: string,
   { baseCurrency, monthStartDay }: Pick<ProfileFields, 'baseCurrency' | 'monthStartDay'>,
 ): Promise<PeriodTotal[]> {
-  const trend: PeriodTotal[] = [];
-  for (let monthOffset = 1 - TREND_MONTH_COUNT; monthOffset <= 0; monthOffset++) {
-    const month = addMonthsToMonth(lastMonth, monthOffset);
-    const range = getPeriodOfMonth(month, monthStartDay);
-    // An aggregate without GROUP BY needs no sort and returns exactly one row.
-    const rows = await reader.query<Omit<PeriodTotal, 'month' | 'range'>>(
-      `SELECT
-         CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'income'), 0) AS TEXT) AS income,
-         CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'expense'), 0) AS TEXT) AS expenses,
-         count(*) FILTER (WHERE base_amount_minor IS NULL AND type <> 'transfer')
-           AS unconvertedCount
-       FROM transactions INDEXED BY transactions_totals
-       WHERE deleted = 0 AND date BETWEEN ? AND ?`,
-      [range.startDate, range.endDate],
-    );
-    trend.push(
-      ...rows.map(({ income, expenses, unconvertedCount }) => ({
-        month,
-        range,
-        income: fromMinorUnits(income, baseCurrency),
-        expenses: fromMinorUnits(expenses, baseCurrency),
-        unconvertedCount,
-      })),
-    );
-  }
-  return trend;
+  const periods = Array.from({ length: TREND_MONTH_COUNT }, (_, index) => {
+    const month = addMonthsToMonth(lastMonth, index + 1 - TREND_MONTH_COUNT);
+    return { month, ...getPeriodOfMonth(month, monthStartDay) };
+  });
+  const rows = await reader.query<Omit<PeriodTotal, 'range'>>(
+    `${periods.map(() => PERIOD_TOTAL_QUERY).join(' UNION ALL ')} ORDER BY month`,
+    periods.flatMap(({ month, startDate, endDate }) => [month, startDate, endDate]),
+  );
+  return rows.map(({ month, income, expenses, unconvertedCount }) => ({
+    month,
+    range: getPeriodOfMonth(month, monthStartDay),
+    income: fromMinorUnits(income, baseCurrency),
+    expenses: fromMinorUnits(expenses, baseCurrency),
+    unconvertedCount,
+  }));
 }

@@ -6,8 +6,6 @@ import { useStyles } from './AreaChart.styles';
 import { BARE_CHART_PROPS, ChartFrame, type ChartSelectionProps } from './ChartFrame';
 
 const PLOT_HEIGHT = 88;
-/** The padding that gifted-charts adds above the plot. */
-const TOP_PADDING = 10;
 /** The distance of the lowest value from the bottom edge. */
 const BASELINE_HEIGHT = 10;
 
@@ -33,7 +31,6 @@ const Area = memo(function Area({ values, width }: { values: readonly number[]; 
       width={width}
       height={PLOT_HEIGHT}
       maxValue={PLOT_HEIGHT}
-      initialSpacing={0}
       spacing={width / (values.length - 1)}
       thickness={2}
       color={colors.primary}
@@ -59,7 +56,7 @@ export function AreaChart({ values, hasMarker, ...selection }: AreaChartProps) {
   return (
     <ChartFrame
       {...selection}
-      height={PLOT_HEIGHT + TOP_PADDING}
+      height={PLOT_HEIGHT}
       pointCount={values.length}
       getIndexAt={fraction => Math.round(fraction * lastIndex)}
     >

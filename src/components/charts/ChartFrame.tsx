@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import { useStyles } from './ChartFrame.styles';
+import { TOP_PADDING, useStyles } from './ChartFrame.styles';
 
 /** The props of gifted-charts that leave only the data, starting at the left edge. */
 export const BARE_CHART_PROPS = {
@@ -10,6 +10,8 @@ export const BARE_CHART_PROPS = {
   yAxisThickness: 0,
   xAxisThickness: 0,
   xAxisLabelsHeight: 0,
+  yAxisExtraHeight: 0,
+  initialSpacing: 0,
   endSpacing: 0,
 };
 
@@ -57,7 +59,7 @@ export function ChartFrame(props: ChartFrameProps) {
       aria-valuenow={selectedIndex}
       aria-valuetext={props.valueText}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      style={{ height }}
+      style={{ height: TOP_PADDING + height }}
       onAccessibilityAction={({ nativeEvent }) =>
         selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }

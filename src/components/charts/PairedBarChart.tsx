@@ -7,7 +7,7 @@ import { BARE_CHART_PROPS, ChartFrame, type ChartSelectionProps } from './ChartF
 import { useStyles } from './PairedBarChart.styles';
 
 const PLOT_HEIGHT = 120;
-const FRAME_HEIGHT = 152;
+const FRAME_HEIGHT = 142;
 const LABEL_INTERVAL = 2;
 /** The width of one bar as a fraction of the width of its pair's column. */
 const BAR_WIDTH_FRACTION = 0.3;
@@ -40,19 +40,20 @@ export function PairedBarChart({ pairs, accents, ...selection }: PairedBarChartP
             { left: selection.selectedIndex * columnWidth, width: columnWidth },
           ]}
         />
-        <BarChart
-          {...BARE_CHART_PROPS}
-          disablePress
-          data={bars}
-          width={width}
-          height={PLOT_HEIGHT}
-          maxValue={maxValue}
-          barWidth={barWidth}
-          spacing={pairGap}
-          initialSpacing={pairGap / 2}
-          barBorderTopLeftRadius={barGap}
-          barBorderTopRightRadius={barGap}
-        />
+        <View style={{ marginLeft: pairGap / 2 }}>
+          <BarChart
+            {...BARE_CHART_PROPS}
+            disablePress
+            data={bars}
+            width={width}
+            height={PLOT_HEIGHT}
+            maxValue={maxValue}
+            barWidth={barWidth}
+            spacing={pairGap}
+            barBorderTopLeftRadius={barGap}
+            barBorderTopRightRadius={barGap}
+          />
+        </View>
         {pairs.map(
           ({ label }, index) =>
             (pairs.length - 1 - index) % LABEL_INTERVAL === 0 && (

@@ -13,6 +13,7 @@ import type { AccountValue } from '../../../domain/netWorth';
 import { useSetAccountArchived } from '../../../hooks/accounts';
 import { useBalanceSeries } from '../../../hooks/balances';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
+import { AccountHoldings } from '../../Invest/components/AccountHoldings';
 import { useStyles } from './AccountSummary.styles';
 import { AdjustBalanceSheet } from './AdjustBalanceSheet';
 import { BalanceChart } from './BalanceChart';
@@ -62,13 +63,14 @@ function AccountHeadline({ value, baseCurrency }: AccountSummaryProps) {
 
 /** The part of the account detail above the transactions. */
 export function AccountSummary(props: AccountSummaryProps) {
-  const { account, balance, total } = props.value;
+  const { account, balance, holdings, total } = props.value;
   const styles = useStyles();
   const { t } = useTranslator();
   const navigation = useNavigation();
   const showError = useErrorToast();
   const archival = useSetAccountArchived();
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const seriesLabel = holdings ? t('accounts.detail.cashSeries') : t('accounts.detail.series');
   const draft = { accountId: account.id, currency: account.currency };
   return (
     <Stack gap="sm">
@@ -88,8 +90,13 @@ export function AccountSummary(props: AccountSummaryProps) {
         unconvertedCount={balance.unconvertedCount}
         omittedCurrencies={total.omittedCurrencies}
       />
+      {holdings && (
+        <Text variant="caption" color="muted">
+          {seriesLabel}
+        </Text>
+      )}
       <BalanceChart
-        label={t('accounts.detail.series')}
+        label={seriesLabel}
         currency={account.currency}
         query={useBalanceSeries(account.id)}
       />
@@ -111,6 +118,11 @@ export function AccountSummary(props: AccountSummaryProps) {
           </View>
         )}
       </View>
+      {holdings && (
+        <View style={styles.holdings}>
+          <AccountHoldings accountId={account.id} />
+        </View>
+      )}
       {isAdjusting && (
         <AdjustBalanceSheet value={props.value} onDismiss={() => setIsAdjusting(false)} />
       )}

@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme/createStyles';
 
-const SKELETON_HEIGHT = 142;
+const SKELETON_HEIGHT = 143;
 
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   skeleton: { height: SKELETON_HEIGHT, borderRadius: radius.md, backgroundColor: colors.fill },

@@ -4,7 +4,7 @@ import { AreaChart } from '../../../components/charts/AreaChart';
 import { ErrorNotice } from '../../../components/Notice';
 import type { QueryState } from '../../../components/QueryView';
 import { Text } from '../../../components/Text';
-import { subtractAmounts } from '../../../domain/money';
+import { getAmountSign, subtractAmounts } from '../../../domain/money';
 import type { BalancePoint } from '../../../domain/netWorth';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { useStyles } from './BalanceChart.styles';
@@ -45,10 +45,13 @@ export function BalanceChart({ label, currency, query, actions }: BalanceChartPr
     amount: formatter.formatAmount(selectedPoint.amount),
   });
   const change = subtractAmounts(selectedPoint.amount, firstPoint.amount, currency);
-  const changeText = t('accounts.changeSince', {
-    change: formatter.formatAmount(change, { isSigned: true }),
-    date: formatter.formatDate(firstPoint.date, 'dayMonthYear'),
-  });
+  const changeText = t(
+    getAmountSign(change) === 0 ? 'accounts.noChangeSince' : 'accounts.changeSince',
+    {
+      change: formatter.formatAmount(change, { isSigned: true }),
+      date: formatter.formatDate(firstPoint.date, 'dayMonthYear'),
+    },
+  );
   const isTouched = touchedIndex !== null;
   return (
     <View>

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { PickerSheet } from '../../../components/PickerSheet';
 import type { DateRange } from '../../../domain/dates';
 import { REPORT_PRESETS, type ReportPreset } from '../../../domain/reportPeriod';
 import { DateRangeSheet } from './DateRangeSheet';
+import { useStyles } from './PeriodChip.styles';
 
 interface PeriodChipProps {
   /** Null for a range that the user chose by its dates. */
@@ -14,11 +16,12 @@ interface PeriodChipProps {
 }
 
 export function PeriodChip({ preset, range, onSelect }: PeriodChipProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'presets' | 'dates' | null>(null);
   const label = preset ? t(`reports.presets.${preset}`) : t('reports.customPeriod');
   return (
-    <>
+    <View style={styles.container}>
       <Chip
         isSelected
         hasMenu
@@ -45,6 +48,6 @@ export function PeriodChip({ preset, range, onSelect }: PeriodChipProps) {
           onDismiss={() => setOpenSheet(null)}
         />
       )}
-    </>
+    </View>
   );
 }
