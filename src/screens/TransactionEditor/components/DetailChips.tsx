@@ -13,16 +13,12 @@ import type { TransactionForm } from '../viewmodel/useTransactionForm';
 interface DetailChipsProps {
   transactionForm: TransactionForm;
   receiptFile: string | null;
-}
-
-interface DetailChipsProps {
-  transactionForm: TransactionForm;
   /** A posted settlement names its ledger but is never shared. */
   isSettlement: boolean;
 }
 
 /** The prefilled details: account, date and, for an expense, ledger and refund. */
-export function DetailChips({ transactionForm, receiptFile }: DetailChipsProps) {
+export function DetailChips({ transactionForm, receiptFile, isSettlement }: DetailChipsProps) {
   const translator = useTranslator();
   const { t } = translator;
   const navigation = useNavigation();
