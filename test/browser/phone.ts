@@ -115,10 +115,7 @@ export interface Expense {
   merchant?: string;
 }
 
-/** Opens the editor from the Transactions tab and fills it in without saving. */
-export async function enterExpense(page: Page, { amount, currency, category, merchant }: Expense) {
-  await openTab(page, 'Transactions');
-  await pressButton(page, 'Add transaction');
+export async function fillExpense(page: Page, { amount, currency, category, merchant }: Expense) {
   if (currency) {
     await pressButton(page, /^Currency,/);
     await pickCurrency(page, currency);
@@ -130,6 +127,13 @@ export async function enterExpense(page: Page, { amount, currency, category, mer
   if (merchant) {
     await fillField(page, 'Merchant', merchant);
   }
+}
+
+/** Opens the editor from the Transactions tab and fills it in without saving. */
+export async function enterExpense(page: Page, expense: Expense) {
+  await openTab(page, 'Transactions');
+  await pressButton(page, 'Add transaction');
+  await fillExpense(page, expense);
 }
 
 export async function addExpense(page: Page, expense: Expense) {
