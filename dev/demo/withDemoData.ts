@@ -16,6 +16,7 @@ import {
 import { TEST_LOGINS } from '../logins';
 import { DEMO_ACCOUNTS, DEMO_COFFEE_CATEGORY, DEMO_GROUPS } from './demoAccounts';
 import { createDemoTransactions } from './demoTransactions';
+import { seedDemoLedger } from './ledgers';
 import { seedDemoHoldings } from './holdings';
 import { seedDemoPlanning } from './planning';
 import { addDaysToDate } from '../../src/domain/dates';
@@ -49,6 +50,7 @@ async function seedDemoRecords(batch: RecordBatch, today: string): Promise<void>
   await batch.seed(accountTable, Object.values(DEMO_ACCOUNTS));
   await seedDemoHoldings(batch);
   await batch.seed(transactionTable, createDemoTransactions(today));
+  await seedDemoLedger(batch);
   await seedDemoPlanning(batch, today);
 }
 
