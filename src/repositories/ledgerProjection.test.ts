@@ -1,0 +1,104 @@
+import { addPulledLedger, addSharedExpense, getNets } from '../../test/support/ledgers';
+import { addAccount, addCategory, addTransaction } from '../../test/support/records';
+import { createTestSession } from '../../test/support/sessions';
+import { NO_SHARING } from '../domain/ledgers/ledger';
+import type { TransactionFields } from '../domain/records/transaction';
+import { deleteTransaction, restoreTransaction } from '../services/transactions';
+import { listRecentEntries } from './ledgerEntryRepository';
+import { projectEntries } from './ledgerProjection';
+import { findRecord } from './recordTable';
+import { transactionTable } from './transactionRepository';
+
+async function createFixture() {
+  const session = await createTestSession();
+  const { id: ledgerId } = await addPulledLedger(session, ['ben']);
+  return {
+    session,
+    ledgerId,
+    editTransaction: (id: string, changes: Partial<TransactionFields>) =>
+      session.records.write(batch => batch.update(transactionTable, id, changes)),
+    async listEntries(listedLedgerId = ledgerId) {
+      await projectEntries(session.database, session.userId);
+      return listRecentEntries(session.database, listedLedgerId, 10);
+    },
+  };
+}
+
+test('an entry has the category and charged currency of its transaction, and no account', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  const { id: accountId } = await addAccount(session, { currency: 'EUR' });
+  const { id: categoryId } = await addCategory(session);
+
+  await addSharedExpense(session, ledgerId, { accountId, categoryId, chargedAmount: '7.00' });
+
+  const [entry] = await listEntries();
+  expect(entry).toMatchObject({ categoryName: 'Coffee', chargedCurrency: 'EUR', isDirty: true });
+  expect(JSON.stringify(entry)).not.toContain(accountId);
+});
+
+test('an entry carries the edit stamp of its transaction', async () => {
+  const { session, ledgerId, editTransaction, listEntries } = await createFixture();
+  const { id } = await addSharedExpense(session, ledgerId);
+
+  await editTransaction(id, { amount: '12.00' });
+
+  const { updatedAt, deviceId } = (await findRecord(session.database, transactionTable, id)) ?? {};
+  expect(await listEntries()).toMatchObject([{ amount: '12.00', updatedAt, deviceId }]);
+});
+
+test('an unchanged transaction is not projected again', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  await addSharedExpense(session, ledgerId);
+
+  expect(await listEntries()).toMatchObject([{ version: 1 }]);
+});
+
+test('a transaction made personal leaves a tombstone without its later edits', async () => {
+  const { session, ledgerId, editTransaction, listEntries } = await createFixture();
+  const { id } = await addSharedExpense(session, ledgerId, { merchant: 'Market' });
+
+  await editTransaction(id, { ...NO_SHARING, merchant: 'Birthday gift' });
+
+  expect(await listEntries()).toMatchObject([{ deleted: true, merchant: 'Market' }]);
+});
+
+test('a transaction moved to another ledger counts only there', async () => {
+  const { session, ledgerId, editTransaction, listEntries } = await createFixture();
+  const otherLedger = await addPulledLedger(session, ['ben']);
+  const { id } = await addSharedExpense(session, ledgerId);
+
+  await editTransaction(id, { ledgerId: otherLedger.id });
+
+  expect(await listEntries()).toMatchObject([{ deleted: true }]);
+  expect(await listEntries(otherLedger.id)).toMatchObject([{ deleted: false }]);
+});
+
+test('undoing a deletion restores the entry', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  const { id } = await addSharedExpense(session, ledgerId);
+  await deleteTransaction(session, id);
+  await listEntries();
+
+  await restoreTransaction(session, id);
+
+  expect(await listEntries()).toMatchObject([{ deleted: false, version: 3 }]);
+});
+
+test('a settlement transaction is never projected', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+
+  await addSharedExpense(session, ledgerId, { source: 'settlement' });
+
+  expect(await listEntries()).toEqual([]);
+});
+
+test('more transactions than one chunk are all projected', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  const transaction = await addTransaction(session, { ledgerId, splitWeights: { ben: '1' } });
+  const copies = Array.from({ length: 600 }, (_, index) => ({ ...transaction, id: `${index}` }));
+  await session.records.write(batch => batch.save(transactionTable, copies));
+
+  await listEntries();
+
+  expect((await getNets(session, ledgerId))?.ben).toBe('-6010.00');
+});
