@@ -2,12 +2,11 @@ import type { Unsubscribe } from '../domain/emitter';
 import type { Translator } from '../i18n/translator';
 import { startBillReminders } from './billReminders';
 import { startBudgetAlerts } from './budgetAlerts';
-import { startPendingConversion } from './conversion';
 import { startJobQueue, startMediaCleanup } from './jobQueue';
 import { startEntryProjection, startLedgerRateRefresh } from './ledgers';
 import { startEntitlementRefresh } from './plus';
 import { startQuoteRefresh } from './quotes';
-import { startRateRefresh } from './rates';
+import { startRateTasks } from './rates';
 import type { Session } from './session';
 
 /** Starts work that runs while the app shows a user's data, and returns the function to stop it. */
@@ -15,8 +14,7 @@ export type BackgroundTask = (session: Session, translator: Translator) => Unsub
 
 const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   startQuoteRefresh,
-  startPendingConversion,
-  startRateRefresh,
+  startRateTasks,
   startJobQueue,
   startMediaCleanup,
   startEntitlementRefresh,

@@ -14,11 +14,8 @@ import { getCategoryTotals } from '../repositories/totalsRepository';
 import type { ConversionColumns } from '../repositories/transactionDerivation';
 import { transactionTable } from '../repositories/transactionRepository';
 import { previewBaseCurrency } from './baseCurrency';
-import {
-  CONVERSION_CHUNK_ROW_COUNT,
-  convertPendingTransactions,
-  startPendingConversion,
-} from './conversion';
+import { CONVERSION_CHUNK_ROW_COUNT, convertPendingTransactions } from './conversion';
+import { startRateTasks } from './rates';
 import type { Session } from './session';
 
 const JANUARY_RATES = { USD: '1.0956', SGD: '1.4533' };
@@ -74,7 +71,7 @@ describe('pending transactions', () => {
   test("a conversion becomes final on its own when its date's rate is cached", async () => {
     const session = await createSessionWithJulyRates();
     const transaction = await addTransaction(session, USD_100_IN_JANUARY);
-    const stopConversion = startPendingConversion(session);
+    const stopRateTasks = startRateTasks(session);
 
     await addRates(session, '2024-01-02', JANUARY_RATES);
 
@@ -87,14 +84,14 @@ describe('pending transactions', () => {
         rate_status: 'final',
       }),
     );
-    stopConversion();
+    stopRateTasks();
   });
 
   test('a transaction that arrives before its account is converted when the account arrives', async () => {
     const session = await createSessionWithJulyRates();
     const account = { ...(await addAccount(session, { currency: 'JPY' })), id: createRandomId() };
     const transaction = await addTransaction(session, { currency: 'USD', accountId: account.id });
-    const stopConversion = startPendingConversion(session);
+    const stopRateTasks = startRateTasks(session);
 
     await session.records.write(batch => batch.save(accountTable, [account]));
 
@@ -104,7 +101,7 @@ describe('pending transactions', () => {
         rate_status: 'final',
       }),
     );
-    stopConversion();
+    stopRateTasks();
   });
 
   test('a recomputation is not an edit', async () => {
@@ -268,12 +265,12 @@ describe('a change of base currency', () => {
     test('resumes after a restart', async () => {
       const session = await restartSession(await interruptChange());
 
-      const stopConversion = startPendingConversion(session);
+      const stopRateTasks = startRateTasks(session);
 
       await waitUntil(async () =>
         expect(await findRecomputationProgress(session.database)).toBeNull(),
       );
-      stopConversion();
+      stopRateTasks();
       expect(await getCategoryTotals(session.database, YEAR_2024, 'EUR')).toMatchObject([
         { amount: (684.7 * totalCount).toFixed(2), unconvertedCount: 0 },
       ]);

@@ -10,6 +10,7 @@ import {
 import { PIVOT_CURRENCY, type RateKey } from '../domain/rates';
 import { listPendingRateKeys } from '../repositories/conversionRepository';
 import { filterKeysToFetch, storeRateAttempts, storeRates } from '../repositories/rateRepository';
+import { convertPendingTransactions } from './conversion';
 import { fetchMarketData } from './marketData';
 import { getToday, type Session } from './session';
 import { startTriggeredTask } from './triggeredTask';
@@ -67,8 +68,22 @@ export async function refreshRates(session: Session): Promise<void> {
   }
 }
 
-export function startRateRefresh(session: Session): Unsubscribe {
-  return startTriggeredTask(
+/** Keeps the rate cache and the conversions current. A slow request never delays a conversion. */
+export function startRateTasks(session: Session): Unsubscribe {
+  let conversionPass = Promise.resolve();
+
+  // A transaction is converted when it is stored, so only the other inputs of a conversion start a
+  // pass. The foreground trigger retries a pass that a storage failure ended.
+  const stopConversion = startTriggeredTask(
+    session,
+    { tableNames: ['fx_rates', 'accounts', 'profiles'], onForeground: true },
+    signal => {
+      conversionPass = convertPendingTransactions(session, signal);
+      return conversionPass;
+    },
+  );
+
+  const stopRefresh = startTriggeredTask(
     session,
     {
       tableNames: ['transactions', 'accounts'],
@@ -76,6 +91,15 @@ export function startRateRefresh(session: Session): Unsubscribe {
       onOnline: true,
       intervalMs: REFRESH_INTERVAL_MS,
     },
-    () => refreshRates(session),
+    async () => {
+      await refreshRates(session);
+      // Each chunk of a pass triggers this task; waiting merges those triggers into one run.
+      await Promise.allSettled([conversionPass]);
+    },
   );
+
+  return () => {
+    stopConversion();
+    stopRefresh();
+  };
 }
