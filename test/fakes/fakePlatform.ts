@@ -33,7 +33,7 @@ export function createFakePlatform(today = '2024-07-10') {
   const reportedErrors: unknown[] = [];
   const areReportsEnabled = createObservable(false);
   const isContentHidden = createObservable(false);
-  return {
+  const platform = {
     appStatus: createObservable<AppStatus>('active'),
     appSwitcher: { isContentHidden, setContentHidden: isContentHidden.setValue },
     audioRecorder: createFakeAudioRecorder(),
@@ -63,5 +63,6 @@ export function createFakePlatform(today = '2024-07-10') {
     permissions: createFakePermissions(),
     photoPicker: createFakePhotoPicker(),
     storage: createFakeStorage(),
-  } satisfies Platform & Record<string, object>;
+  };
+  return platform satisfies Platform;
 }
