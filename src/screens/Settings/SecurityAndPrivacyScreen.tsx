@@ -24,7 +24,9 @@ export default function SecurityAndPrivacyScreen() {
           onChange={usageStats => updateProfile({ usageStats }, { onError: showError })}
         />
       </Card>
-      <OwnKeySection />
+      <Card>
+        <OwnKeySection />
+      </Card>
       <Section title={t('settings.privacyNotice')}>
         <PrivacyNotice />
       </Section>
