@@ -1,6 +1,8 @@
+import { removeDuplicates } from '../collections';
 import { isCurrencyCode } from '../currencies';
 import { parseAmountCell } from './amountCells';
 import { parseDateCell } from './dateCells';
+import { findExportKind } from './exportFormat';
 import { SAMPLE_ROW_COUNT } from './limits';
 import { getCell, listFilledCells, type Row } from './rows';
 import type { Table } from './table';
@@ -31,6 +33,8 @@ interface Column {
   /** The filled cells of the sample rows. */
   cells: string[];
 }
+
+const MAX_DIRECTION_VALUE_COUNT = 6;
 
 const EXCLUDED_ROLES: Partial<Record<ColumnRole, string[]>> = {
   amount: ['debit', 'credit'],
@@ -130,20 +134,28 @@ function findAmountColumns(columns: readonly Column[], rows: readonly Row[]): Co
     : inferAmountColumns(columns, rows);
 }
 
-/** Amounts that are already signed need no direction column. */
+/**
+ * Unsigned amounts take any column with a few distinct values and a direction word. Signed amounts
+ * need one only when their debits are positive.
+ */
 function isDirectionColumn(column: Column, rows: readonly Row[], amountIndex: number): boolean {
+  // A column of nothing but dashes is blank.
+  const values = removeDuplicates(column.cells).filter(cell => cell !== '-');
+  if (values.length > MAX_DIRECTION_VALUE_COUNT || !values.map(findCellMeaning).some(isDirection)) {
+    return false;
+  }
   const debitRows = rows.filter(row => findCellMeaning(getCell(row, column.index)) === 'debit');
   const debitColumn = { ...column, cells: listFilledCells(debitRows, amountIndex) };
   return (
-    isMostly(column, cell => isDirection(findCellMeaning(cell))) &&
-    (!listFilledCells(rows, amountIndex).some(isNegative) ||
-      isMostly(debitColumn, cell => !isNegative(cell)))
+    !listFilledCells(rows, amountIndex).some(isNegative) ||
+    isMostly(debitColumn, cell => !isNegative(cell))
   );
 }
 
 function findLongestTextColumn(columns: readonly Column[]): Column | undefined {
-  const getTextLength = ({ cells }: Column) => [...new Set(cells)].join('').length;
+  const getTextLength = ({ cells }: Column) => removeDuplicates(cells).join('').length;
   return columns
+    .filter(column => !COLUMN_NAMES.otherNumber.includes(column.name))
     .filter(column => isMostly(column, cell => !parseAmountCell(cell) && !parseDateCell(cell)))
     .sort((left, right) => getTextLength(right) - getTextLength(left))[0];
 }
@@ -182,7 +194,9 @@ export function suggestMapping({ header, rows, columnCount }: Table): ColumnMapp
   mapping.direction = listUnmapped().find(
     column => amount !== undefined && isDirectionColumn(column, dataRows, amount),
   )?.index;
-  mapping.merchant ??= findLongestTextColumn(listUnmapped())?.index;
+  if (!findExportKind(header)) {
+    mapping.merchant ??= findLongestTextColumn(listUnmapped())?.index;
+  }
   mapping.note = listNamed('note')[0]?.index;
   return Object.fromEntries(Object.entries(mapping).filter(([, index]) => index !== undefined));
 }

@@ -119,3 +119,19 @@ export function getExportFileName(kind: ExportKind, { startDate, endDate }: Date
   const period = startDate === ALL_DATES.startDate ? 'all' : `${startDate}-to-${endDate}`;
   return `crossrate-${kind}-${period}.csv`;
 }
+
+/** The columns that identify each file; the user can delete others in a spreadsheet. */
+const IDENTIFYING_COLUMNS: Record<ExportKind, string[]> = {
+  transactions: ['type', 'account_currency', 'to_account', 'to_amount'],
+  accounts: ['opening_balance', 'balance_date'],
+  holdings: ['symbol', 'average_cost'],
+  bills: ['first_due', 'next_due'],
+};
+
+/** Returns undefined for a file that Crossrate did not write. */
+export function findExportKind(header: readonly string[] | null): ExportKind | undefined {
+  const names = header?.map(name => name.toLowerCase()) ?? [];
+  return (Object.keys(IDENTIFYING_COLUMNS) as ExportKind[]).find(kind =>
+    IDENTIFYING_COLUMNS[kind].every(name => names.includes(name)),
+  );
+}

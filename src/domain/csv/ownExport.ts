@@ -1,49 +1,54 @@
 /** Reads the columns that only Crossrate's own export has. */
 import { isCurrencyCode } from '../currencies';
-import { type ParseResult, parseTypedAmount, parseTypedDecimal } from '../formInputs';
+import { parseTypedDecimal } from '../formInputs';
 import { MAX_NAME_LENGTH } from '../limits';
+import { getAmountSign } from '../money';
 import { ACCOUNT_KINDS } from '../records/account';
 import { idSchema } from '../records/fields';
-import { EXPORT_COLUMNS, type ExportKind, unescapeText } from './exportFormat';
+import { type DecimalSeparator, parseAmountCell, toDecimal } from './amountCells';
+import { EXPORT_COLUMNS, unescapeText } from './exportFormat';
 import { RowError } from './problems';
 import { getCell, type Row } from './rows';
-import { type AccountReference, readText, type StatementRow } from './statementRow';
+import { type AccountReference, readText, type StatementRow, toAmount } from './statementRow';
 
 type ExportColumn = (typeof EXPORT_COLUMNS.transactions)[number];
-type CellReader = (column: ExportColumn) => string;
 
-/** The columns that identify each file; the user can delete others in a spreadsheet. */
-const IDENTIFYING_COLUMNS: Record<ExportKind, string[]> = {
-  transactions: ['type', 'account_currency', 'to_account', 'to_amount'],
-  accounts: ['opening_balance', 'balance_date'],
-  holdings: ['symbol', 'average_cost'],
-  bills: ['first_due', 'next_due'],
-};
-
-/** Returns undefined for a file that Crossrate did not write. */
-export function findExportKind(header: readonly string[] | null): ExportKind | undefined {
-  const names = header?.map(name => name.toLowerCase()) ?? [];
-  return (Object.keys(IDENTIFYING_COLUMNS) as ExportKind[]).find(kind =>
-    IDENTIFYING_COLUMNS[kind].every(name => names.includes(name)),
-  );
+interface ExportCells {
+  getText(column: ExportColumn): string;
+  decimalSeparator: DecimalSeparator;
 }
 
-/** The export has no grouping marks, and a spreadsheet can turn its points into commas. */
-function readOptionalNumber(
-  cell: string,
-  parseNumber: (text: string, decimalSeparator: string) => ParseResult,
-): string | null {
-  const result = cell === '' ? null : parseNumber(cell, ',');
+/** A rate has no grouping marks, but a spreadsheet can turn its point into a comma. */
+function readRate(cell: string): string | null {
+  const result = cell === '' ? null : parseTypedDecimal(cell, ',');
   if (result?.error) {
     throw new RowError('invalidAmount', cell);
   }
   return result?.value ?? null;
 }
 
-function readAmount(cell: string, currency: string, range: 'positive' | 'any'): string | null {
-  return readOptionalNumber(cell, (text, separator) =>
-    parseTypedAmount(text, currency, separator, range),
-  );
+/** The amount column shows no decimal separator if it has only whole numbers, so both are tried. */
+function readAmount(cells: ExportCells, column: ExportColumn, currency: string): string | null {
+  const text = cells.getText(column);
+  if (text === '') {
+    return null;
+  }
+  const cell = parseAmountCell(text);
+  const otherSeparator = cells.decimalSeparator === '.' ? ',' : '.';
+  const value =
+    cell && (toDecimal(cell, cells.decimalSeparator) ?? toDecimal(cell, otherSeparator));
+  if (!value) {
+    throw new RowError('invalidAmount', text);
+  }
+  return toAmount(value, currency);
+}
+
+function readPositiveAmount(cells: ExportCells, column: ExportColumn, currency: string) {
+  const amount = readAmount(cells, column, currency);
+  if (amount !== null && getAmountSign(amount) <= 0) {
+    throw new RowError('invalidAmount', cells.getText(column));
+  }
+  return amount;
 }
 
 function readCurrencyCode(cell: string): string {
@@ -55,53 +60,58 @@ function readCurrencyCode(cell: string): string {
 
 /** Returns null when the row has no such account. */
 function readAccount(
-  readCell: CellReader,
+  cells: ExportCells,
   prefix: 'account' | 'to_account',
   rowCurrency: string,
 ): (AccountReference & { currency: string }) | null {
-  const name = readText(unescapeText(readCell(prefix)), MAX_NAME_LENGTH);
+  const name = readText(unescapeText(cells.getText(prefix)), MAX_NAME_LENGTH);
   if (name === null) {
     return null;
   }
-  const currency = readCurrencyCode(readCell(`${prefix}_currency`) || rowCurrency);
+  const currency = readCurrencyCode(cells.getText(`${prefix}_currency`) || rowCurrency);
   return {
     name,
     currency,
-    kind: ACCOUNT_KINDS.find(kind => kind === readCell(`${prefix}_type`)),
-    openingBalance: readAmount(readCell(`${prefix}_opening_balance`), currency, 'any') ?? undefined,
+    kind: ACCOUNT_KINDS.find(kind => kind === cells.getText(`${prefix}_type`)),
+    openingBalance: readAmount(cells, `${prefix}_opening_balance`, currency) ?? undefined,
   };
 }
 
-function readTransfer(readCell: CellReader, rowCurrency: string): StatementRow['transfer'] {
-  const toAccount = readAccount(readCell, 'to_account', rowCurrency);
-  const toAmount = toAccount && readAmount(readCell('to_amount'), toAccount.currency, 'positive');
-  if (!toAccount || !toAmount) {
+function readTransfer(cells: ExportCells, rowCurrency: string): StatementRow['transfer'] {
+  const toAccount = readAccount(cells, 'to_account', rowCurrency);
+  const amount = toAccount && readPositiveAmount(cells, 'to_amount', toAccount.currency);
+  if (!toAccount || !amount) {
     throw new RowError('incompleteTransfer');
   }
-  return { toAccount, toAmount };
+  return { toAccount, toAmount: amount };
 }
 
 /** Returns a function that adds the export's own columns to a row. It can throw `RowError`. */
-export function createExportRowReader(header: readonly string[]) {
+export function createExportRowReader(
+  header: readonly string[],
+  decimalSeparator: DecimalSeparator,
+) {
   const indexByName = new Map(header.map((name, index) => [name.toLowerCase(), index]));
   return (row: Row, statementRow: StatementRow): StatementRow => {
-    const readCell: CellReader = column => getCell(row, indexByName.get(column));
+    const cells: ExportCells = {
+      getText: column => getCell(row, indexByName.get(column)),
+      decimalSeparator,
+    };
     const { currency, amount } = statementRow;
-    const type = readCell('type').toLowerCase();
-    const account = readAccount(readCell, 'account', currency);
-    const manualRate = readOptionalNumber(readCell('manual_rate'), parseTypedDecimal);
+    const type = cells.getText('type').toLowerCase();
+    const account = readAccount(cells, 'account', currency);
+    const manualRate = readRate(cells.getText('manual_rate'));
     return {
       ...statementRow,
-      id: idSchema.safeParse(readCell('id')).data,
+      id: idSchema.safeParse(cells.getText('id')).data,
       account,
-      parentCategoryName: readText(unescapeText(readCell('parent_category')), MAX_NAME_LENGTH),
+      parentCategoryName: readText(unescapeText(cells.getText('parent_category')), MAX_NAME_LENGTH),
       isRefund: type === 'refund' && !amount.startsWith('-'),
-      transfer: type === 'transfer' ? readTransfer(readCell, currency) : undefined,
+      transfer: type === 'transfer' ? readTransfer(cells, currency) : undefined,
       conversion: {
-        chargedAmount:
-          account && readAmount(readCell('charged_amount'), account.currency, 'positive'),
+        chargedAmount: account && readPositiveAmount(cells, 'charged_amount', account.currency),
         manualRate,
-        manualRateCurrency: manualRate && readCurrencyCode(readCell('manual_rate_currency')),
+        manualRateCurrency: manualRate && readCurrencyCode(cells.getText('manual_rate_currency')),
       },
     };
   };

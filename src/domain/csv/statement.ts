@@ -14,8 +14,8 @@ import {
 } from './columnFormats';
 import { COLUMN_ROLES, type ColumnMapping, suggestMapping } from './columnMapping';
 import { DATE_ORDERS, type DateOrder } from './dateCells';
-import { unescapeText } from './exportFormat';
-import { createExportRowReader, findExportKind } from './ownExport';
+import { findExportKind, unescapeText } from './exportFormat';
+import { createExportRowReader } from './ownExport';
 import { RowError, type SkippedRow, StatementError } from './problems';
 import { getCell, type Row } from './rows';
 import {
@@ -93,7 +93,7 @@ function findContinuationText(row: Row, { merchant, note }: ColumnMapping): stri
 
 function createRowReader(table: Table, format: RowFormat): (row: ParsedRow) => StatementRow {
   if (table.header && findExportKind(table.header)) {
-    const readExportColumns = createExportRowReader(table.header);
+    const readExportColumns = createExportRowReader(table.header, format.decimalSeparator);
     return row => readExportColumns(row, readStatementRow(row, format, unescapeText));
   }
   return row => {

@@ -135,10 +135,7 @@ function readSignedValue(row: ParsedRow, format: RowFormat): Decimal {
   return fee ? signedValue.minus(fee.abs()) : signedValue;
 }
 
-function toAmount(value: Decimal, currency: string): string {
-  if (value.isZero()) {
-    throw new RowError('zeroAmount');
-  }
+export function toAmount(value: Decimal, currency: string): string {
   if (value.decimalPlaces() > getMinorUnits(currency)) {
     throw new RowError('tooManyDecimals', `${currency} ${value.toString()}`);
   }
@@ -184,6 +181,9 @@ export function readStatementRow(
   }
   const date = readDate(row, format);
   const value = readSignedValue(row, format);
+  if (value.isZero()) {
+    throw new RowError('zeroAmount');
+  }
   const currency = readCurrency(row, format);
   const accountName = readText(getText(mapping.account), MAX_NAME_LENGTH);
   return {

@@ -54,7 +54,7 @@ export const COLUMN_NAMES = {
 
 const CELL_WORDS = {
   debit: defineWords(`debit, dr, d, db, dbit, expense, expenses, withdrawal, out, outflow, outgoing,
-    soll, s, af, ausgabe, cargo, débito, -, 支出, 出金`),
+    purchase, soll, s, af, ausgabe, cargo, débito, -, 支出, 出金`),
   credit: defineWords(`credit, cr, c, crdt, income, deposit, in, inflow, incoming, haben, h, bij,
     einnahme, abono, crédito, +, 收入, 収入, 入金`),
   refund: defineWords('refund'),
@@ -89,11 +89,12 @@ function isCurrencyMark(word: string): boolean {
 
 /** Returns the code or symbol in a name such as `Amount (EUR)`, or an empty string. */
 export function findHeaderCurrencyMark(columnName: string): string {
-  return normalizeCurrencyMark(splitWords(columnName).find(isCurrencyMark) ?? '');
+  return normalizeCurrencyMark(splitWords(columnName.normalize('NFKC')).find(isCurrencyMark) ?? '');
 }
 
 /** Returns `columnName` in the form of `COLUMN_NAMES`, without its unit or currency. */
 export function normalizeColumnName(columnName: string): string {
-  const words = splitWords(columnName.replace(/[([].*/, '')).filter(word => !isCurrencyMark(word));
+  const nameWithoutUnit = columnName.normalize('NFKC').replace(/[([].*/, '');
+  const words = splitWords(nameWithoutUnit).filter(word => !isCurrencyMark(word));
   return normalizeWords(words.join(' ')).replace(/^(betrag|umsatz|montant|importe) (in|en)$/, '$1');
 }

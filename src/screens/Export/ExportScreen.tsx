@@ -68,7 +68,7 @@ export default function ExportScreen() {
           label: t(`dataTransfer.export.periods.${value}`),
         }))}
         value={period}
-        onChange={viewModel.setPeriod}
+        onChange={value => viewModel.setPeriod(value)}
       />
       {period === 'month' && (
         <SelectField

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { DECIMAL_SEPARATORS } from '../../../domain/csv/amountCells';
-import { findExportKind } from '../../../domain/csv/ownExport';
+import { findExportKind } from '../../../domain/csv/exportFormat';
 import { getSeparatorLabel } from '../../../i18n/importMessages';
 import type { ImportChoices, ImportLayout, ImportPlan } from '../../../services/importPreview';
 import { CurrencyField } from '../../shared/CurrencyPicker';

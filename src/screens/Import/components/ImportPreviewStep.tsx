@@ -7,7 +7,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
-import { findExportKind } from '../../../domain/csv/ownExport';
+import { findExportKind } from '../../../domain/csv/exportFormat';
 import { getProblemMessage } from '../../../i18n/importMessages';
 import type { ImportRequest } from '../../../services/import';
 import type { ImportFile, ImportPreview } from '../../../services/importPreview';

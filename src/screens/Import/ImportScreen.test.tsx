@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { importCsv, listStoredTransactions, readFixture } from '../../../test/support/csv';
+import {
+  openFromMore,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../test/support/renderApp';
+import { createTestSession } from '../../../test/support/sessions';
+
+async function openPreview(content: string | Uint8Array) {
+  const session = await createTestSession();
+  session.platform.filePicker.selectFile(content);
+  await renderApp(session);
+  await openFromMore('Import');
+  await pressButton('Choose a file');
+  return session;
+}
+
+async function importOneTransaction() {
+  await pressButton('Import 1 transaction');
+  await screen.findByText('Imported 1 transaction');
+}
+
+test('the preview lists a skipped row with its line and reason', async () => {
+  await openPreview(readFixture('signed-amounts.csv'));
+
+  expect(await screen.findByText('Line 6')).toBeOnTheScreen();
+  expect(screen.getByText('The payment is still pending (Pending).')).toBeOnTheScreen();
+});
+
+test('an ambiguous date is imported in the order that the user picks', async () => {
+  const session = await openPreview('Date,Payee,Amount\n03/04/2024,Shop,-5.00');
+
+  await pressButton(/^Month first/);
+  await importOneTransaction();
+
+  expect(await listStoredTransactions(session)).toMatchObject([{ date: '2024-03-04' }]);
+});
+
+test('a file that does not decode is imported with another encoding', async () => {
+  const session = await openPreview(Buffer.from('Date,Payee,Amount\n2024-07-01,Café,-5', 'latin1'));
+
+  await screen.findByText(/can’t be read with the UTF-8 text encoding/);
+  await pressButton('Text encoding, UTF-8');
+  await selectOption(/^Windows-1252/);
+  await importOneTransaction();
+
+  expect(await listStoredTransactions(session)).toMatchObject([{ merchant: 'Café' }]);
+});
+
+test('the user maps an amount column that was not recognized', async () => {
+  const session = await openPreview('Date,First,Second\n2024-07-01,1.10,-2.20');
+
+  await pressButton(/^Second/);
+  await selectOption('Amount');
+  await importOneTransaction();
+
+  expect(await listStoredTransactions(session)).toMatchObject([{ amount: '2.20' }]);
+});
+
+test('a failed write is shown and the import can be repeated', async () => {
+  const session = await openPreview('Date,Amount\n2024-07-01,-5');
+  session.platform.databaseFiles.failStatements(/INSERT INTO transactions/);
+
+  await pressButton('Import 1 transaction');
+  await screen.findByText(/out of storage/);
+  session.platform.databaseFiles.failStatements(null);
+  await importOneTransaction();
+
+  expect(await listStoredTransactions(session)).toHaveLength(1);
+});
+
+test('an earlier import is undone from the history', async () => {
+  const session = await createTestSession();
+  await importCsv(session, readFixture('signed-amounts.csv'));
+  await renderApp(session);
+
+  await openFromMore('Import');
+  await pressButton('Undo import of statement.csv');
+  await pressButton('Undo import');
+  await screen.findByText('Import undone');
+
+  expect(await listStoredTransactions(session)).toEqual([]);
+});
