@@ -51,11 +51,12 @@ function seedBudgets(batch: RecordBatch, today: string): Promise<void> {
   const firstMonth = addMonthsToMonth(getMonth(today), -11);
   return batch.seed(budgetTable, [
     defineBudget(null, firstMonth, '4000.00'),
+    defineBudget('housing', firstMonth, '1800.00'),
     defineBudget('food', firstMonth, '600.00'),
     defineBudget('groceries', firstMonth, '650.00'),
-    defineBudget('transport', firstMonth, '200.00'),
+    defineBudget('transport', firstMonth, '150.00'),
     defineBudget('shopping', firstMonth, '150.00'),
-    { ...defineBudget('fun', addMonthsToMonth(getMonth(today), -3), '150.00'), hasRollover: true },
+    { ...defineBudget('fun', addMonthsToMonth(getMonth(today), -3), '60.00'), hasRollover: true },
   ]);
 }
 

@@ -1,0 +1,76 @@
+import { getOccurrenceIds } from '../../src/domain/billSchedule';
+import { listBillHistory } from '../../src/repositories/billRepository';
+import { getScheduledBill, payBill, skipBill } from '../../src/services/bills';
+import { getBudgetOverview } from '../../src/services/budgets';
+import { deleteTransaction } from '../../src/services/transactions';
+import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import { addBill, addBudget } from '../support/planning';
+import type { TestSession } from '../support/sessions';
+import { countTransactions, syncInOrder } from '../support/syncPhones';
+
+afterAll(deleteFirebaseApps);
+
+/** Returns two offline phones of one user that share a bill. The clock of phone B is later. */
+async function createOfflinePhones() {
+  const phoneA = await createOnlineSession();
+  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  const bill = await addBill(phoneA, { firstDue: '2024-07-31' });
+  await syncInOrder(phoneA, phoneB);
+  phoneA.platform.isOnline.setValue(false);
+  phoneB.platform.isOnline.setValue(false);
+  phoneB.platform.clock.advanceTime(60_000);
+  return { phoneA, phoneB, occurrence: { billId: bill.id, dueDate: bill.firstDue } };
+}
+
+function reconnectPhones(phoneA: TestSession, phoneB: TestSession) {
+  phoneA.platform.isOnline.setValue(true);
+  phoneB.platform.isOnline.setValue(true);
+  return syncInOrder(phoneA, phoneB, phoneA);
+}
+
+test('two offline devices that pay the same bill end with one expense', async () => {
+  const { phoneA, phoneB, occurrence } = await createOfflinePhones();
+
+  await payBill(phoneA, occurrence);
+  await payBill(phoneB, occurrence);
+  await reconnectPhones(phoneA, phoneB);
+
+  for (const phone of [phoneA, phoneB]) {
+    expect(await countTransactions(phone)).toBe(1);
+    expect((await getScheduledBill(phone.database, occurrence.billId)).nextDue).toBe('2024-08-31');
+  }
+});
+
+test('a later skip on another device does not hide a payment', async () => {
+  const { phoneA, phoneB, occurrence } = await createOfflinePhones();
+
+  await payBill(phoneA, occurrence);
+  await skipBill(phoneB, occurrence);
+  await reconnectPhones(phoneA, phoneB);
+
+  expect(await listBillHistory(phoneB.database, occurrence.billId)).toMatchObject([
+    { amount: '50.00' },
+  ]);
+});
+
+test('deleting the transaction on one device reopens the occurrence on the other', async () => {
+  const { phoneA, phoneB, occurrence } = await createOfflinePhones();
+  await payBill(phoneA, occurrence);
+  await reconnectPhones(phoneA, phoneB);
+
+  await deleteTransaction(phoneB, getOccurrenceIds(occurrence).transactionId);
+  await syncInOrder(phoneB, phoneA);
+
+  expect((await getScheduledBill(phoneA.database, occurrence.billId)).nextDue).toBe('2024-07-31');
+});
+
+test('two offline devices that set the same budget end with the later limit', async () => {
+  const { phoneA, phoneB } = await createOfflinePhones();
+
+  await addBudget(phoneA, { limitAmount: '100.00' });
+  await addBudget(phoneB, { limitAmount: '250.00' });
+  await reconnectPhones(phoneA, phoneB);
+
+  const { categoryBudgets } = await getBudgetOverview(phoneA, '2024-07');
+  expect(categoryBudgets).toMatchObject([{ usage: { limit: '250.00' } }]);
+});
