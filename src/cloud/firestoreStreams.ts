@@ -12,6 +12,7 @@ import {
   type Query,
   query,
   runTransaction,
+  setLogLevel,
   startAfter,
 } from 'firebase/firestore/lite';
 import { AppError, type ErrorCode } from '../domain/errors';
@@ -52,6 +53,8 @@ async function runQuery(documentQuery: Query): Promise<CloudDocument[]> {
 
 export function createStreamClient({ app }: Cloud): StreamClient {
   const firestore = getFirestore(app);
+  // The warning about a failed request prints its documents, which hold the user's amounts.
+  setLogLevel('error');
   return {
     async readDocument(path) {
       return (await sendRequest(getDoc(doc(firestore, path)))).data() ?? null;

@@ -1,0 +1,112 @@
+import { TEST_PASSWORD } from '../../dev/logins';
+import { HOST, PORTS, PROJECT_ID } from '../../dev/settings';
+import { signInWithPassword } from '../../src/cloud/authentication';
+import { callFunction } from '../../src/cloud/callFunction';
+import { deleteAccountContract } from '../../src/domain/accountContracts';
+import { storeSignedInUser } from '../../src/repositories/deviceRepository';
+import { findProfile } from '../../src/repositories/profileRepository';
+import { deleteCloudAccount } from '../../src/services/accountDeletion';
+import { getRestoreStatus } from '../../src/services/restore';
+import { openSession } from '../../src/services/session';
+import { createSessionManager } from '../../src/services/sessionManager';
+import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import { addTransaction } from '../support/records';
+import type { TestSession } from '../support/sessions';
+import { countTransactions } from '../support/syncPhones';
+
+afterAll(deleteFirebaseApps);
+
+const DOCUMENTS_URL = `http://${HOST}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+
+/** The emulator's `owner` token has the access of the server. */
+function requestAsServer(path: string, method = 'GET') {
+  return fetch(`${DOCUMENTS_URL}/${path}`, { method, headers: { Authorization: 'Bearer owner' } });
+}
+
+async function countCloudDocuments({ userId }: TestSession): Promise<number> {
+  const head = await requestAsServer(`users/${userId}`);
+  const response = await requestAsServer(`users/${userId}/records`);
+  const { documents = [] } = (await response.json()) as { documents?: unknown[] };
+  return documents.length + Number(head.ok);
+}
+
+async function createSyncedUser() {
+  const session = await createOnlineSession();
+  await addTransaction(session);
+  await session.sync.syncNow();
+  return session;
+}
+
+function deleteThroughApp(session: TestSession) {
+  return createSessionManager(session).deleteAccount(session);
+}
+
+test('deleting the account removes its cloud documents', async () => {
+  const session = await createSyncedUser();
+  expect(await countCloudDocuments(session)).toBeGreaterThan(1);
+
+  await deleteThroughApp(session);
+
+  expect(await countCloudDocuments(session)).toBe(0);
+});
+
+test('deleting the account removes its Auth user', async () => {
+  const session = await createSyncedUser();
+
+  await deleteThroughApp(session);
+
+  await expect(
+    signInWithPassword(session.cloud, { email: session.email, password: TEST_PASSWORD }),
+  ).rejects.toMatchObject({ code: 'wrongCredentials' });
+});
+
+test('deleting the account wipes the phone', async () => {
+  const session = await createSyncedUser();
+  const user = { userId: session.userId, email: session.email };
+  await storeSignedInUser(session.platform.storage, user);
+
+  await deleteThroughApp(session);
+
+  expect(await session.platform.storage.getAllKeys()).toEqual(['device/id']);
+  expect(await findProfile((await openSession(session, user)).database)).toBeNull();
+});
+
+test('a deletion that cannot reach the server keeps the local data', async () => {
+  const session = await createSyncedUser();
+  session.platform.isOnline.setValue(false);
+
+  await expect(deleteThroughApp(session)).rejects.toMatchObject({ code: 'offline' });
+
+  expect(await countTransactions(session)).toBe(1);
+  session.sync.stop();
+});
+
+test('a deletion that failed after its first step can be run again', async () => {
+  const session = await createSyncedUser();
+  await requestAsServer(`deleted_users/${session.userId}`, 'PATCH');
+  await expect(session.sync.syncNow()).rejects.toMatchObject({ code: 'accountDeleted' });
+
+  await deleteCloudAccount(session);
+
+  expect(await countCloudDocuments(session)).toBe(0);
+});
+
+test('a finished deletion can be repeated', async () => {
+  const session = await createSyncedUser();
+  await deleteCloudAccount(session);
+
+  await expect(callFunction(session.cloud, deleteAccountContract, {})).resolves.toEqual({});
+});
+
+test('a second phone learns of the deletion and uploads nothing', async () => {
+  const phoneA = await createSyncedUser();
+  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  await phoneB.sync.syncNow();
+  await addTransaction(phoneB);
+  await deleteCloudAccount(phoneA);
+
+  await expect(phoneB.sync.syncNow()).rejects.toMatchObject({ code: 'accountDeleted' });
+
+  expect(await getRestoreStatus(phoneB)).toMatchObject({ isAccountDeleted: true });
+  expect(await countCloudDocuments(phoneB)).toBe(0);
+});
