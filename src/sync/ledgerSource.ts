@@ -1,6 +1,6 @@
 /** Keeps the user's ledgers, their members and their streams on this device. */
 import { callFunction } from '../cloud/callFunction';
-import { type ErrorCode, getErrorCode } from '../domain/errors';
+import { AppError, type ErrorCode, getErrorCode } from '../domain/errors';
 import { createLedgerContract } from '../domain/ledgers/contracts';
 import {
   findMember,
@@ -26,7 +26,7 @@ import { deleteStreamRecords, LEDGER_STREAM_TABLES } from '../repositories/ledge
 import type { RecordTable } from '../repositories/recordTable';
 import { transactionTable } from '../repositories/transactionRepository';
 import { createLedgerStream, getStreamPath } from './ledgerStream';
-import type { SyncCycle, SyncSession, SyncSource } from './syncSource';
+import type { StreamOutcome, SyncCycle, SyncSession, SyncSource } from './syncSource';
 
 /** Any other failure of `createLedger` is temporary, and the next cycle repeats the call. */
 const REASON_BY_REFUSAL: Partial<Record<ErrorCode, LedgerNotice['reason']>> = {
@@ -95,18 +95,21 @@ async function createOnServer(cycle: SyncCycle, ledger: LedgerWithMembers): Prom
   }
 }
 
+function mayBeStale(cycle: SyncCycle, ledger: LedgerWithMembers): boolean {
+  const paths = [`ledgers/${ledger.id}`, `ledgers/${ledger.id}/members`];
+  return isPendingCreation(ledger) || paths.some(path => cycle.mayHaveChanged(path));
+}
+
 /** A deleted member's closing amounts replace their records in one SQLite transaction. */
 async function refreshLedger(cycle: SyncCycle, ledgerId: string): Promise<LedgerWithMembers> {
   const { database } = cycle.session;
-  const [ledgerPath, membersPath] = [`ledgers/${ledgerId}`, `ledgers/${ledgerId}/members`];
   const storedLedger = await findLedger(database, ledgerId);
-  const mayHaveChanged = cycle.mayHaveChanged(ledgerPath) || cycle.mayHaveChanged(membersPath);
-  if (storedLedger && !isPendingCreation(storedLedger) && !mayHaveChanged) {
+  if (storedLedger && !mayBeStale(cycle, storedLedger)) {
     return storedLedger;
   }
   const [ledgerDocument, members] = await Promise.all([
-    cycle.readDocument(ledgerPath),
-    cycle.listDocuments(membersPath),
+    cycle.readDocument(`ledgers/${ledgerId}`),
+    cycle.listDocuments(`ledgers/${ledgerId}/members`),
   ]);
   const ledger = parseLedger(
     ledgerId,
@@ -133,7 +136,8 @@ async function refreshMemberships(cycle: SyncCycle): Promise<string[]> {
   const { database, userId } = cycle.session;
   const storedLedgers = await listLedgers(database);
   const path = getMembershipsPath(userId);
-  if (!cycle.mayHaveChanged(path) && !storedLedgers.some(isPendingCreation)) {
+  // After a removal, the ledger's listeners can report before the listener of `path` does.
+  if (!cycle.mayHaveChanged(path) && !storedLedgers.some(ledger => mayBeStale(cycle, ledger))) {
     return storedLedgers.map(ledger => ledger.id);
   }
   const ledgerIds = parseLedgerIds(await cycle.readDocument(path));
@@ -147,12 +151,17 @@ async function refreshMemberships(cycle: SyncCycle): Promise<string[]> {
 
 async function syncLedgers(cycle: SyncCycle): Promise<void> {
   const { database, userId } = cycle.session;
+  const outcomes: StreamOutcome[] = [];
   for (const ledgerId of await refreshMemberships(cycle)) {
     const ledger = await refreshLedger(cycle, ledgerId);
     await projectEntries(database, userId);
     for (const authorId of listAuthorIds(ledger)) {
-      await cycle.syncStream(createLedgerStream({ ledgerId, authorId }, userId));
+      outcomes.push(await cycle.syncStream(createLedgerStream({ ledgerId, authorId }, userId)));
     }
+  }
+  // `refused` is a membership that ended during this cycle; the next cycle drops the ledger.
+  if (outcomes.includes('outdated')) {
+    throw new AppError('appOutdated', 'A ledger stream holds a newer schema_version');
   }
 }
 

@@ -1,0 +1,63 @@
+import { expect, type Page, test } from '@playwright/test';
+import { addSharedExpense, createLedger, joinLedger, saveEditor } from '../browser/ledgers';
+import {
+  fillField,
+  getButton,
+  getText,
+  openPhone,
+  pressButton,
+  setOnline,
+  startAsNewUser,
+} from '../browser/phone';
+
+// The two checks share one family, because setting it up takes longer than either of them.
+test.describe.configure({ mode: 'serial' });
+
+let phoneA: Page;
+let phoneB: Page;
+
+test.beforeAll(async ({ browser }) => {
+  [phoneA, phoneB] = await Promise.all([openPhone(browser), openPhone(browser)]);
+  await Promise.all([startAsNewUser(phoneA, 'SGD'), startAsNewUser(phoneB, 'EUR')]);
+  const inviteCode = await createLedger(phoneA, 'Ana');
+  await pressButton(phoneA, 'Close');
+  await joinLedger(phoneB, inviteCode, 'Ben');
+  await expect(getText(phoneA, 'Ben')).toBeVisible();
+});
+
+test.afterAll(() => Promise.all([phoneA, phoneB].map(phone => phone.context().close())));
+
+test('acceptance check 8: changes appear on the other phone, which catches up after being offline', async () => {
+  await addSharedExpense(phoneA, { amount: '12', merchant: 'Bakery' });
+  await expect(getButton(phoneB, /^Bakery, Ana · added.*12\.00/)).toBeVisible();
+
+  await pressButton(phoneA, /^Bakery,/);
+  await fillField(phoneA, 'Merchant', 'Cake');
+  await saveEditor(phoneA);
+  await expect(getButton(phoneB, /^Cake, Ana · edited/)).toBeVisible();
+
+  await setOnline(phoneB, false);
+  await expect(getText(phoneB, '● Offline')).toBeVisible();
+  await pressButton(phoneA, /^Cake,/);
+  await pressButton(phoneA, 'Delete');
+  await phoneA.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await addSharedExpense(phoneA, { amount: '90', merchant: 'Weekly shop' });
+  await expect(getText(phoneB, 'Weekly shop')).toBeHidden();
+
+  await setOnline(phoneB, true);
+  await expect(getButton(phoneB, /^Weekly shop, Ana · added.*90\.00/)).toBeVisible();
+  await expect(getButton(phoneB, /^Cake, Ana · deleted/)).toBeVisible();
+});
+
+test('acceptance check 9: A paid 90 and B paid 30, so B pays A 30 and both are settled', async () => {
+  await addSharedExpense(phoneB, { amount: '30', currency: 'SGD', merchant: 'Train tickets' });
+
+  await pressButton(phoneA, 'Settle up');
+  await expect(getButton(phoneA, 'Ben pays you, Record payment, 30.00')).toBeVisible();
+  await pressButton(phoneB, 'Settle up');
+  await pressButton(phoneB, 'You pay Ana, Record payment, 30.00');
+  await pressButton(phoneB, 'Record payment');
+
+  await expect(getText(phoneB, 'Everyone is settled up')).toBeVisible();
+  await expect(getText(phoneA, 'Everyone is settled up')).toBeVisible();
+});

@@ -1,0 +1,250 @@
+import { collection, getCount, getFirestore } from 'firebase/firestore/lite';
+import { callFunction } from '../../src/cloud/callFunction';
+import { deleteAccountContract } from '../../src/domain/accountContracts';
+import { removeMemberContract, renameLedgerContract } from '../../src/domain/ledgers/contracts';
+import { NO_SHARING } from '../../src/domain/ledgers/ledger';
+import { suggestTransfers } from '../../src/domain/settleUp';
+import { billTable } from '../../src/repositories/billRepository';
+import { countUnsentRecords } from '../../src/repositories/ledgerEntryRepository';
+import { listLedgerNotices, listLedgers } from '../../src/repositories/ledgerRepository';
+import { findRecord } from '../../src/repositories/recordTable';
+import { transactionTable } from '../../src/repositories/transactionRepository';
+import {
+  createLedger,
+  exitLedger,
+  joinLedger,
+  refreshLedgerRates,
+  runLedgerCommand,
+} from '../../src/services/ledgers';
+import { recordSettlement, requestTransfers } from '../../src/services/settlements';
+import { deleteTransaction, saveTransaction } from '../../src/services/transactions';
+import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import {
+  addEntryRows,
+  addSharedExpense,
+  buildEntry,
+  getLedger,
+  getNets,
+  shareLedger,
+  syncInOrder,
+} from '../support/ledgers';
+import { addBill } from '../support/planning';
+import type { TestSession } from '../support/sessions';
+import { waitUntil } from '../support/waitUntil';
+
+afterAll(deleteFirebaseApps);
+
+const NEW_LEDGER = { name: 'Trip', baseCurrency: 'SGD', displayName: 'Owner' };
+
+/** The members have different base currencies. */
+async function createFamily() {
+  const [owner, member] = await Promise.all([
+    createOnlineSession(),
+    createOnlineSession({ baseCurrency: 'EUR' }),
+  ]);
+  const ledgerId = await shareLedger(owner, member);
+  return {
+    owner,
+    member,
+    ledgerId,
+    addExpense: (payer: TestSession, amount: string) =>
+      addSharedExpense(payer, ledgerId, { amount, currency: 'SGD' }),
+    getMemberNet: async (viewer: TestSession) => (await getNets(viewer, ledgerId))?.[member.userId],
+    removeMember: () =>
+      runLedgerCommand(owner, removeMemberContract, { ledgerId, memberId: member.userId }),
+  };
+}
+
+test('an entry reaches a listening member without a poll', async () => {
+  const { owner, member, addExpense, getMemberNet } = await createFamily();
+  member.sync.start();
+  await waitUntil(() => expect(member.sync.state.getValue().isLive).toBe(true));
+
+  await addExpense(owner, '90.00');
+  await owner.sync.syncNow();
+
+  await waitUntil(async () => expect(await getMemberNet(member)).toBe('-45.00'));
+  member.sync.stop();
+});
+
+test('a member catches up with edits and deletions', async () => {
+  const { owner, member, addExpense, getMemberNet } = await createFamily();
+  const [edited, deleted] = [await addExpense(owner, '90.00'), await addExpense(owner, '8.00')];
+  await syncInOrder(owner, member);
+
+  await saveTransaction(owner, { ...edited, amount: '50.00' });
+  await deleteTransaction(owner, deleted.id);
+  await syncInOrder(owner, member);
+
+  expect(await getMemberNet(member)).toBe('-25.00');
+});
+
+test('both members and settleUp agree on entries in other currencies', async () => {
+  const { owner, member, ledgerId } = await createFamily();
+  await addSharedExpense(owner, ledgerId, { amount: '9000', currency: 'JPY', date: '2024-07-10' });
+  await addSharedExpense(member, ledgerId, { amount: '90.01', date: '2024-07-06' });
+  await syncInOrder(owner, member, owner);
+  await Promise.all([owner, member].map(refreshLedgerRates));
+
+  const nets = (await getNets(owner, ledgerId)) ?? {};
+
+  expect(await getNets(member, ledgerId)).toEqual(nets);
+  expect(suggestTransfers(nets)).toHaveLength(1);
+  expect(await requestTransfers(member, ledgerId)).toEqual(suggestTransfers(nets));
+});
+
+test('a payment that both record offline counts once, at the amount of the payee', async () => {
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  await addExpense(owner, '60.00');
+  const parties = { fromUserId: member.userId, toUserId: owner.userId };
+  const recordPayment = (session: TestSession, amount: string) =>
+    recordSettlement(session, { ledgerId, transfer: { ...parties, amount }, posting: null });
+
+  await recordPayment(member, '30.00');
+  await recordPayment(owner, '25.00');
+  await syncInOrder(owner, member, owner);
+
+  expect([await getMemberNet(owner), await getMemberNet(member)]).toEqual(['-5.00', '-5.00']);
+});
+
+test('an edit on a second device of the author replaces the entry', async () => {
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  const expense = await addExpense(owner, '90.00');
+  const tablet = await createOnlineSession({ email: owner.email, baseCurrency: null });
+  await syncInOrder(owner, tablet);
+
+  await saveTransaction(tablet, { ...expense, amount: '20.00' });
+  await syncInOrder(tablet, owner, member);
+
+  expect(await getMemberNet(member)).toBe('-10.00');
+  expect(await countUnsentRecords(owner.database, ledgerId)).toBe(0);
+});
+
+test('a malformed entry is skipped by the other member and by settleUp', async () => {
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  const ledger = await getLedger(owner, ledgerId);
+  const malformedFields = [
+    { currency: 'ZZZ' },
+    { date: '2024-13-45' },
+    { splitWeights: { [member.userId]: '0' } },
+  ];
+  await addEntryRows(
+    owner,
+    malformedFields.map(fields => buildEntry(ledger, fields)),
+    { isDirty: true, sequence: 0, deviceId: owner.deviceId },
+  );
+  await addExpense(owner, '90.00');
+
+  await syncInOrder(owner, member);
+
+  expect(await countUnsentRecords(owner.database, ledgerId)).toBe(0);
+  expect(await getMemberNet(member)).toBe('-45.00');
+  expect(await requestTransfers(member, ledgerId)).toMatchObject([{ amount: '45.00' }]);
+});
+
+test('a new name reaches the other member', async () => {
+  const { owner, member, ledgerId } = await createFamily();
+
+  await runLedgerCommand(owner, renameLedgerContract, { ledgerId, name: 'Flat' });
+  await member.sync.syncNow();
+
+  expect((await getLedger(member, ledgerId)).name).toBe('Flat');
+});
+
+describe('a ledger created offline', () => {
+  test('reaches the server with its entries when the connection returns', async () => {
+    const owner = await createOnlineSession();
+    owner.platform.isOnline.setValue(false);
+    const ledgerId = await createLedger(owner, NEW_LEDGER);
+    await addSharedExpense(owner, ledgerId);
+
+    owner.platform.isOnline.setValue(true);
+    await owner.sync.syncNow();
+
+    expect((await getLedger(owner, ledgerId)).inviteCode).toHaveLength(8);
+    expect(await countUnsentRecords(owner.database, ledgerId)).toBe(0);
+  });
+
+  test('keeps its transactions as personal ones and says why when it needs Plus', async () => {
+    const owner = await createOnlineSession();
+    await shareLedger(owner);
+    const ledgerId = await createLedger(owner, NEW_LEDGER);
+    const { id } = await addSharedExpense(owner, ledgerId);
+
+    await owner.sync.syncNow();
+
+    expect(await findRecord(owner.database, transactionTable, id)).toMatchObject(NO_SHARING);
+    expect(await listLedgerNotices(owner.database)).toEqual([
+      { ledgerId, ledgerName: 'Trip', reason: 'plusRequired' },
+    ]);
+  });
+});
+
+describe('a former member', () => {
+  test('keeps their transactions, drops the ledger and has nothing to retry', async () => {
+    const { member, ledgerId, addExpense, removeMember } = await createFamily();
+    const { id } = await addExpense(member, '30.00');
+    await removeMember();
+
+    await member.sync.syncNow();
+
+    expect(await findRecord(member.database, transactionTable, id)).not.toBeNull();
+    expect(await listLedgers(member.database)).toEqual([]);
+    expect(await countUnsentRecords(member.database, ledgerId)).toBe(0);
+  });
+
+  test('has bills that are personal again', async () => {
+    const { member, ledgerId } = await createFamily();
+    const { id } = await addBill(member, { ledgerId, splitWeights: { [member.userId]: '1' } });
+
+    await exitLedger(member, { ledgerId, method: 'leave' });
+
+    expect(await findRecord(member.database, billTable, id)).toMatchObject(NO_SHARING);
+  });
+
+  test('keeps their balance in the ledger, and sees it after joining again', async () => {
+    const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+    await addExpense(member, '30.00');
+    await exitLedger(member, { ledgerId, method: 'leave' });
+    await owner.sync.syncNow();
+    expect(await getMemberNet(owner)).toBe('15.00');
+
+    const inviteCode = (await getLedger(owner, ledgerId)).inviteCode ?? '';
+    await joinLedger(member, { inviteCode, displayName: 'Member' });
+
+    expect(await getMemberNet(member)).toBe('15.00');
+  });
+});
+
+describe('deleting an account', () => {
+  test('of the owner passes the ledger on and changes no balance', async () => {
+    const { owner, member, ledgerId, addExpense } = await createFamily();
+    await addExpense(owner, '90.01');
+    await addExpense(member, '30.01');
+    await syncInOrder(owner, member);
+    const netsBefore = await getNets(member, ledgerId);
+
+    await callFunction(owner.cloud, deleteAccountContract, {});
+    await member.sync.syncNow();
+
+    expect(await getNets(member, ledgerId)).toEqual(netsBefore);
+    expect((await getLedger(member, ledgerId)).ownerId).toBe(member.userId);
+  });
+
+  test('of a former member deletes their stream and name', async () => {
+    const { owner, member, ledgerId, addExpense } = await createFamily();
+    await addExpense(member, '30.00');
+    await exitLedger(member, { ledgerId, method: 'leave' });
+
+    await callFunction(member.cloud, deleteAccountContract, {});
+    await owner.sync.syncNow();
+
+    const recordsPath = `ledgers/${ledgerId}/authors/${member.userId}/records`;
+    const records = await getCount(collection(getFirestore(owner.cloud.app), recordsPath));
+    expect(records.data().count).toBe(0);
+    expect((await getLedger(owner, ledgerId)).members[1]).toMatchObject({
+      status: 'deleted',
+      displayName: null,
+    });
+  });
+});
