@@ -96,7 +96,8 @@ async function createOnServer(cycle: SyncCycle, ledger: LedgerWithMembers): Prom
 }
 
 function mayBeStale(cycle: SyncCycle, ledger: LedgerWithMembers): boolean {
-  const paths = [`ledgers/${ledger.id}`, `ledgers/${ledger.id}/members`];
+  // One listener covers all member documents, so the user's own stands for the collection.
+  const paths = [`ledgers/${ledger.id}`, `ledgers/${ledger.id}/members/${cycle.session.userId}`];
   return isPendingCreation(ledger) || paths.some(path => cycle.mayHaveChanged(path));
 }
 

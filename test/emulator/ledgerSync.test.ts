@@ -67,6 +67,21 @@ test('an entry reaches a listening member without a poll', async () => {
   member.sync.stop();
 });
 
+test('a new member reaches a listening owner without a poll', async () => {
+  const [owner, member] = await Promise.all([createOnlineSession(), createOnlineSession()]);
+  const ledgerId = await shareLedger(owner);
+  const inviteCode = (await getLedger(owner, ledgerId)).inviteCode ?? '';
+  owner.sync.start();
+  await waitUntil(() =>
+    expect(owner.sync.state.getValue()).toMatchObject({ isLive: true, isSyncing: false }),
+  );
+
+  await joinLedger(member, { inviteCode, displayName: 'Member' });
+
+  await waitUntil(async () => expect((await getLedger(owner, ledgerId)).members).toHaveLength(2));
+  owner.sync.stop();
+});
+
 test('a member catches up with edits and deletions', async () => {
   const { owner, member, addExpense, getMemberNet } = await createFamily();
   const [edited, deleted] = [await addExpense(owner, '90.00'), await addExpense(owner, '8.00')];
