@@ -19,34 +19,54 @@ export function getReminderTime(date: string): number {
   return setHours(toLocalMidnight(date), REMINDER_HOUR).getTime();
 }
 
-function listBillReminders({ bill, nextDue, settledDates }: DueBill, nowMs: number): Reminder[] {
+function* iterateReminders({ bill, nextDue, settledDates }: DueBill, nowMs: number) {
   const { remindDays } = bill;
-  const reminders: Reminder[] = [];
   if (remindDays === null) {
-    return reminders;
+    return;
   }
   for (const dueDate of iterateOpenDates({ ...bill, firstDue: nextDue }, settledDates)) {
     const timestamp = getReminderTime(addDaysToDate(dueDate, -remindDays));
     if (timestamp > nowMs) {
-      reminders.push({ bill, dueDate, remindDays, timestamp });
-    }
-    if (reminders.length === MAX_SCHEDULED_NOTIFICATION_COUNT) {
-      break;
+      yield { bill, dueDate, remindDays, timestamp };
     }
   }
-  return reminders;
 }
 
-/**
- * Returns the future reminders that fit the platform's limit, earliest first. The next reminder of
- * each bill takes priority, so a daily bill cannot displace a yearly one.
- */
+/** The earliest unplanned reminder of one bill. */
+interface Candidate {
+  reminder: Reminder;
+  isFirstOfBill: boolean;
+  laterReminders: Iterator<Reminder>;
+}
+
+/** The first reminder of each bill takes priority, so a daily bill cannot displace a yearly one. */
+function comparePriority(left: Candidate, right: Candidate): number {
+  return (
+    Number(right.isFirstOfBill) - Number(left.isFirstOfBill) ||
+    left.reminder.timestamp - right.reminder.timestamp
+  );
+}
+
+/** Returns the future reminders that fit the platform's limit, earliest first. */
 export function planReminders(dueBills: readonly DueBill[], nowMs: number): Reminder[] {
-  const compareTimes = (left: Reminder, right: Reminder) => left.timestamp - right.timestamp;
-  const remindersByBill = dueBills.map(dueBill => listBillReminders(dueBill, nowMs));
-  const nextReminders = remindersByBill.flatMap(reminders => reminders.slice(0, 1));
-  const laterReminders = remindersByBill.flatMap(reminders => reminders.slice(1));
-  return [...nextReminders.sort(compareTimes), ...laterReminders.sort(compareTimes)]
-    .slice(0, MAX_SCHEDULED_NOTIFICATION_COUNT)
-    .sort(compareTimes);
+  const reminders: Reminder[] = [];
+  const candidates: Candidate[] = [];
+
+  function addCandidate(laterReminders: Iterator<Reminder>, isFirstOfBill: boolean): void {
+    const result = laterReminders.next();
+    if (!result.done) {
+      candidates.push({ reminder: result.value, isFirstOfBill, laterReminders });
+    }
+  }
+
+  dueBills.forEach(dueBill => addCandidate(iterateReminders(dueBill, nowMs), true));
+  while (reminders.length < MAX_SCHEDULED_NOTIFICATION_COUNT) {
+    const candidate = candidates.sort(comparePriority).shift();
+    if (!candidate) {
+      break;
+    }
+    reminders.push(candidate.reminder);
+    addCandidate(candidate.laterReminders, false);
+  }
+  return reminders.sort((left, right) => left.timestamp - right.timestamp);
 }

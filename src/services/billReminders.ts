@@ -18,8 +18,8 @@ function createReminderNotification(
 ): ScheduledNotification {
   const dueText =
     remindDays === 0
-      ? t(`bills.reminder.${bill.type}Today`)
-      : t(`bills.reminder.${bill.type}Later`, {
+      ? t(`bills.${bill.type}.dueToday`)
+      : t(`bills.${bill.type}.dueOn`, {
           date: formatter.formatDate(dueDate, 'weekdayDayMonth'),
         });
   return {

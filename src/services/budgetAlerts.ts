@@ -4,6 +4,7 @@ import { type BudgetProgress, type BudgetUsage, isOverspent } from '../domain/bu
 import { getAbsoluteAmount } from '../domain/money';
 import { type LocalNotification, localNotificationSchema } from '../domain/notifications';
 import type { Translator } from '../i18n/translator';
+import { findRecomputationProgress } from '../repositories/conversionRepository';
 import type { BackgroundTask } from './backgroundTasks';
 import { BUDGET_TABLE_NAMES, getBudgetOverview } from './budgets';
 import { LOCK_ENABLED_SETTING } from './deviceSettings';
@@ -59,7 +60,11 @@ async function getCurrentMonth(session: Session): Promise<string> {
 
 /** Alerts for each budget of the current period that has reached a new threshold. */
 export async function sendBudgetAlerts(session: Session, translator: Translator): Promise<void> {
-  const { storage } = session;
+  const { database, storage } = session;
+  // During a change of base currency an expense can be converted before its refund.
+  if (await findRecomputationProgress(database)) {
+    return;
+  }
   const overview = await getBudgetOverview(session, await getCurrentMonth(session));
   const currency = (await storage.read(LOCK_ENABLED_SETTING)) ? null : overview.baseCurrency;
   for (const budget of [overview.total, ...overview.categoryBudgets]) {

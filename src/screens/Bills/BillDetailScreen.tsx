@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { BillFacts } from './components/BillFacts';
 import { BillHistory } from './components/BillHistory';
 import { PaymentButtons } from './components/PaymentButtons';
-import { describeDueDate } from './describeBill';
+import { describeStatus } from './describeBill';
 import { useBillActions } from './viewmodel/useBillActions';
 
 function BillDetail({ scheduledBill }: { scheduledBill: ScheduledBill }) {
@@ -25,13 +25,12 @@ function BillDetail({ scheduledBill }: { scheduledBill: ScheduledBill }) {
   const { t } = translator;
   const today = useToday();
   const actions = useBillActions();
-  const { bill } = scheduledBill;
+  const { bill, nextDue } = scheduledBill;
   const [dueBill] = listDueBills([scheduledBill]);
-  const inactiveLabel = bill.active ? t('bills.ended') : t('bills.paused');
   return (
     <>
       <HeadlineAmount
-        label={dueBill ? describeDueDate(translator, dueBill.nextDue, today) : inactiveLabel}
+        label={describeStatus(translator, bill, nextDue, today)}
         amount={bill.amount}
         currency={bill.currency}
         color={bill.type === 'income' ? 'positive' : undefined}
@@ -44,7 +43,7 @@ function BillDetail({ scheduledBill }: { scheduledBill: ScheduledBill }) {
           action={{ label: t('bills.resume'), onPress: () => actions.resumeBill(bill.id) }}
         />
       )}
-      <BillFacts bill={bill} nextDue={dueBill?.nextDue} />
+      <BillFacts bill={bill} />
       <BillHistory bill={bill} onUndoSkip={actions.undoSkip} />
       <Card>
         {dueBill && (

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from '../shared/AccountPicker';
 import { CategoryField } from '../shared/CategoryPicker';
 import { CurrencyPickerSheet } from '../shared/CurrencyPicker';
+import { LedgerSplitField } from '../shared/LedgerSplitSheet';
 import { ScheduleFields } from './components/ScheduleFields';
 import {
   type BillEditorInput,
@@ -93,6 +94,13 @@ function BillForm({ title, input }: { title: string; input: BillEditorInput }) {
         categoryId={values.categoryId}
         onSelect={categoryId => changeValue('categoryId', categoryId)}
       />
+      {values.type === 'expense' && (
+        <LedgerSplitField
+          sharing={values.sharing}
+          money={viewModel.money}
+          onChange={sharing => changeValue('sharing', sharing)}
+        />
+      )}
       <ScheduleFields viewModel={viewModel} />
     </Screen>
   );

@@ -9,6 +9,27 @@ export function describeDueDate(translator: Translator, dueDate: string, today: 
     : getDayLabel(translator, dueDate, today);
 }
 
+export function describeStatus(
+  translator: Translator,
+  { type, active }: BillFields,
+  nextDue: string | null,
+  today: string,
+): string {
+  const { t, formatter } = translator;
+  if (!active) {
+    return t('bills.paused');
+  }
+  if (nextDue === null) {
+    return t('bills.ended');
+  }
+  if (nextDue < today) {
+    return describeDueDate(translator, nextDue, today);
+  }
+  return nextDue === today
+    ? t(`bills.${type}.dueToday`)
+    : t(`bills.${type}.dueOn`, { date: formatter.formatDate(nextDue, 'dayMonthYear') });
+}
+
 export function describeRecurrence({ t }: Translator, { frequency, interval }: BillFields): string {
   return interval === 1
     ? t(`bills.schedules.${frequency}`)

@@ -21,17 +21,13 @@ function Fact({ label, value }: { label: string; value: string | null | undefine
   ) : null;
 }
 
-export function BillFacts({ bill, nextDue }: { bill: Bill; nextDue: string | null | undefined }) {
+export function BillFacts({ bill }: { bill: Bill }) {
   const translator = useTranslator();
   const { t, formatter } = translator;
   const account = useAccounts().data?.find(({ id }) => id === bill.accountId);
   const category = useCategories().data?.find(({ id }) => id === bill.categoryId);
   return (
     <Card isPadded>
-      <Fact
-        label={t('bills.nextDue')}
-        value={nextDue && formatter.formatDate(nextDue, 'dayMonthYear')}
-      />
       <Fact label={t('bills.repeats')} value={describeRecurrence(translator, bill)} />
       <Fact
         label={t('bills.editor.endDate')}

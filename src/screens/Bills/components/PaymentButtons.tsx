@@ -17,8 +17,7 @@ export function PaymentButtons({ dueBill, actions }: { dueBill: DueBill; actions
   return (
     <Stack gap="sm">
       <Button
-        icon="check"
-        label={t(`bills.${dueBill.bill.type}.pay`)}
+        label={t(`bills.${dueBill.bill.type}.payLong`)}
         onPress={() => actions.payBill(dueBill)}
       />
       <View style={styles.row}>

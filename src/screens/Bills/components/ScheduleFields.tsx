@@ -71,7 +71,7 @@ export function ScheduleFields({ viewModel }: { viewModel: BillEditorViewModel }
         selectTextOnFocus
       />
       <DateField
-        label={viewModel.isNew ? t('bills.editor.firstDue') : t('bills.nextDue')}
+        label={viewModel.isNew ? t('bills.editor.firstDue') : t('bills.editor.nextDue')}
         hint={dates === '' ? undefined : t('bills.editor.followingDates', { dates })}
         date={values.dueDate}
         onSelect={date => changeValue('dueDate', date)}

@@ -6,7 +6,7 @@ import { useBillMutations } from '../../../hooks/bills';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 
 /** After a tap the same button stands for another occurrence, which a double tap must not settle. */
-const DOUBLE_TAP_INTERVAL_MS = 700;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function getNextOccurrence({ bill, nextDue }: DueBill): Occurrence {
   return { billId: bill.id, dueDate: nextDue };

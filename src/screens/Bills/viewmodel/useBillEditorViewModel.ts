@@ -8,6 +8,7 @@ import {
   listFollowingDates,
   type ScheduledBill,
 } from '../../../domain/billSchedule';
+import { parseTypedAmount } from '../../../domain/formInputs';
 import type { Account } from '../../../domain/records/account';
 import { useProfile } from '../../../hooks/appContext';
 import { useSaveBill } from '../../../hooks/bills';
@@ -83,6 +84,8 @@ export function useBillEditorViewModel({ previous, accounts }: BillEditorInput) 
   const { dirtyFields, errors, isDirty, isSubmitted } = formState;
   const leaveScreen = useDiscardGuard(isDirty);
   const values = watch();
+  const { currency } = values;
+  const { value: amount } = parseTypedAmount(values.amount, currency, formatter.decimalSeparator);
 
   const changeValue: typeof setValue = (name, value) =>
     setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
@@ -90,6 +93,7 @@ export function useBillEditorViewModel({ previous, accounts }: BillEditorInput) 
   return {
     control,
     values,
+    money: amount === undefined ? null : { amount, currency },
     isNew: previous === null,
     followingDates: previewDueDates(previous, values),
     accountError: getFieldErrorMessage(t, errors.accountId?.message),
