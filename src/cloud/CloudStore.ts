@@ -48,7 +48,7 @@ export interface StreamClient extends DocumentReader {
 export interface CloudStore extends StreamClient {
   /** Waits until Authentication has restored its session. */
   getUserId(): Promise<string | null>;
-  isAccountDeleted(): Promise<boolean>;
+  isAccountDeleted(userId: string): Promise<boolean>;
   /** `path` is a document or a collection. */
   watchPath(path: string, listener: PathListener): Unsubscribe;
   /** Replaces the connection of the listeners, which can die without an error. */

@@ -11,7 +11,8 @@ export function createFirestoreStore(cloud: Cloud): CloudStore {
   return {
     ...createStreamClient(cloud),
     getUserId: () => getAuthUserId(cloud),
-    isAccountDeleted: async () => (await callFunction(cloud, accountStatusContract, {})).isDeleted,
+    isAccountDeleted: async userId =>
+      (await callFunction(cloud, accountStatusContract, { userId })).isDeleted,
     watchPath: (path, listener) => watchPath(cloud, path, listener),
     reconnectListeners: () => reconnectListeners(cloud),
   };

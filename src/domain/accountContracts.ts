@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineFunctionContract } from './functionContract';
+import { userIdSchema } from './records/fields';
 
 const emptySchema = z.object({});
 
@@ -9,9 +10,9 @@ export const deleteAccountContract = defineFunctionContract({
   responseSchema: emptySchema,
 });
 
-/** Tells a deleted account from any other reason for which the rules deny a request. */
+/** Needs no ID token, because a deleted user's other devices cannot obtain one. */
 export const accountStatusContract = defineFunctionContract({
   name: 'accountStatus',
-  requestSchema: emptySchema,
+  requestSchema: z.object({ userId: userIdSchema }),
   responseSchema: z.object({ isDeleted: z.boolean() }),
 });

@@ -2,6 +2,7 @@ import type { CloudStore, StreamClient } from '../cloud/CloudStore';
 import { AppError, getErrorCode } from '../domain/errors';
 import { ACCOUNT_DELETED_ENTRY } from '../repositories/accountDeletionFlag';
 import { getCursorEntry } from '../repositories/cursorRepository';
+import { getPersonalStreamPath } from './personalSource';
 import { pullStream } from './pullStream';
 import { listDueRecords, pushStream } from './pushStream';
 import { settleChanges } from './settleChanges';
@@ -45,7 +46,19 @@ export async function runCycle(options: CycleOptions): Promise<void> {
   const send = <Result>(sendRequest: () => Promise<Result>) =>
     sendWithTimeout(session.platform.clock, signal, sendRequest);
 
+  async function throwIfAccountDeleted(): Promise<void> {
+    if (await send(() => store.isAccountDeleted(session.userId))) {
+      await session.storage.write(ACCOUNT_DELETED_ENTRY, true);
+      throw new AppError('accountDeleted', 'The user is listed in deleted_users');
+    }
+  }
+
   if ((await send(() => store.getUserId())) !== session.userId) {
+    // Deleting the account on another device also ends the Auth session of one that has synced.
+    const cursorEntry = getCursorEntry(getPersonalStreamPath(session.userId));
+    if ((await session.storage.read(cursorEntry)).epoch !== null) {
+      await throwIfAccountDeleted();
+    }
     throw new AppError('signInRequired', 'The Auth user is not the user of the open database');
   }
 
@@ -71,9 +84,8 @@ export async function runCycle(options: CycleOptions): Promise<void> {
       await source.sync(cycle);
     } catch (error) {
       // Checked before the next source, which would take a refusal for the loss of its own data.
-      if (getErrorCode(error) === 'syncRefused' && (await send(() => store.isAccountDeleted()))) {
-        await session.storage.write(ACCOUNT_DELETED_ENTRY, true);
-        throw new AppError('accountDeleted', 'The user is listed in deleted_users', error);
+      if (getErrorCode(error) === 'syncRefused') {
+        await throwIfAccountDeleted();
       }
       errors.push(error);
     }

@@ -1,6 +1,6 @@
+import { collection, doc, getDoc, getDocs, setDoc } from 'firebase/firestore/lite';
 import { TEST_PASSWORD } from '../../dev/logins';
-import { HOST, PORTS, PROJECT_ID } from '../../dev/settings';
-import { signInWithPassword } from '../../src/cloud/authentication';
+import { signInWithPassword, signOutOfCloud } from '../../src/cloud/authentication';
 import { callFunction } from '../../src/cloud/callFunction';
 import { deleteAccountContract } from '../../src/domain/accountContracts';
 import { storeSignedInUser } from '../../src/repositories/deviceRepository';
@@ -11,23 +11,16 @@ import { openSession } from '../../src/services/session';
 import { createSessionManager } from '../../src/services/sessionManager';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import { addTransaction } from '../support/records';
+import { serverFirestore } from '../support/serverFirestore';
 import type { TestSession } from '../support/sessions';
 import { countTransactions } from '../support/syncPhones';
 
 afterAll(deleteFirebaseApps);
 
-const DOCUMENTS_URL = `http://${HOST}:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-
-/** The emulator's `owner` token has the access of the server. */
-function requestAsServer(path: string, method = 'GET') {
-  return fetch(`${DOCUMENTS_URL}/${path}`, { method, headers: { Authorization: 'Bearer owner' } });
-}
-
 async function countCloudDocuments({ userId }: TestSession): Promise<number> {
-  const head = await requestAsServer(`users/${userId}`);
-  const response = await requestAsServer(`users/${userId}/records`);
-  const { documents = [] } = (await response.json()) as { documents?: unknown[] };
-  return documents.length + Number(head.ok);
+  const head = await getDoc(doc(serverFirestore, 'users', userId));
+  const records = await getDocs(collection(head.ref, 'records'));
+  return records.size + Number(head.exists());
 }
 
 async function createSyncedUser() {
@@ -83,7 +76,7 @@ test('a deletion that cannot reach the server keeps the local data', async () =>
 
 test('a deletion that failed after its first step can be run again', async () => {
   const session = await createSyncedUser();
-  await requestAsServer(`deleted_users/${session.userId}`, 'PATCH');
+  await setDoc(doc(serverFirestore, 'deleted_users', session.userId), {});
   await expect(session.sync.syncNow()).rejects.toMatchObject({ code: 'accountDeleted' });
 
   await deleteCloudAccount(session);
@@ -109,4 +102,21 @@ test('a second phone learns of the deletion and uploads nothing', async () => {
 
   expect(await getRestoreStatus(phoneB)).toMatchObject({ isAccountDeleted: true });
   expect(await countCloudDocuments(phoneB)).toBe(0);
+});
+
+test('a second phone whose Auth session has ended learns of the deletion', async () => {
+  const phoneA = await createSyncedUser();
+  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  await phoneB.sync.syncNow();
+  await deleteCloudAccount(phoneA);
+  await signOutOfCloud(phoneB.cloud);
+
+  await expect(phoneB.sync.syncNow()).rejects.toMatchObject({ code: 'accountDeleted' });
+});
+
+test('an Auth session that ends for another reason is not taken for a deletion', async () => {
+  const session = await createSyncedUser();
+  await signOutOfCloud(session.cloud);
+
+  await expect(session.sync.syncNow()).rejects.toMatchObject({ code: 'signInRequired' });
 });

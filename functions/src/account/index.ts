@@ -1,5 +1,6 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { type CallableRequest, HttpsError, onCall } from 'firebase-functions/https';
 import { accountStatusContract, deleteAccountContract } from '../../../src/domain/accountContracts';
 import { type CallContext, defineCallable } from '../shared/callable';
 import { DELETION_STEPS } from './deletionSteps';
@@ -34,8 +35,12 @@ async function deleteUserData(_request: object, { userId }: CallContext) {
   return {};
 }
 
-async function getAccountStatus(_request: object, { userId }: CallContext) {
-  return { isDeleted: (await getDeletionMarker(userId).get()).exists };
+async function getAccountStatus({ data }: CallableRequest) {
+  const request = accountStatusContract.requestSchema.safeParse(data);
+  if (!request.success) {
+    throw new HttpsError('invalid-argument', 'userId must be a user id', { code: 'invalidInput' });
+  }
+  return { isDeleted: (await getDeletionMarker(request.data.userId).get()).exists };
 }
 
 export const deleteAccount = defineCallable(deleteAccountContract, deleteUserData, {
@@ -43,6 +48,4 @@ export const deleteAccount = defineCallable(deleteAccountContract, deleteUserDat
   timeoutSeconds: DELETION_TIMEOUT_SECONDS,
 });
 
-export const accountStatus = defineCallable(accountStatusContract, getAccountStatus, {
-  allowsDeletedUser: true,
-});
+export const accountStatus = onCall(getAccountStatus);
