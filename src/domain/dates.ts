@@ -6,6 +6,8 @@ import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
+const MIN_DAYS_PER_MONTH = 28;
+
 /** Both ends are inclusive. */
 export interface DateRange {
   startDate: string;
@@ -36,12 +38,17 @@ export function getMonth(date: string): string {
 }
 
 export function addMonthsToMonth(month: string, monthCount: number): string {
-  return getMonth(addMonthsToDate(`${month}-01`, monthCount));
+  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + monthCount;
+  const yearDigits = String(Math.floor(monthIndex / 12)).padStart(4, '0');
+  return `${yearDigits}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
 /** Returns day `dayOfMonth` of `month`, or its last day when the month is shorter. */
 export function getClampedDate(month: string, dayOfMonth: number): string {
-  const day = Math.min(dayOfMonth, getDaysInMonth(parseISO(month)));
+  const day =
+    dayOfMonth <= MIN_DAYS_PER_MONTH
+      ? dayOfMonth
+      : Math.min(dayOfMonth, getDaysInMonth(parseISO(month)));
   return `${month}-${String(day).padStart(2, '0')}`;
 }
 
