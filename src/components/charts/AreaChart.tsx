@@ -6,8 +6,9 @@ import { useStyles } from './AreaChart.styles';
 import { BARE_CHART_PROPS, ChartFrame, type ChartSelectionProps } from './ChartFrame';
 
 const PLOT_HEIGHT = 88;
-/** The distance of the lowest value from the bottom edge. */
-const BASELINE_HEIGHT = 10;
+/** The distances of the lowest and the highest value from the bottom edge. */
+const MIN_POINT_HEIGHT = 10;
+const MAX_POINT_HEIGHT = 84;
 
 /** Returns each value's distance from the bottom edge. Equal values form a centered line. */
 function scaleToPlot(values: readonly number[]): number[] {
@@ -16,7 +17,7 @@ function scaleToPlot(values: readonly number[]): number[] {
   return values.map(value =>
     span === 0
       ? PLOT_HEIGHT / 2
-      : BASELINE_HEIGHT + ((value - minimum) / span) * (PLOT_HEIGHT - BASELINE_HEIGHT),
+      : MIN_POINT_HEIGHT + ((value - minimum) / span) * (MAX_POINT_HEIGHT - MIN_POINT_HEIGHT),
   );
 }
 

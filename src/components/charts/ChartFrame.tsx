@@ -70,9 +70,7 @@ export function ChartFrame(props: ChartFrameProps) {
       onResponderRelease={onRelease}
       onResponderTerminate={onRelease}
     >
-      <View aria-hidden style={styles.drawing}>
-        {width > 0 && props.children(width)}
-      </View>
+      <View style={styles.drawing}>{width > 0 && props.children(width)}</View>
     </View>
   );
 }

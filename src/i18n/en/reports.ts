@@ -33,6 +33,7 @@ export const reports = {
   transactionCount_one: '{{count}} transaction',
   transactionCount_other: '{{count}} transactions',
   trend: 'Income and expenses over 12 months',
+  emptyTrend: 'Add transactions to compare your months here.',
   trendValue: '{{month}}: income {{income}}, expenses {{expenses}}',
   seeTransactions: 'See transactions',
   byCurrency: 'Spending by currency',

@@ -5,7 +5,6 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { useErrorToast } from '../../../components/ToastProvider';
 import {
   type AccountSection,
   toAccountPositions,
@@ -27,7 +26,6 @@ function GroupHeading({ name }: { name: string }) {
 
 export function AccountOrderList({ sections }: { sections: readonly AccountSection[] }) {
   const { t } = useTranslation();
-  const showError = useErrorToast();
   const saving = useSaveAccountPositions();
   if (sections.every(section => section.accounts.length === 0)) {
     return <EmptyState icon="wallet-outline" message={t('accounts.empty')} />;
@@ -50,7 +48,7 @@ export function AccountOrderList({ sections }: { sections: readonly AccountSecti
           </Card>
         )
       }
-      onReorder={items => saving.mutateAsync(toAccountPositions(items)).catch(showError)}
+      onReorder={items => saving.mutateAsync(toAccountPositions(items))}
     >
       <Text variant="detail" color="muted">
         {t('accounts.order.accountsHint')}

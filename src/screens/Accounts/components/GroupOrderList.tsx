@@ -3,7 +3,6 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { useErrorToast } from '../../../components/ToastProvider';
 import type { AccountSection } from '../../../domain/accountLayout';
 import type { AccountGroup } from '../../../domain/records/account';
 import { useSaveGroupOrder } from '../../../hooks/accounts';
@@ -16,7 +15,6 @@ interface GroupOrderListProps {
 
 export function GroupOrderList({ sections, onEdit }: GroupOrderListProps) {
   const { t } = useTranslation();
-  const showError = useErrorToast();
   const saving = useSaveGroupOrder();
   const items = sections.flatMap(({ group, accounts }) =>
     group ? [{ ...group, accountCount: accounts.length }] : [],
@@ -39,7 +37,7 @@ export function GroupOrderList({ sections, onEdit }: GroupOrderListProps) {
           />
         </Card>
       )}
-      onReorder={groups => saving.mutateAsync(groups.map(({ id }) => id)).catch(showError)}
+      onReorder={groups => saving.mutateAsync(groups.map(({ id }) => id))}
     >
       <Text variant="detail" color="muted">
         {t('accounts.order.groupsHint')}

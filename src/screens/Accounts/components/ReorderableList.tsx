@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { Icon } from '../../../components/Icon';
+import { useErrorToast } from '../../../components/ToastProvider';
 import { moveItem } from '../../../domain/sortOrder';
 import { useTheme } from '../../../theme/useTheme';
 import { useStyles } from './ReorderableList.styles';
@@ -48,7 +49,7 @@ interface ReorderableListProps<Item> {
   getName(item: Item): string;
   /** A row that leaves out `handle` cannot be dragged; other rows can pass it. */
   renderRow(item: Item, handle: ReactNode): ReactElement;
-  onReorder(items: Item[]): void;
+  onReorder(items: Item[]): Promise<void>;
 }
 
 /** Scrolls itself, also during a drag. `children` appear above the rows. */
@@ -59,10 +60,22 @@ export function ReorderableList<Item extends { id: string }>(
   const styles = useStyles();
   const { spacing } = useTheme();
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  const showError = useErrorToast();
+  // A new key remounts the grid, which otherwise keeps an order that was not saved.
+  const [failureCount, setFailureCount] = useState(0);
+
+  function saveOrder(orderedItems: Item[]): void {
+    onReorder(orderedItems).catch(error => {
+      showError(error);
+      setFailureCount(count => count + 1);
+    });
+  }
+
   return (
     <Animated.ScrollView ref={scrollableRef} contentContainerStyle={styles.content}>
       {props.children}
       <Sortable.Grid
+        key={failureCount}
         customHandle
         data={items}
         rowGap={spacing.sm}
@@ -79,11 +92,11 @@ export function ReorderableList<Item extends { id: string }>(
               name={getName(item)}
               index={index}
               rowCount={items.length}
-              onMove={offset => onReorder(moveItem(items, index, offset))}
+              onMove={offset => saveOrder(moveItem(items, index, offset))}
             />,
           )
         }
-        onDragEnd={({ data }) => onReorder(data)}
+        onDragEnd={({ data }) => saveOrder(data)}
       />
     </Animated.ScrollView>
   );

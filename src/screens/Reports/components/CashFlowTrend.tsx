@@ -2,16 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { PairedBarChart } from '../../../components/charts/PairedBarChart';
+import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { Section, SectionHeader } from '../../../components/Section';
 import { Skeleton } from '../../../components/Skeleton';
 import { StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
-import { subtractAmounts } from '../../../domain/money';
+import { getAmountSign, subtractAmounts } from '../../../domain/money';
 import type { PeriodTotal } from '../../../domain/totals';
 import { useProfile } from '../../../hooks/appContext';
 import { useTwelveMonthTrend } from '../../../hooks/totals';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
+
+function hasActivity({ income, expenses, unconvertedCount }: PeriodTotal): boolean {
+  return getAmountSign(income) !== 0 || getAmountSign(expenses) !== 0 || unconvertedCount > 0;
+}
 
 function TrendCard({ periods }: { periods: readonly PeriodTotal[] }) {
   const { t, formatter } = useTranslator();
@@ -19,8 +24,12 @@ function TrendCard({ periods }: { periods: readonly PeriodTotal[] }) {
   const { baseCurrency } = useProfile();
   const [selectedIndex, setSelectedIndex] = useState(periods.length - 1);
   const period = periods[selectedIndex];
-  if (!period) {
-    return null;
+  if (!period || !periods.some(hasActivity)) {
+    return (
+      <Card>
+        <EmptyState icon="chart-bar" message={t('reports.emptyTrend')} />
+      </Card>
+    );
   }
 
   const month = formatter.formatDate(period.month, 'monthYear');
