@@ -72,7 +72,7 @@ function getQuoteAgeMinutes(mic: string): number {
 /** Stays within 2% of the previous close, and does not move while the market is closed. */
 function getPrice({ symbol, prevClose }: LocalListing, minuteIndex: number): number {
   const hash = hashText(symbol);
-  const change = 0.015 * Math.sin(hash) + 0.003 * Math.sin(minuteIndex / 7 + hash);
+  const change = 0.004 - 0.012 * Math.sin(hash) + 0.003 * Math.sin(minuteIndex / 7 + hash);
   return Number((prevClose * (1 + change)).toFixed(prevClose > 1000 ? 0 : 2));
 }
 

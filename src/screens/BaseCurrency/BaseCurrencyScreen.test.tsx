@@ -21,6 +21,7 @@ async function selectBaseCurrency(currency: string) {
   await pressButton(/^Show totals in/);
   await fillField('Search', currency);
   await selectOption(new RegExp(`^${currency}`));
+  return session;
 }
 
 test('the Dashboard shows the previewed total after the change', async () => {
@@ -38,4 +39,14 @@ test('the preview warns when the new currency has no cached rate', async () => {
   await selectBaseCurrency('JPY');
 
   expect(await screen.findByText(/no exchange rate from SGD to JPY/)).toBeOnTheScreen();
+});
+
+test('the Dashboard shows the progress of an unfinished conversion', async () => {
+  const session = await selectBaseCurrency('EUR');
+  session.platform.databaseFiles.failStatements(/FROM json_each\(\?\) AS changed/);
+
+  await pressButton('Change to EUR');
+  await openTab('Dashboard');
+
+  expect(await screen.findByRole('progressbar', { name: 'Converting to EUR' })).toBeOnTheScreen();
 });

@@ -125,3 +125,24 @@ test('selling all shares removes the holding, and Undo restores it', async () =>
 
   expect(await screen.findByRole('button', { name: /^AAPL.*20 × 50.00/ })).toBeOnTheScreen();
 });
+
+test('a typed price values a holding that has no quote', async () => {
+  await openHolding();
+
+  await pressButton('Type a price');
+  await fillField('Your price (optional)', '55.5');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Valued at the price you typed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total return, +110.00')).toBeOnTheScreen();
+});
+
+test('deleting a holding returns to Invest and offers Undo', async () => {
+  await openHolding();
+
+  await pressButton('Delete holding');
+  await screen.findByText('Track your investments');
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: /^AAPL/ })).toBeOnTheScreen();
+});

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
-import type { Appearance } from '../../../components/IconBadge';
-import { ListRow } from '../../../components/ListRow';
+import { type Appearance, IconBadge } from '../../../components/IconBadge';
 import { getGainColor, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Position } from '../../../domain/portfolio';
@@ -43,16 +42,22 @@ export function PositionCard({ position, appearance, market, onPress }: Position
       onPress={() => onPress()}
     >
       <Card>
-        <ListRow
-          appearance={appearance}
-          title={holding.symbol}
-          subtitle={subtitle}
-          subtitleColor={priceSource === 'quote' ? 'muted' : 'warning'}
-          isMultiline
-          value={value}
-          valueDetail={valueDetail}
-          footer={
-            <View style={styles.gains}>
+        <View style={styles.content}>
+          <IconBadge {...appearance} />
+          <View style={styles.lines}>
+            <View style={styles.line}>
+              <Text variant="bodyStrong">{holding.symbol}</Text>
+              <Text variant="bodyStrong">{value}</Text>
+            </View>
+            <View style={styles.line}>
+              <Text variant="caption" color={priceSource === 'quote' ? 'muted' : 'warning'}>
+                {subtitle}
+              </Text>
+              <Text variant="caption" color="muted">
+                {valueDetail}
+              </Text>
+            </View>
+            <View style={[styles.line, styles.gains]}>
               {gains.map(({ label, amount, text }) => (
                 <Text key={label} variant="caption" color="muted">
                   {`${label} `}
@@ -62,8 +67,8 @@ export function PositionCard({ position, appearance, market, onPress }: Position
                 </Text>
               ))}
             </View>
-          }
-        />
+          </View>
+        </View>
       </Card>
     </Touchable>
   );

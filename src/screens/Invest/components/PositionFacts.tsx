@@ -1,5 +1,5 @@
 import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { getGainColor } from '../../../components/Text';
@@ -18,11 +18,15 @@ import { useMarketContext } from '../viewmodel/useMarketContext';
 
 const PERCENTAGE_DECIMAL_COUNT = 2;
 
+function FactRow(props: ListRowProps) {
+  return <ListRow titleColor="muted" {...props} />;
+}
+
 function GainRow({ title, gain, value }: { title: string; gain: string; value: string }) {
   const { formatter } = useTranslator();
   const percentage = computeGainPercentage(gain, value);
   return percentage === null ? null : (
-    <ListRow
+    <FactRow
       title={title}
       value={formatter.formatPercent(percentage, PERCENTAGE_DECIMAL_COUNT, { isSigned: true })}
       valueColor={getGainColor(gain)}
@@ -38,26 +42,24 @@ export function PositionFacts({ position }: { position: Position }) {
   return (
     <Section title={t('invest.detail.position')}>
       <Card>
-        <ListRow
+        <FactRow
           title={t('invest.editor.quantity')}
           value={formatQuantity(formatter, holding.quantity)}
         />
-        <ListRow
+        <FactRow
           title={t('invest.editor.avgCost')}
           value={formatPriceWithCurrency(formatter, holding.avgCost, holding.currency)}
         />
         <GainRow title={t('invest.return')} gain={metrics.totalReturn} value={metrics.value} />
         {holding.currency !== baseCurrency && (
-          <ListRow
+          <FactRow
             title={t('invest.detail.baseValue', { currency: baseCurrency })}
             value={
-              baseMetrics
-                ? formatter.formatMoney(baseMetrics.value, baseCurrency)
-                : t('common.notConverted')
+              baseMetrics ? formatter.formatAmount(baseMetrics.value) : t('common.notConverted')
             }
           />
         )}
-        {account && <ListRow title={t('common.account')} value={account.name} />}
+        {account && <FactRow title={t('common.account')} value={account.name} />}
       </Card>
     </Section>
   );
@@ -70,11 +72,11 @@ export function MarketFacts({ position }: { position: Position }) {
   return (
     <Section title={t('invest.detail.market')}>
       <Card>
-        <ListRow
+        <FactRow
           title={t('invest.editor.exchange')}
           value={getExchangeLabel(t, holding.exchange)}
         />
-        <ListRow
+        <FactRow
           title={t('invest.detail.price')}
           subtitle={getPriceStatusLabel(t, position, market) ?? undefined}
           value={formatPriceWithCurrency(formatter, position.price, holding.currency)}
@@ -88,7 +90,7 @@ export function MarketFacts({ position }: { position: Position }) {
         />
         {quote && (
           <>
-            <ListRow
+            <FactRow
               title={t('invest.detail.prevClose')}
               value={formatPriceWithCurrency(formatter, position.prevClose, holding.currency)}
             />
@@ -97,7 +99,7 @@ export function MarketFacts({ position }: { position: Position }) {
               gain={metrics.dailyProfitLoss}
               value={metrics.value}
             />
-            <ListRow
+            <FactRow
               title={t('invest.detail.priceTime')}
               value={formatter.formatInstant(quote.quotedAt, 'dayMonthTime')}
             />

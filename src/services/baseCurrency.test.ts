@@ -1,0 +1,122 @@
+import {
+  createSessionWithJulyRates,
+  getConversion,
+  receiveJanuaryRates,
+  USD_100_IN_JANUARY,
+  YEAR_2024,
+} from '../../test/support/conversions';
+import { addTransaction } from '../../test/support/records';
+import { restartSession } from '../../test/support/sessions';
+import { waitUntil } from '../../test/support/waitUntil';
+import { createRandomId } from '../domain/ids';
+import { PROFILE_ID } from '../domain/records/profile';
+import { findRecomputationProgress } from '../repositories/conversionRepository';
+import { profileTable } from '../repositories/profileRepository';
+import { getCategoryTotals } from '../repositories/totalsRepository';
+import { transactionTable } from '../repositories/transactionRepository';
+import { previewBaseCurrency } from './baseCurrency';
+import { CONVERSION_CHUNK_ROW_COUNT, convertPendingTransactions } from './conversion';
+import { startRateTasks } from './rates';
+import type { Session } from './session';
+
+function setBaseCurrency({ records }: Session, baseCurrency: string) {
+  return records.write(batch => batch.update(profileTable, PROFILE_ID, { baseCurrency }));
+}
+
+describe('a change of base currency', () => {
+  test('converts each entry at its own date', async () => {
+    const session = await createSessionWithJulyRates();
+    await receiveJanuaryRates(session);
+    const januaryEntry = await addTransaction(session, USD_100_IN_JANUARY);
+    const julyEntry = await addTransaction(session, { amount: '1000.00' });
+
+    await setBaseCurrency(session, 'EUR');
+    await convertPendingTransactions(session);
+
+    expect((await getConversion(session, januaryEntry))?.base_amount).toBe('91.27');
+    expect((await getConversion(session, julyEntry))?.base_amount).toBe('684.70');
+  });
+
+  test('converts a charged amount, not the original amount', async () => {
+    const session = await createSessionWithJulyRates();
+    const transaction = await addTransaction(session, {
+      amount: '10000',
+      currency: 'JPY',
+      chargedAmount: '86.28',
+    });
+
+    await setBaseCurrency(session, 'EUR');
+    await convertPendingTransactions(session);
+
+    expect(await getConversion(session, transaction)).toMatchObject({
+      base_amount: '59.08',
+      account_amount: '86.28',
+    });
+  });
+
+  test('is previewed without changing anything', async () => {
+    const session = await createSessionWithJulyRates();
+    const transaction = await addTransaction(session, { amount: '1100.00' });
+    await addTransaction(session, { amount: '100.00', isRefund: true });
+
+    const preview = await previewBaseCurrency(session, 'EUR');
+
+    expect(preview).toMatchObject({
+      transactionCount: 2,
+      currentCashFlow: { expenses: '1000.00' },
+      newCashFlow: { expenses: '684.70' },
+    });
+    expect((await getConversion(session, transaction))?.base_currency).toBe('SGD');
+  });
+
+  describe('that is interrupted after one chunk', () => {
+    const totalCount = CONVERSION_CHUNK_ROW_COUNT + 20;
+
+    /** Each transaction is SGD 1,000.00, which is EUR 684.70. */
+    async function interruptChange() {
+      const session = await createSessionWithJulyRates();
+      const transaction = await addTransaction(session, { amount: '1000.00' });
+      const copies = Array.from({ length: totalCount - 1 }, () => ({
+        ...transaction,
+        id: createRandomId(),
+      }));
+      await session.records.write(batch => batch.save(transactionTable, copies));
+      await setBaseCurrency(session, 'EUR');
+      const abortController = new AbortController();
+      session.database.onCommit(() => abortController.abort());
+      await convertPendingTransactions(session, abortController.signal);
+      return session;
+    }
+
+    test('reports its progress', async () => {
+      const { database } = await interruptChange();
+
+      expect(await findRecomputationProgress(database)).toEqual({
+        convertedCount: CONVERSION_CHUNK_ROW_COUNT,
+        totalCount,
+      });
+    });
+
+    test('leaves the remaining entries out of totals, so that none mixes two bases', async () => {
+      const { database } = await interruptChange();
+
+      expect(await getCategoryTotals(database, YEAR_2024, 'EUR')).toMatchObject([
+        { amount: (684.7 * CONVERSION_CHUNK_ROW_COUNT).toFixed(2), unconvertedCount: 20 },
+      ]);
+    });
+
+    test('resumes after a restart', async () => {
+      const session = await restartSession(await interruptChange());
+
+      const stopRateTasks = startRateTasks(session);
+
+      await waitUntil(async () =>
+        expect(await findRecomputationProgress(session.database)).toBeNull(),
+      );
+      stopRateTasks();
+      expect(await getCategoryTotals(session.database, YEAR_2024, 'EUR')).toMatchObject([
+        { amount: (684.7 * totalCount).toFixed(2), unconvertedCount: 0 },
+      ]);
+    });
+  });
+});
