@@ -10,7 +10,7 @@ export const alertStateSchema = z.object({
   firedThreshold: z.int(),
 });
 
-export type AlertState = z.infer<typeof alertStateSchema>;
+type AlertState = z.infer<typeof alertStateSchema>;
 
 /**
  * Returns the next state of one budget, and whether it has reached a threshold for the first time.

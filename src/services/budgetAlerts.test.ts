@@ -4,8 +4,10 @@ import { addTransaction } from '../../test/support/records';
 import { createTestSession, restartSession, type TestSession } from '../../test/support/sessions';
 import { waitUntil } from '../../test/support/waitUntil';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
+import { PROFILE_ID } from '../domain/records/profile';
 import type { TransactionFields } from '../domain/records/transaction';
 import { createTranslator } from '../i18n/translator';
+import { profileTable } from '../repositories/profileRepository';
 import { payBill } from './bills';
 import { listInAppAlerts, sendBudgetAlerts, startBudgetAlerts } from './budgetAlerts';
 import { LOCK_ENABLED_SETTING } from './deviceSettings';
@@ -110,6 +112,19 @@ test('overspending an earlier month fires no alert', async () => {
   const session = await createBudgetSession();
 
   await spendOnFood(session, '500.00', { date: '2024-06-20' });
+
+  expect(listAlertTitles(session)).toEqual([]);
+});
+
+test('no alert fires while transactions are converted to a new base currency', async () => {
+  const session = await createTestSession();
+  await addTransaction(session);
+  await session.records.write(batch =>
+    batch.update(profileTable, PROFILE_ID, { baseCurrency: 'EUR' }),
+  );
+  await addBudget(session);
+
+  await spendOnFood(session, '85.00');
 
   expect(listAlertTitles(session)).toEqual([]);
 });

@@ -33,7 +33,7 @@ export interface RequiredRates {
   dates: string[];
 }
 
-export interface BudgetOverview {
+interface BudgetOverview {
   baseCurrency: string;
   total: BudgetProgress;
   /** Highest percentage first. */
@@ -97,7 +97,7 @@ export async function getBudgetOverview(session: Session, month: string): Promis
   };
 }
 
-export interface BudgetHistory {
+interface BudgetHistory {
   /** The requested period. */
   current: BudgetProgress;
   /** The periods before it, latest first. */
@@ -139,7 +139,7 @@ export async function getEditedBudget(
   return computeBudgetProgress(key, plans, context);
 }
 
-export interface BudgetChange extends BudgetKey {
+interface BudgetChange extends BudgetKey {
   /** The record that the change replaced; null if the period had inherited its limit. */
   previous: Budget | null;
 }

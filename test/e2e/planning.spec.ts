@@ -8,9 +8,9 @@ import {
   openFromMore,
   openTab,
   pressButton,
-  selectOption,
   startAsNewUser,
 } from '../browser/phone';
+import { addCategoryBudget } from '../browser/planning';
 
 test('acceptance check 4: a Food budget of 100 alerts once at 80%', async ({ page }) => {
   const alerts = getControls(page)
@@ -18,11 +18,7 @@ test('acceptance check 4: a Food budget of 100 alerts once at 80%', async ({ pag
     .getByRole('button');
   await startAsNewUser(page);
   await openFromMore(page, 'Budgets');
-  await pressButton(page, 'Add budget');
-  await pressButton(page, /^Budget for/);
-  await selectOption(page, 'Food');
-  await fillField(page, 'Monthly limit', '100');
-  await pressButton(page, 'Save');
+  await addCategoryBudget(page, 'Food', '100');
 
   await addExpense(page, { amount: '85', category: 'Food' });
   await expect(alerts).toHaveText([/^Food has reached 80% of its limit/]);

@@ -1,12 +1,16 @@
 import { getOccurrenceIds } from '../../src/domain/billSchedule';
+import { createTranslator } from '../../src/i18n/translator';
 import { listBillHistory } from '../../src/repositories/billRepository';
 import { getScheduledBill, payBill, skipBill } from '../../src/services/bills';
+import { startBudgetAlerts } from '../../src/services/budgetAlerts';
 import { getBudgetOverview } from '../../src/services/budgets';
 import { deleteTransaction } from '../../src/services/transactions';
+import { TEST_LOCALE } from '../fakes/fakePlatform';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import { addBill, addBudget } from '../support/planning';
 import type { TestSession } from '../support/sessions';
 import { countTransactions, syncInOrder } from '../support/syncPhones';
+import { waitUntil } from '../support/waitUntil';
 
 afterAll(deleteFirebaseApps);
 
@@ -73,4 +77,16 @@ test('two offline devices that set the same budget end with the later limit', as
 
   const { categoryBudgets } = await getBudgetOverview(phoneA, '2024-07');
   expect(categoryBudgets).toMatchObject([{ usage: { limit: '250.00' } }]);
+});
+
+test('spending that arrives by sync fires the budget alert', async () => {
+  const { phoneA, phoneB, occurrence } = await createOfflinePhones();
+  await addBudget(phoneB, { categoryId: null, limitAmount: '60.00' });
+  const stopAlerts = startBudgetAlerts(phoneB, createTranslator('en', TEST_LOCALE));
+
+  await payBill(phoneA, occurrence);
+  await reconnectPhones(phoneA, phoneB);
+
+  await waitUntil(() => expect(phoneB.platform.notifier.shownNotifications).toHaveLength(1));
+  stopAlerts();
 });

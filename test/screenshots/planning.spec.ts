@@ -10,13 +10,16 @@ import {
   openFromMore,
   openTab,
   pressButton,
-  selectOption,
   signIn,
   startAsNewUser,
 } from '../browser/phone';
+import { addCategoryBudget } from '../browser/planning';
 
 test('budgets of the demo user', async ({ page }) => {
   await signIn(page, TEST_LOGINS.demo.email);
+  await expect(getButton(page, /^Monthly budget/)).toBeVisible();
+  await captureScreen(page, 'dashboard-planning');
+
   await openFromMore(page, 'Budgets');
   await expect(getButton(page, /^Groceries/)).toBeVisible();
   await captureScreen(page, 'budgets');
@@ -68,11 +71,7 @@ test('budgets of a new user who denies notifications', async ({ page }) => {
   await expect(getText(page, 'No budgets yet')).toBeVisible();
   await captureScreen(page, 'budgets-empty');
 
-  await pressButton(page, 'Add budget');
-  await pressButton(page, /^Budget for/);
-  await selectOption(page, 'Food');
-  await fillField(page, 'Monthly limit', '100');
-  await pressButton(page, 'Save');
+  await addCategoryBudget(page, 'Food', '100');
   await addExpense(page, { amount: '142.10', category: 'Food' });
   await openTab(page, 'Dashboard');
   await expect(getText(page, 'Food is over its limit')).toBeVisible();

@@ -6,9 +6,11 @@ import type { BillFields } from '../../src/domain/records/bill';
 import type { BudgetFields } from '../../src/domain/records/budget';
 import { getDayOfMonth } from '../../src/domain/recurrence';
 import { billTable } from '../../src/repositories/billRepository';
+import { getScheduledBill, payBill } from '../../src/services/bills';
 import { saveBudget } from '../../src/services/budgets';
 import { getProfile, getToday, type Session } from '../../src/services/session';
 import { addRecord } from './records';
+import { createTestSession } from './sessions';
 
 /** The default is a monthly expense of 50 from the Cash account, due today, without a reminder. */
 export async function addBill(session: Session, fields: Partial<BillFields> = {}) {
@@ -45,4 +47,19 @@ export async function addBudget(session: Session, fields: Partial<BudgetFields> 
     hasRollover: false,
     ...fields,
   });
+}
+
+/** The bill is monthly and first due on 2024-01-31; today is 2024-01-20. */
+export async function setUpBill(fields: Partial<BillFields> = {}) {
+  const session = await createTestSession({ today: '2024-01-20' });
+  const { id: billId, firstDue } = await addBill(session, { firstDue: '2024-01-31', ...fields });
+  return { session, billId, occurrence: { billId, dueDate: firstDue } };
+}
+
+export async function getNextDue(session: Session, billId: string) {
+  return (await getScheduledBill(session.database, billId)).nextDue;
+}
+
+export async function payNextOccurrence(session: Session, billId: string) {
+  await payBill(session, { billId, dueDate: String(await getNextDue(session, billId)) });
 }

@@ -120,6 +120,28 @@ test('Undo restores a removed budget', async () => {
   expect(await screen.findByText('10.00 of 100.00 · 10%')).toBeOnTheScreen();
 });
 
+test('a limit in a currency without a cached rate says that it is not converted', async () => {
+  const session = await createTestSession();
+  await addBudget(session, { categoryId: null, currency: 'EUR' });
+
+  await openBudgets(session);
+
+  expect(await screen.findByText(/^The limit of EUR\s100.00 is not converted/)).toBeOnTheScreen();
+});
+
+test('a failed read can be retried', async () => {
+  const session = await createFoodSession('10.00');
+  session.platform.databaseFiles.failStatements(/FROM budgets WHERE deleted/, 'disk I/O error');
+  await openBudgets(session);
+  await findButton('Month, July');
+  await findButton('Retry');
+
+  session.platform.databaseFiles.failStatements(null);
+  await pressButton('Retry');
+
+  expect(await findButton(/^Food, 90.00 left/)).toBeOnTheScreen();
+});
+
 test('the Dashboard lists an overspent category', async () => {
   await renderApp(await createFoodSession('142.10'));
 

@@ -1,7 +1,8 @@
 import { createStyles } from '../../../theme/createStyles';
 
-export const useStyles = createStyles(({ colors, radius, sizes }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
+  // Seven touch targets need the sheet's padding on a screen of 320 points.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
   cell: { width: '14.28%', minWidth: sizes.touchTarget, alignItems: 'center' },
   day: {
     minWidth: sizes.touchTarget,
