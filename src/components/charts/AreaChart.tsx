@@ -21,7 +21,7 @@ function scaleToPlot(values: readonly number[]): number[] {
   );
 }
 
-const Area = memo(function Area({ values, width }: { values: readonly number[]; width: number }) {
+function Area({ values, width }: { values: readonly number[]; width: number }) {
   const { colors } = useTheme();
   return (
     <LineChart
@@ -41,7 +41,10 @@ const Area = memo(function Area({ values, width }: { values: readonly number[]; 
       endOpacity={0.03}
     />
   );
-});
+}
+
+/** Moving the marker does not redraw the line. */
+const MemoizedArea = memo(Area);
 
 interface AreaChartProps extends ChartSelectionProps {
   /** At least two values, evenly spaced. */
@@ -63,7 +66,7 @@ export function AreaChart({ values, hasMarker, ...selection }: AreaChartProps) {
     >
       {width => (
         <>
-          <Area values={values} width={width} />
+          <MemoizedArea values={values} width={width} />
           {hasMarker && (
             <View style={[styles.marker, { left: (selectedIndex / lastIndex) * width }]}>
               <View style={[styles.dot, { bottom: scaleToPlot(values)[selectedIndex] }]} />

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { Account } from '../../domain/records/account';
@@ -17,19 +16,11 @@ function AccountForm({ title, account }: { title: string; account?: Account }) {
   const { t } = useTranslation();
   const viewModel = useAccountEditorViewModel(account);
   return (
-    <Screen
+    <FormScreen
       title={title}
-      kind="modal"
-      footer={
-        <>
-          <ErrorNotice error={viewModel.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={viewModel.isSaving}
-            onPress={viewModel.submitForm}
-          />
-        </>
-      }
+      error={viewModel.error}
+      isSaving={viewModel.isSaving}
+      onSave={viewModel.submitForm}
     >
       <AccountFormFields control={viewModel.control} isExistingAccount={account !== undefined} />
       <GroupField groupId={viewModel.groupId} onSelect={viewModel.selectGroup} />
@@ -52,7 +43,7 @@ function AccountForm({ title, account }: { title: string; account?: Account }) {
           />
         </Card>
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -134,3 +134,19 @@ test('the Move down action moves an account into the group below', async () => {
     expect(await listAccounts(session.database)).toMatchObject([{ groupId }]),
   );
 });
+
+test('a failed save shows its cause and keeps the typed text', async () => {
+  const session = await createTestSession();
+  await session.database.query(
+    `CREATE TRIGGER fail_insert BEFORE INSERT ON accounts
+     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+  );
+  await openAccounts(session);
+  await pressButton('Add account');
+  await fillField('Account name', 'Savings');
+
+  await pressButton('Save');
+
+  await expectText(/out of storage/);
+  expect(screen.getByLabelText('Account name')).toHaveDisplayValue('Savings');
+});

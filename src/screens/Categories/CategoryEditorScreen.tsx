@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getCategoryAppearance } from '../../components/appearance';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
@@ -23,19 +22,11 @@ function CategoryForm({ title, ...input }: CategoryEditorInput & { title: string
   const viewModel = useCategoryEditorViewModel(input);
   const { category, parent, values, changeValues } = viewModel;
   return (
-    <Screen
+    <FormScreen
       title={title}
-      kind="modal"
-      footer={
-        <>
-          <ErrorNotice error={viewModel.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={viewModel.isSaving}
-            onPress={viewModel.submitForm}
-          />
-        </>
-      }
+      error={viewModel.error}
+      isSaving={viewModel.isSaving}
+      onSave={viewModel.submitForm}
     >
       {!category && <CategoryKindControl kind={values.kind} onChange={viewModel.selectKind} />}
       <FormTextField
@@ -69,7 +60,7 @@ function CategoryForm({ title, ...input }: CategoryEditorInput & { title: string
           />
         </Card>
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -54,3 +54,28 @@ test('the trend shows the previous month after its decrement action', async () =
 
   expect(chart).toHaveAccessibilityValue({ text: 'June 2024: income 0.00, expenses 77.00' });
 });
+
+async function pickStartDate(date: string) {
+  await pressButton(/^Period,/);
+  await selectOption('Custom dates');
+  await pressButton(/^From,/);
+  fireEvent(await screen.findByTestId('date-picker'), 'select', date);
+}
+
+test('custom dates include their first day', async () => {
+  await openReports();
+
+  await pickStartDate('2024-06-30');
+  await pressButton('Show report');
+
+  expect(await screen.findByText(/^SGD\s117\.00$/)).toBeOnTheScreen();
+});
+
+test('custom dates in reverse order get a field error', async () => {
+  await openReports();
+
+  await pickStartDate('2024-08-01');
+
+  expect(await screen.findByText(/end date on or after the start date/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Show report' })).toBeDisabled();
+});

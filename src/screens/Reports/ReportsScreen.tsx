@@ -1,13 +1,12 @@
 import { HeadlineAmount } from '../../components/HeadlineAmount';
-import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
-import { StatRow } from '../../components/StatRow';
 import { computeCashFlow } from '../../domain/totals';
 import { useTranslator } from '../../i18n/TranslatorProvider';
 import { CategoryKindControl } from '../Categories/components/CategoryKindControl';
+import { CashFlowStats } from '../shared/CashFlowStats';
 import { CashFlowTrend } from './components/CashFlowTrend';
 import { CategoryBreakdown } from './components/CategoryBreakdown';
 import { PeriodChip } from './components/PeriodChip';
@@ -27,36 +26,23 @@ export default function ReportsScreen() {
     >
       <QueryView query={viewModel.totalsQuery} skeleton={<Skeleton hasHeadline />}>
         {totals => {
-          const { income, expenses, savings, savingsRate, unconvertedCount } = computeCashFlow(
-            totals,
-            baseCurrency,
-          );
+          const cashFlow = computeCashFlow(totals, baseCurrency);
           return (
             <>
               <HeadlineAmount
                 label={t('reports.spentInPeriod', {
                   period: formatter.formatDateRange(range, 'dayMonthYear'),
                 })}
-                amount={expenses}
+                amount={cashFlow.expenses}
                 currency={baseCurrency}
               />
-              <StatRow
-                stats={[
-                  {
-                    label: t('reports.income'),
-                    value: formatter.formatAmount(income),
-                    color: 'positive',
-                  },
-                  { label: t('reports.saved'), value: formatter.formatAmount(savings) },
-                  {
-                    label: t('reports.savingsRate'),
-                    value: savingsRate === null ? '—' : formatter.formatPercent(savingsRate, 1),
-                  },
-                ]}
+              <CashFlowStats
+                cashFlow={cashFlow}
+                middleStat={{
+                  label: t('reports.saved'),
+                  value: formatter.formatAmount(cashFlow.savings),
+                }}
               />
-              {unconvertedCount > 0 && (
-                <Notice message={t('common.unconvertedCount', { count: unconvertedCount })} />
-              )}
               <Stack gap="sm">
                 <CategoryKindControl kind={categoryKind} onChange={viewModel.selectCategoryKind} />
                 <CategoryBreakdown range={range} type={categoryKind} />
