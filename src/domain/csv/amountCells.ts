@@ -21,6 +21,8 @@ const CURRENCIES_BY_SYMBOL = new Map(
     KR: 'SEK NOK DKK ISK',
     RS: 'INR PKR LKR NPR MUR',
     '€': 'EUR',
+    EURO: 'EUR',
+    EUROS: 'EUR',
     '£': 'GBP',
     '₹': 'INR',
     '₩': 'KRW',

@@ -37,7 +37,7 @@ export interface Decision<Value> {
 }
 
 /** No locale writes `05.12.2025` month first. */
-const DOTTED_DATE = /^\d\d?\. ?\d\d?\. ?\d{4}/;
+const DOTTED_DATE = /^\d\d?\. ?\d\d?\. ?\d\d/;
 
 export function parseRow(row: Row, mapping: ColumnMapping): ParsedRow {
   const amounts: ParsedRow['amounts'] = {};
@@ -66,7 +66,7 @@ export function decideDateOrder(
     return { value: chosenOrder, options: removeDuplicates([...options, chosenOrder]) };
   }
   const value = getCell(ambiguousRow, mapping.date);
-  if (DOTTED_DATE.test(value)) {
+  if (DOTTED_DATE.test(value) && firstOrder === 'dmy' && !options.includes('ymd')) {
     return { value: 'dmy', options };
   }
   throw new StatementError({ code: 'ambiguousDate', lineNumber: ambiguousRow.lineNumber, value });

@@ -113,7 +113,8 @@ function inferAmountColumns(columns: readonly Column[], rows: readonly Row[]): C
   }
   if (second) {
     const isPair = rows.every(row => !getCell(row, first.index) || !getCell(row, second.index));
-    return isPair ? { debit: first.index, credit: second.index } : {};
+    // Without a header the debit column comes first; under unknown names it can be either.
+    return isPair && first.name === '' ? { debit: first.index, credit: second.index } : {};
   }
   // Unsigned amounts before an empty column are the debit half of a pair without credits.
   const nextColumn = columns.find(column => column.index === first.index + 1);
@@ -183,8 +184,11 @@ export function suggestMapping({ header, rows, columnCount }: Table): ColumnMapp
   Object.assign(mapping, findAmountColumns(listUnmapped(), dataRows));
   const { amount } = mapping;
 
-  const isCurrencyColumn = (column: Column) => !header && isMostly(column, isCurrencyCode);
-  mapping.currency = (listNamed('currency')[0] ?? listUnmapped().find(isCurrencyColumn))?.index;
+  // `Valuta` is the currency in some languages and the value date in others.
+  const currencyColumn =
+    listNamed('currency').find(column => !isMostly(column, parseDateCell)) ??
+    listUnmapped().find(column => !header && isMostly(column, isCurrencyCode));
+  mapping.currency = currencyColumn?.index;
   mapping.account = listNamed('account').find(column =>
     isMostly(column, cell => !/\d{6}/.test(cell.replace(/[\s-]/g, ''))),
   )?.index;

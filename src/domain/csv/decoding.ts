@@ -3,8 +3,8 @@ import { StatementError } from './problems';
 
 export const DEFAULT_ENCODING = 'UTF-8';
 
-/** The start of a ZIP archive (.xlsx, .ods, .numbers), a PDF, or an .xls file read as UTF-8. */
-const BINARY_DOCUMENT = /^(PK\u0003\u0004|%PDF-|\ufffd+\u0011)/;
+/** The first bytes of a ZIP archive (.xlsx, .ods, .numbers), an .xls workbook and a PDF. */
+const DOCUMENT_SIGNATURES = ['PK\x03\x04', '\xd0\xcf\x11\xe0', '%PDF'];
 
 /** A replacement character, or the NULs that UTF-16 leaves when it is read byte by byte. */
 const UNDECODED_TEXT = /\ufffd|\0[^\0]\0[^\0]\0[^\0]\0/;
@@ -14,10 +14,10 @@ const UNDECODED_TEXT = /\ufffd|\0[^\0]\0[^\0]\0[^\0]\0/;
  * with one a replacement character is content and not a wrong choice of encoding.
  */
 export function decodeText(bytes: Uint8Array, encoding: string): string {
-  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
-  if (BINARY_DOCUMENT.test(text)) {
+  if (DOCUMENT_SIGNATURES.includes(String.fromCharCode(...bytes.subarray(0, 4)))) {
     throw new StatementError({ code: 'notCsv' });
   }
+  const text = legacyHookDecode(bytes, encoding).replace(/\r\n?/g, '\n');
   const errorIndex = getBOMEncoding(bytes) ? -1 : text.search(UNDECODED_TEXT);
   if (errorIndex >= 0) {
     const lineNumber = text.slice(0, errorIndex).split('\n').length;

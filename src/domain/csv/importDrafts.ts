@@ -1,4 +1,5 @@
 /** Turns statement rows into transactions with deterministic ids. */
+import { groupItems } from '../collections';
 import { createDeterministicId } from '../ids';
 import { fromMinorUnits, getAbsoluteAmount, toMinorUnits } from '../money';
 import type { WithId } from '../records/fields';
@@ -32,10 +33,13 @@ export interface ImportTotal {
   net: string;
 }
 
-/** Statements list their rows in either direction. */
+/** Statements list their rows in either direction, which gives the order within one date. */
 export function sortOldestFirst(rows: readonly StatementRow[]): readonly StatementRow[] {
   const isNewestFirst = (rows[0]?.date ?? '') > (rows[rows.length - 1]?.date ?? '');
-  return isNewestFirst ? [...rows].reverse() : rows;
+  const orderedRows = isNewestFirst ? [...rows].reverse() : rows;
+  return [...groupItems(orderedRows, row => row.date)]
+    .sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1))
+    .flatMap(([, rowsOfDate]) => rowsOfDate);
 }
 
 /** `draftTransaction` must be called once for each row of one file. */

@@ -4,6 +4,7 @@ export type SkipReason =
   | 'balance'
   | 'unbalancedQuotes'
   | 'extraCells'
+  | 'otherTable'
   | 'missingDate'
   | 'invalidDate'
   | 'missingAmount'

@@ -2,17 +2,20 @@
 import Papa from 'papaparse';
 import type { YieldControl } from './chunks';
 
+/** `stray` is an unescaped quote inside a quoted field, which may still have been split right. */
+type QuoteError = 'stray' | 'unclosed' | null;
+
 export interface Row {
   lineNumber: number;
   /** Trimmed. */
   cells: string[];
-  hasUnbalancedQuotes: boolean;
+  quoteError: QuoteError;
 }
 
 interface CsvRecord {
   cells: string[];
   source: string;
-  hasUnbalancedQuotes: boolean;
+  quoteError: QuoteError;
 }
 
 /** Far above the length of any record that can be imported. */
@@ -20,8 +23,15 @@ const CHUNK_CHARACTER_COUNT = 128 * 1024;
 
 /** Papa Parse treats a quote as text unless it is the first character of its field. */
 function removeSpacesAroundQuotedFields(text: string, delimiter: string): string {
-  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *`, 'gm');
+  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")( +$)?`, 'gm');
   return text.replace(quotedField, '$1$2');
+}
+
+function getQuoteError(errors: readonly Papa.ParseError[]): QuoteError {
+  if (errors.some(error => error.code === 'MissingQuotes')) {
+    return 'unclosed';
+  }
+  return errors.length > 0 ? 'stray' : null;
 }
 
 function parseRecords(text: string, delimiter: string): CsvRecord[] {
@@ -34,7 +44,7 @@ function parseRecords(text: string, delimiter: string): CsvRecord[] {
       const source = text.slice(startIndex, meta.cursor);
       startIndex = meta.cursor;
       if (source !== '') {
-        records.push({ cells: data, source, hasUnbalancedQuotes: errors.length > 0 });
+        records.push({ cells: data, source, quoteError: getQuoteError(errors) });
       }
     },
   });
@@ -43,7 +53,7 @@ function parseRecords(text: string, delimiter: string): CsvRecord[] {
 
 /** An unbalanced quote swallows the lines after it, so each of them is parsed on its own. */
 function splitUnbalancedRecord(record: CsvRecord, delimiter: string): CsvRecord[] {
-  return record.hasUnbalancedQuotes
+  return record.quoteError
     ? (record.source.match(/[^\n]*\n|[^\n]+/g) ?? []).flatMap(line => parseRecords(line, delimiter))
     : [record];
 }
@@ -65,7 +75,7 @@ export function* splitRowChunks(text: string, delimiter: string): Generator<Row[
     for (const record of records.flatMap(each => splitUnbalancedRecord(each, delimiter))) {
       const cells = record.cells.map(cell => cell.trim());
       if (cells.some(Boolean)) {
-        rows.push({ lineNumber, cells, hasUnbalancedQuotes: record.hasUnbalancedQuotes });
+        rows.push({ lineNumber, cells, quoteError: record.quoteError });
       }
       lineNumber += record.source.split('\n').length - 1;
     }

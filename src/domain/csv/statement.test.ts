@@ -72,6 +72,12 @@ test('without a header, two unrelated numeric columns need a mapping', async () 
   expect(problem).toEqual({ code: 'missingAmountColumn' });
 });
 
+test('two alternating columns with unknown names need a mapping', async () => {
+  const problem = await findProblem('Date,Tulot,Menot\n2024-07-01,5.00,\n2024-07-02,,7.00');
+
+  expect(problem).toEqual({ code: 'missingAmountColumn' });
+});
+
 test('a file without dates names the missing column', async () => {
   expect(await findProblem('Payee,Amount\nShop,5.00')).toEqual({ code: 'missingDateColumn' });
 });

@@ -26,7 +26,7 @@ import {
   type RowFormat,
   type StatementRow,
 } from './statementRow';
-import type { Table } from './table';
+import { isKnownHeader, type Table } from './table';
 import { findCellMeaning, findHeaderCurrencyMark } from './vocabulary';
 
 export const statementSettingsSchema = z.object({
@@ -77,7 +77,7 @@ function checkColumns({ header }: Table, mapping: ColumnMapping): void {
 
 /** An unquoted delimiter inside a value shifts the cells after it into the wrong columns. */
 function checkRowShape(row: Row, { columnCount, maxCellCount }: Table): void {
-  if (row.hasUnbalancedQuotes) {
+  if (row.quoteError === 'unclosed' || (row.quoteError && row.cells.length < columnCount)) {
     throw new RowError('unbalancedQuotes');
   }
   if (row.cells.length > maxCellCount || row.cells.slice(columnCount).some(Boolean)) {
@@ -87,7 +87,7 @@ function checkRowShape(row: Row, { columnCount, maxCellCount }: Table): void {
 
 /** Some statements continue a description on a row of its own, with every other cell empty. */
 function findContinuationText(row: Row, { merchant, note }: ColumnMapping): string {
-  const isContinuation = !row.hasUnbalancedQuotes && row.cells.filter(Boolean).length === 1;
+  const isContinuation = !row.quoteError && row.cells.filter(Boolean).length === 1;
   return isContinuation ? normalizeStatementText(getCell(row, merchant) || getCell(row, note)) : '';
 }
 
@@ -115,6 +115,7 @@ async function readRows(
   const rows: StatementRow[] = [];
   const skippedRows: SkippedRow[] = [];
   let previousRow: StatementRow | null = null;
+  let isInOtherTable = false;
 
   function addRow(row: ParsedRow): void {
     const continuationText = findContinuationText(row, format.mapping);
@@ -123,7 +124,13 @@ async function readRows(
       previousRow.note = joinedNote;
       return;
     }
+    if (!row.date && isKnownHeader(row)) {
+      isInOtherTable = row.cells.join() !== table.header?.join();
+    }
     try {
+      if (isInOtherTable) {
+        throw new RowError('otherTable');
+      }
       checkRowShape(row, table);
       previousRow = readRow(row);
       rows.push(previousRow);

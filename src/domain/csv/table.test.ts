@@ -88,6 +88,18 @@ test('an unclosed quote skips only its own line', async () => {
   });
 });
 
+test('unescaped quotes inside a quoted field are text', async () => {
+  const { rows } = await readCsv(`${LINES[0]}\n2024-06-30,"The "Best" Shop","-5.00"`);
+
+  expect(rows).toMatchObject([{ merchant: 'The "Best" Shop', amount: '-5.00' }]);
+});
+
+test('the rows of a second table with other columns are skipped', async () => {
+  const statement = await readCsv(`${CLEAN_TEXT}\n\nDate,Amount,Balance\n2024-07-16,-5.00,95.00`);
+
+  expect(statement.skippedRows).toMatchObject([{ reason: 'otherTable' }, { reason: 'otherTable' }]);
+});
+
 test('a row that an unquoted delimiter has shifted is skipped', async () => {
   const { skippedRows } = await readCsv(`${CLEAN_TEXT}\n2024-07-16,Rent,-1,850.75`);
 

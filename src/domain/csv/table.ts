@@ -29,7 +29,7 @@ function isDataRow({ cells }: Row): boolean {
   );
 }
 
-function isKnownHeader({ cells }: Row): boolean {
+export function isKnownHeader({ cells }: Row): boolean {
   const names = cells.map(normalizeColumnName);
   return (
     names.some(name => COLUMN_NAMES.date.includes(name)) &&

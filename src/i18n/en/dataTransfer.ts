@@ -105,7 +105,8 @@ export const dataTransfer = {
     action_other: 'Import {{formattedCount}} transactions',
     doneTitle_one: 'Imported {{formattedCount}} transaction',
     doneTitle_other: 'Imported {{formattedCount}} transactions',
-    doneMessage: 'Each one is converted at the rate of its own date.',
+    doneMessage:
+      'You’ll find them under Transactions. Other currencies convert at the rate of each date.',
     history: 'Imported on this phone',
     interrupted: 'This import stopped early. Choose the same file to finish it.',
     undo: 'Undo import',
@@ -139,6 +140,7 @@ export const dataTransfer = {
     balance: '“{{value}}” is a balance, not a transaction.',
     unbalancedQuotes: 'A quotation mark is not closed properly.',
     extraCells: 'The row has more columns than expected. A value may contain the separator.',
+    otherTable: 'The row belongs to a second table with other columns. Import it as its own file.',
     missingDate: 'The date is missing.',
     invalidDate: '“{{value}}” is not a date in a known format.',
     missingAmount: 'The amount is missing.',
