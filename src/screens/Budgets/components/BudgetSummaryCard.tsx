@@ -92,6 +92,7 @@ function OverspentRow({ budget }: { budget: BudgetProgress }) {
       subtitle={description?.spentText}
       value={description?.remainingText}
       valueColor="negative"
+      isMultiline
       onPress={() => navigation.navigate('BudgetDetail', { categoryId, month })}
     />
   );
