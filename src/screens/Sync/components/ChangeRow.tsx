@@ -32,7 +32,14 @@ export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: C
       ? t('sync.itemCount', { count, formattedCount: formatter.formatCount(count) })
       : row.record && getRecordLabel(translator, row.record);
   const title = recordLabel ?? entityLabel;
-  const details = [recordLabel && entityLabel, t(`sync.actions.${row.action}`)].filter(Boolean);
+  const statusLabel = t(`sync.statuses.${syncStatus}`);
+  // Retry takes the position of a failed change's status, which moves to the subtitle.
+  const isFailed = syncStatus === 'failed';
+  const details = [
+    isFailed && statusLabel,
+    recordLabel && entityLabel,
+    t(`sync.actions.${row.action}`),
+  ].filter(Boolean);
   // The section of unsent changes has no date in its heading.
   const hasDate = isUnsent(row) && toCalendarDate(row.at) !== today;
   const time = formatter.formatInstant(row.at, hasDate ? 'dayMonthTime' : 'time');
@@ -41,14 +48,15 @@ export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: C
     <ListRow
       title={title}
       subtitle={`${details.join(' · ')}\n${time} · ${row.deviceName}`}
+      subtitleColor={isFailed ? STATUS_COLORS.failed : undefined}
       isMultiline
       appearance={ENTITY_APPEARANCES[row.entity]}
-      value={t(`sync.statuses.${syncStatus}`)}
+      value={isFailed ? undefined : statusLabel}
       valueColor={STATUS_COLORS[syncStatus]}
       hasChevron={syncStatus === 'conflict'}
       onPress={syncStatus === 'conflict' ? () => onOpenConflict(row.id) : undefined}
       trailing={
-        syncStatus === 'failed' && (
+        isFailed && (
           <Button
             variant="secondary"
             isCompact
