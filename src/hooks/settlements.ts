@@ -2,12 +2,14 @@ import { suggestTransfers, type Transfer } from '../domain/settleUp';
 import type { LedgerOverview } from '../services/ledgerOverview';
 import {
   listPayments,
+  loadNextSettlementId,
   postSettlement,
   recordSettlement,
   requestTransfers,
   undoSettlement,
 } from '../services/settlements';
 import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** Returns the device's own result until the server's answer for the same balances arrives. */
 export function useSuggestedTransfers({ ledger, balances }: LedgerOverview): Transfer[] {
@@ -25,6 +27,12 @@ export function usePayments(ledgerId: string) {
     tableNames: ['settlements', 'transactions'],
     load: session => listPayments(session, ledgerId),
   });
+}
+
+export function useNextSettlementId(ledgerId: string, transfer: Transfer) {
+  return useSnapshotQuery(['nextSettlementId', ledgerId, transfer], session =>
+    loadNextSettlementId(session, ledgerId, transfer),
+  );
 }
 
 export function useRecordSettlement() {

@@ -1,6 +1,7 @@
 import {
   addEntryRows,
   addPulledLedger,
+  addSettlement,
   addSharedExpense,
   buildEntry,
   getNets,
@@ -9,13 +10,7 @@ import { createTestSession } from '../../test/support/sessions';
 import { getDefaultAccountId } from '../domain/defaultRecords';
 import { getDayTotals } from '../repositories/transactionListRepository';
 import { getToday } from './session';
-import {
-  listPayments,
-  postSettlement,
-  recordSettlement,
-  requestTransfers,
-  undoSettlement,
-} from './settlements';
+import { listPayments, postSettlement, requestTransfers, undoSettlement } from './settlements';
 
 const posting = { accountId: getDefaultAccountId('SGD'), merchant: 'Settlement' };
 
@@ -38,7 +33,7 @@ async function createFixture(ownAmount = '90.00', otherAmount = '30.00') {
 test('after posting, the spending of the payee equals their share', async () => {
   const { session, ledgerId, transfer, getNetSpending } = await createFixture();
 
-  await recordSettlement(session, { ledgerId, transfer, posting });
+  await addSettlement(session, { ledgerId, transfer, posting });
 
   expect(await getNetSpending()).toBe('-60.00');
 });
@@ -47,14 +42,14 @@ test('after posting, the spending of the payer equals their share', async () => 
   const { session, ledgerId, getNetSpending } = await createFixture('30.00', '90.00');
   const transfer = { fromUserId: session.userId, toUserId: 'ben', amount: '30.00' };
 
-  await recordSettlement(session, { ledgerId, transfer, posting });
+  await addSettlement(session, { ledgerId, transfer, posting });
 
   expect(await getNetSpending()).toBe('-60.00');
 });
 
 test('posting a payment twice makes one transaction', async () => {
   const { session, ledgerId, transfer, getNetSpending } = await createFixture();
-  const settlement = await recordSettlement(session, { ledgerId, transfer, posting });
+  const settlement = await addSettlement(session, { ledgerId, transfer, posting });
 
   await postSettlement(session, { settlement, posting });
 
@@ -65,15 +60,15 @@ test('two partial payments both count', async () => {
   const { session, ledgerId, transfer } = await createFixture();
   const partial = { ledgerId, transfer: { ...transfer, amount: '10.00' }, posting: null };
 
-  await recordSettlement(session, partial);
-  await recordSettlement(session, partial);
+  await addSettlement(session, partial);
+  await addSettlement(session, partial);
 
   expect((await getNets(session, ledgerId))?.ben).toBe('-10.00');
 });
 
 test('undoing a payment restores the balance and deletes its posting', async () => {
   const { session, ledgerId, transfer, getNetSpending } = await createFixture();
-  const settlement = await recordSettlement(session, { ledgerId, transfer, posting });
+  const settlement = await addSettlement(session, { ledgerId, transfer, posting });
 
   await undoSettlement(session, settlement);
 
@@ -85,7 +80,7 @@ test('a payment between two other members is refused and not stored', async () =
   const { session, ledgerId, transfer } = await createFixture();
   const input = { ledgerId, transfer: { ...transfer, toUserId: 'chloe' }, posting: null };
 
-  await expect(recordSettlement(session, input)).rejects.toThrow('authorId must be');
+  await expect(addSettlement(session, input)).rejects.toThrow('authorId must be');
   expect(await listPayments(session, ledgerId)).toEqual([]);
 });
 

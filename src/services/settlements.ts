@@ -29,6 +29,13 @@ export interface Posting {
   merchant: string;
 }
 
+export interface SettlementInput {
+  ledgerId: string;
+  settlementId: string;
+  transfer: Transfer;
+  posting: Posting | null;
+}
+
 /** A payment that counts, as one user sees it. */
 export interface Payment extends SettlementFields {
   /** The user has a record of it, which they can undo. */
@@ -107,29 +114,39 @@ export function postSettlement(
   return session.records.write(batch => savePosting(session, batch, settlement, posting));
 }
 
+/**
+ * Call it when the payment form opens. If the other party's record of the same payment arrives
+ * while the form is open, the two then share an id and count once.
+ */
+export async function loadNextSettlementId(
+  { database }: Session,
+  ledgerId: string,
+  transfer: Transfer,
+): Promise<string> {
+  return getNextSettlementId(ledgerId, transfer, await listSettlements(database, ledgerId));
+}
+
 /** The user must be a party of `transfer`. Works offline. */
 export function recordSettlement(
   session: Session,
-  input: { ledgerId: string; transfer: Transfer; posting: Posting | null },
+  { ledgerId, settlementId, transfer, posting }: SettlementInput,
 ): Promise<SettlementFields> {
-  const { ledgerId, transfer, posting } = input;
   return session.records.write(async batch => {
     const ledger = await findLedger(batch.sql, ledgerId);
     if (!ledger) {
       throw new AppError('ledgerNotFound', `No ledger has id ${ledgerId}`);
     }
-    const earlierRecords = await listSettlements(batch.sql, ledgerId);
     const settlement: SettlementFields = {
       ledgerId,
       authorId: session.userId,
-      settlementId: getNextSettlementId(ledgerId, transfer, earlierRecords),
+      settlementId,
       fromUser: transfer.fromUserId,
       toUser: transfer.toUserId,
       amount: transfer.amount,
       currency: ledger.baseCurrency,
       createdAt: session.platform.clock.getTime(),
     };
-    const id = toLocalId(settlement, settlement.settlementId);
+    const id = toLocalId(settlement, settlementId);
     await batch.save(settlementTable, [{ ...settlement, id }]);
     if (posting) {
       await savePosting(session, batch, settlement, posting);

@@ -10,7 +10,7 @@ import {
   startAsNewUser,
 } from '../browser/phone';
 
-// The two checks share one family, because setting it up takes longer than either of them.
+// The tests share one family, because setting it up takes longer than any of them.
 test.describe.configure({ mode: 'serial' });
 
 let phoneA: Page;
@@ -60,4 +60,20 @@ test('acceptance check 9: A paid 90 and B paid 30, so B pays A 30 and both are s
 
   await expect(getText(phoneB, 'Everyone is settled up')).toBeVisible();
   await expect(getText(phoneA, 'Everyone is settled up')).toBeVisible();
+});
+
+test('an owner who leaves hands the ledger to the other member, who can rename it', async () => {
+  for (const phone of [phoneA, phoneB]) {
+    await pressButton(phone, 'Back');
+    await pressButton(phone, 'Ledger settings');
+  }
+
+  await pressButton(phoneA, 'Leave ledger');
+  await phoneA.getByRole('alertdialog').getByRole('button', { name: 'Leave ledger' }).click();
+  await pressButton(phoneB, 'Home, Balances in SGD');
+  await fillField(phoneB, 'Ledger name', 'Flat');
+  await saveEditor(phoneB);
+
+  await expect(getButton(phoneA, 'Create a ledger')).toBeVisible();
+  await expect(getButton(phoneB, 'Flat, Balances in SGD')).toBeVisible();
 });

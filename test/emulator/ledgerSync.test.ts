@@ -16,11 +16,16 @@ import {
   refreshLedgerRates,
   runLedgerCommand,
 } from '../../src/services/ledgers';
-import { recordSettlement, requestTransfers } from '../../src/services/settlements';
+import {
+  loadNextSettlementId,
+  recordSettlement,
+  requestTransfers,
+} from '../../src/services/settlements';
 import { deleteTransaction, saveTransaction } from '../../src/services/transactions';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import {
   addEntryRows,
+  addSettlement,
   addSharedExpense,
   buildEntry,
   getLedger,
@@ -113,13 +118,26 @@ test('a payment that both record offline counts once, at the amount of the payee
   await addExpense(owner, '60.00');
   const parties = { fromUserId: member.userId, toUserId: owner.userId };
   const recordPayment = (session: TestSession, amount: string) =>
-    recordSettlement(session, { ledgerId, transfer: { ...parties, amount }, posting: null });
+    addSettlement(session, { ledgerId, transfer: { ...parties, amount }, posting: null });
 
   await recordPayment(member, '30.00');
   await recordPayment(owner, '25.00');
   await syncInOrder(owner, member, owner);
 
   expect([await getMemberNet(owner), await getMemberNet(member)]).toEqual(['-5.00', '-5.00']);
+});
+
+test('a payment counts once when the other record arrives while the form is open', async () => {
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  await addExpense(owner, '60.00');
+  const transfer = { fromUserId: member.userId, toUserId: owner.userId, amount: '30.00' };
+  const settlementId = await loadNextSettlementId(owner, ledgerId, transfer);
+  await addSettlement(member, { ledgerId, transfer, posting: null });
+  await syncInOrder(member, owner);
+
+  await recordSettlement(owner, { ledgerId, settlementId, transfer, posting: null });
+
+  expect(await getMemberNet(owner)).toBe('0.00');
 });
 
 test('an edit on a second device of the author replaces the entry', async () => {

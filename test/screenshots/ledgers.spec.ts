@@ -37,7 +37,6 @@ test('ledger forms', async ({ page }) => {
 });
 
 test('a shared ledger', async ({ page, browser }) => {
-  test.slow();
   const otherPage = await openPhone(browser);
   await Promise.all([startAsNewUser(page), startAsNewUser(otherPage, 'EUR')]);
   const inviteCode = await createLedger(page, 'Ana');

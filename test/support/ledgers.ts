@@ -16,6 +16,11 @@ import { storeRecords } from '../../src/repositories/recordTable';
 import { findLedgerOverview } from '../../src/services/ledgerOverview';
 import { createLedger, joinLedger } from '../../src/services/ledgers';
 import type { Session } from '../../src/services/session';
+import {
+  loadNextSettlementId,
+  recordSettlement,
+  type SettlementInput,
+} from '../../src/services/settlements';
 import { addTransaction } from './records';
 
 /** An SGD ledger owned by the first of `userIds`. Each display name is the capitalized id. */
@@ -116,6 +121,15 @@ export async function addSharedExpense(
   });
   await projectEntries(session.database, session.userId);
   return transaction;
+}
+
+/** Opens and submits the payment form. */
+export async function addSettlement(
+  session: Session,
+  input: Omit<SettlementInput, 'settlementId'>,
+) {
+  const settlementId = await loadNextSettlementId(session, input.ledgerId, input.transfer);
+  return recordSettlement(session, { ...input, settlementId });
 }
 
 export async function getNets(session: Session, ledgerId: string) {

@@ -46,7 +46,7 @@ export const ledgers = {
     owing: 'You owe',
     settled: 'You are settled up',
     live: 'Live',
-    connecting: 'Reconnecting',
+    connecting: 'Connecting',
     offline: 'Offline',
     estimated: '≈ Some exchange rates are not final yet.',
     addExpense: 'Add expense',

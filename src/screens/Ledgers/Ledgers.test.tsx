@@ -133,6 +133,17 @@ test('undoing a full payment brings the suggestion back', async () => {
   expect(await screen.findByRole('button', { name: /^Ben pays you.*30\.00/ })).toBeOnTheScreen();
 });
 
+test('a recorded payment can be posted to an account later', async () => {
+  await openPaymentForm();
+  await pressButton('Record payment');
+
+  await pressButton(/^Ben paid you/);
+  await pressButton(/^Post to an account/);
+  await selectOption(/^Cash/);
+
+  expect(await screen.findByText(/posted to an account/)).toBeOnTheScreen();
+});
+
 test('an uneven split from the editor changes the balance by the typed amount', async () => {
   const { session, ledger } = await openLedger();
   await pressButton('Add expense');

@@ -22,9 +22,9 @@ export default function LedgersScreen({ navigation }: ScreenProps<'Ledgers'>) {
 
   const openCreation = () =>
     isOwner && !hasPlus ? navigation.navigate('Paywall') : navigation.navigate('LedgerCreate');
-  const joinButton = (
+  const renderJoinButton = (variant: 'text' | 'secondary') => (
     <Button
-      variant="secondary"
+      variant={variant}
       label={t('ledgers.list.join')}
       onPress={() => navigation.navigate('LedgerJoin')}
     />
@@ -45,7 +45,7 @@ export default function LedgersScreen({ navigation }: ScreenProps<'Ledgers'>) {
               message={t('ledgers.list.empty')}
               action={{ label: t('ledgers.list.createFirst'), onPress: openCreation }}
             >
-              {joinButton}
+              {renderJoinButton('text')}
             </EmptyState>
           ) : (
             <>
@@ -60,7 +60,7 @@ export default function LedgersScreen({ navigation }: ScreenProps<'Ledgers'>) {
                   />
                 ))}
               </Card>
-              {joinButton}
+              {renderJoinButton('secondary')}
             </>
           )
         }

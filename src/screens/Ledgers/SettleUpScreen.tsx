@@ -12,14 +12,14 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { LedgerOverview } from '../../services/ledgerOverview';
 import { MemberAvatar } from '../shared/MemberAvatar';
 import { useMemberLabels } from '../shared/useMemberLabels';
-import { BalanceCaveat } from './components/BalanceCaveat';
+import { BalanceHeadline } from './components/BalanceHeadline';
 import { LedgerGate } from './components/LedgerGate';
 import { PaymentList } from './components/PaymentList';
 import { RecordPaymentSheet } from './components/RecordPaymentSheet';
 import { useLedgerTexts } from './viewmodel/useLedgerTexts';
 
 function SettleUp({ overview }: { overview: LedgerOverview }) {
-  const { ledger, balances } = overview;
+  const { ledger } = overview;
   const { t, formatter } = useTranslator();
   const { userId } = useSession();
   const transfers = useSuggestedTransfers(overview);
@@ -47,6 +47,7 @@ function SettleUp({ overview }: { overview: LedgerOverview }) {
 
   return (
     <Screen title={t('ledgers.settle.title')}>
+      <BalanceHeadline overview={overview} />
       {transfers.length === 0 ? (
         <Card>
           <EmptyState
@@ -56,11 +57,10 @@ function SettleUp({ overview }: { overview: LedgerOverview }) {
           />
         </Card>
       ) : (
-        <Section title={t('ledgers.settle.suggested')} value={ledger.baseCurrency}>
+        <Section title={t('ledgers.settle.suggested')}>
           <Card>{transfers.map(renderTransfer)}</Card>
         </Section>
       )}
-      <BalanceCaveat balances={balances} />
       <PaymentList ledger={ledger} />
       {openTransfer && (
         <RecordPaymentSheet

@@ -43,10 +43,8 @@ function LedgerNoticeCard({ ledgerId, ledgerName, reason }: LedgerNotice) {
   );
 }
 
-/** Says why ledgers are gone: all of them, or only the one with `ledgerId`. */
-export function LedgerNotices({ ledgerId }: { ledgerId?: string }) {
+/** Says why ledgers are gone, until the user dismisses each notice. */
+export function LedgerNotices() {
   const { data: notices = [] } = useLedgerNotices();
-  return notices
-    .filter(notice => ledgerId === undefined || notice.ledgerId === ledgerId)
-    .map(notice => <LedgerNoticeCard key={notice.ledgerId} {...notice} />);
+  return notices.map(notice => <LedgerNoticeCard key={notice.ledgerId} {...notice} />);
 }

@@ -2,37 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { ListRow } from '../../../components/ListRow';
 import { Section, SectionHeader } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { moveToFront } from '../../../domain/collections';
 import { getEqualWeights, type LedgerMember } from '../../../domain/ledgers/ledger';
 import { getAmountSign } from '../../../domain/money';
-import { useIsOnline, useSession } from '../../../hooks/appContext';
-import { useSyncState } from '../../../hooks/sync';
+import { useSession } from '../../../hooks/appContext';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { LedgerOverview } from '../../../services/ledgerOverview';
 import { MemberAvatar } from '../../shared/MemberAvatar';
 import { useMemberLabels } from '../../shared/useMemberLabels';
-import { useOwnBalance } from '../viewmodel/useOwnBalance';
-import { BalanceCaveat } from './BalanceCaveat';
+import { BalanceHeadline } from './BalanceHeadline';
 import { useStyles } from './LedgerSummary.styles';
-
-const STATUS_COLORS = { live: 'positive', connecting: 'warning', offline: 'muted' } as const;
-
-function ConnectionStatus() {
-  const { t } = useTranslator();
-  const { isLive } = useSyncState();
-  const onlineStatus = isLive ? 'live' : 'connecting';
-  const status = useIsOnline() ? onlineStatus : 'offline';
-  return (
-    <Text variant="detail" color={STATUS_COLORS[status]}>
-      {`● ${t(`ledgers.detail.${status}`)}`}
-    </Text>
-  );
-}
 
 function BalanceRow({ overview, member }: { overview: LedgerOverview; member: LedgerMember }) {
   const { t, formatter } = useTranslator();
@@ -59,19 +41,12 @@ export function LedgerSummary(props: { overview: LedgerOverview; onInvite(): voi
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { userId } = useSession();
-  const { direction, amount } = useOwnBalance(overview);
   const members = moveToFront(ledger.members, [userId], member => member.userId);
   const draft = { ledgerId: ledger.id, splitWeights: getEqualWeights(ledger) };
 
   return (
     <Stack>
-      <HeadlineAmount
-        label={t(`ledgers.detail.${direction}`)}
-        labelAccessory={<ConnectionStatus />}
-        amount={amount}
-        currency={ledger.baseCurrency}
-      />
-      <BalanceCaveat balances={overview.balances} />
+      <BalanceHeadline overview={overview} />
       <View style={styles.actions}>
         <View style={styles.action}>
           <Button

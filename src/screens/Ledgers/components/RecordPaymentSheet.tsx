@@ -4,12 +4,14 @@ import { useForm } from 'react-hook-form';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/Notice';
+import { QueryView } from '../../../components/QueryView';
 import { SelectField } from '../../../components/SelectField';
 import { FormTextField } from '../../../components/TextField';
 import { createSettlementFormSchema } from '../../../domain/ledgers/forms';
 import type { LedgerWithMembers } from '../../../domain/ledgers/ledger';
 import type { Account } from '../../../domain/records/account';
 import type { Transfer } from '../../../domain/settleUp';
+import { useNextSettlementId } from '../../../hooks/settlements';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { AccountPickerSheet } from '../../shared/AccountPicker';
 import { useLedgerTexts } from '../viewmodel/useLedgerTexts';
@@ -21,7 +23,8 @@ interface RecordPaymentSheetProps {
   onDismiss(): void;
 }
 
-function PaymentForm({ ledger, transfer, onDismiss }: RecordPaymentSheetProps) {
+function PaymentForm(props: RecordPaymentSheetProps & { settlementId: string }) {
+  const { ledger, transfer, settlementId, onDismiss } = props;
   const { t, formatter } = useTranslator();
   const { recording, recordPayment } = useSettlementActions(ledger);
   const [account, setAccount] = useState<Account | null>(null);
@@ -54,7 +57,11 @@ function PaymentForm({ ledger, transfer, onDismiss }: RecordPaymentSheetProps) {
         label={t('ledgers.settle.record')}
         isLoading={recording.isPending || recording.isSuccess}
         onPress={handleSubmit(({ amount }) =>
-          recordPayment({ ...transfer, amount }, account?.id ?? null, onDismiss),
+          recordPayment(
+            { settlementId, transfer: { ...transfer, amount } },
+            account?.id ?? null,
+            onDismiss,
+          ),
         )}
       />
       {isPickerOpen && (
@@ -70,10 +77,13 @@ function PaymentForm({ ledger, transfer, onDismiss }: RecordPaymentSheetProps) {
 }
 
 export function RecordPaymentSheet(props: RecordPaymentSheetProps) {
+  const idQuery = useNextSettlementId(props.ledger.id, props.transfer);
   const title = useLedgerTexts(props.ledger).getTransferTitle(props.transfer);
   return (
     <BottomSheet title={title} onDismiss={props.onDismiss}>
-      <PaymentForm {...props} />
+      <QueryView query={idQuery} skeleton={null}>
+        {settlementId => <PaymentForm {...props} settlementId={settlementId} />}
+      </QueryView>
     </BottomSheet>
   );
 }

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useErrorToast, useToast } from '../../../components/ToastProvider';
 import type { Ledger } from '../../../domain/ledgers/ledger';
 import type { SettlementFields } from '../../../domain/records/ledgerEntry';
-import type { Transfer } from '../../../domain/settleUp';
 import {
   usePostSettlement,
   useRecordSettlement,
   useUndoSettlement,
 } from '../../../hooks/settlements';
+import type { SettlementInput } from '../../../services/settlements';
 
 export function useSettlementActions(ledger: Ledger) {
   const { t } = useTranslation();
@@ -26,9 +26,13 @@ export function useSettlementActions(ledger: Ledger) {
     undoPayment,
     postPayment: (settlement: SettlementFields, accountId: string) =>
       posting.mutateAsync({ settlement, posting: { accountId, merchant } }).catch(showError),
-    recordPayment(transfer: Transfer, accountId: string | null, onRecorded: () => void) {
+    recordPayment(
+      payment: Pick<SettlementInput, 'settlementId' | 'transfer'>,
+      accountId: string | null,
+      onRecorded: () => void,
+    ) {
       recording.mutate(
-        { ledgerId: ledger.id, transfer, posting: accountId ? { accountId, merchant } : null },
+        { ...payment, ledgerId: ledger.id, posting: accountId ? { accountId, merchant } : null },
         {
           onSuccess(settlement) {
             onRecorded();

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { HeadlineAmount } from '../../../components/HeadlineAmount';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { useIsOnline } from '../../../hooks/appContext';
+import { useSyncState } from '../../../hooks/sync';
+import type { LedgerOverview } from '../../../services/ledgerOverview';
+import { useOwnBalance } from '../viewmodel/useOwnBalance';
+
+const STATUS_COLORS = { live: 'positive', connecting: 'warning', offline: 'muted' } as const;
+
+function ConnectionStatus() {
+  const { t } = useTranslation();
+  const { isLive } = useSyncState();
+  const onlineStatus = isLive ? 'live' : 'connecting';
+  const status = useIsOnline() ? onlineStatus : 'offline';
+  return (
+    <Text variant="detail" color={STATUS_COLORS[status]}>
+      {`● ${t(`ledgers.detail.${status}`)}`}
+    </Text>
+  );
+}
+
+/** The user's own balance, and how current and complete it is. */
+export function BalanceHeadline({ overview }: { overview: LedgerOverview }) {
+  const { t } = useTranslation();
+  const { direction, amount } = useOwnBalance(overview);
+  const { unconvertedCount: count, isFinal } = overview.balances;
+  return (
+    <>
+      <HeadlineAmount
+        label={t(`ledgers.detail.${direction}`)}
+        labelAccessory={<ConnectionStatus />}
+        amount={amount}
+        currency={overview.ledger.baseCurrency}
+      />
+      {count > 0 && <Notice tone="warning" message={t('common.unconvertedCount', { count })} />}
+      {!isFinal && (
+        <Text variant="caption" color="muted">
+          {t('ledgers.detail.estimated')}
+        </Text>
+      )}
+    </>
+  );
+}
