@@ -1,15 +1,23 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18nInstance, type TFunction } from 'i18next';
-import { en } from './en';
+import { de } from './de';
+import { en, type Translation } from './en';
 import { createFormatter, type Formatter, type NumberSeparators } from './formatter';
 import type { Language } from './languages';
 
-const TRANSLATIONS: Record<Language, typeof en> = { en, de: en, es: en, ja: en, zh: en };
+// Metro inlines each import at its use, so only the called loader's modules are evaluated.
+const TRANSLATION_LOADERS: Record<Language, () => Translation> = {
+  en: () => en,
+  de: () => de,
+  es: () => en,
+  ja: () => en,
+  zh: () => en,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Translation };
   }
 }
 
@@ -28,7 +36,7 @@ export function createTranslator(
   const i18n = createInstance();
   void i18n.init({
     lng: language,
-    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    resources: { [language]: { translation: TRANSLATION_LOADERS[language]() } },
     initAsync: false,
     // Interpolated user text is neither markup nor a nested translation key.
     interpolation: { escapeValue: false, skipOnVariables: true },

@@ -46,3 +46,12 @@ export const en = {
   sync,
   transactions,
 };
+
+export type Translation = typeof en;
+
+/** A `Translation` without the `_one` keys, for languages whose only plural category is `other`. */
+export type TranslationWithoutSingular<Texts = Translation> = {
+  [Key in keyof Texts as Exclude<Key, `${string}_one`>]: Texts[Key] extends string
+    ? string
+    : TranslationWithoutSingular<Texts[Key]>;
+};

@@ -1,0 +1,38 @@
+import type { Translation } from '../en';
+
+export const editor: Translation['editor'] = {
+  type: 'Art',
+  merchant: 'Händler',
+  payer: 'Gezahlt von',
+  note: 'Notiz',
+  notePlaceholder: 'Notiz hinzufügen',
+  allCategories: 'Alle Kategorien',
+  fromAccount: 'Von',
+  toAccount: 'Nach',
+  accountRequired: 'Wähle ein Konto oder lege eines an, um diese Buchung zu speichern.',
+  addAccount: 'Konto hinzufügen',
+  keypad: {
+    decimalSeparator: 'Dezimalzeichen',
+    backspace: 'Letzte Ziffer löschen',
+    '÷': 'Geteilt durch',
+    '×': 'Mal',
+    '−': 'Minus',
+    '+': 'Plus',
+  },
+  conversion: {
+    marketRate: '{{money}} · Kurs vom {{date}}',
+    typedRate: '{{money}} · dein Kurs',
+    charged: '{{money}} abgebucht',
+    received: '{{money}} erhalten',
+    receivedRequired: 'Für diese Umbuchung gibt es keinen Kurs. Gib den erhaltenen Betrag ein.',
+    edit: 'Umrechnung ändern',
+    title: 'Umrechnung',
+    rateLabel: 'Wechselkurs',
+    rateHint: 'Leer lassen, um den Tageskurs zu verwenden.',
+    chargedLabel: 'Abgebuchter Betrag',
+    chargedHint: 'Wie auf deiner Abrechnung, mit Gebühren. Er gilt anstelle jedes Kurses.',
+    receivedLabel: 'Erhaltener Betrag',
+  },
+  deleteTitle: 'Diese Buchung löschen?',
+  deleteMessage: 'Sie wird aus deinen Salden und Summen entfernt.',
+};
