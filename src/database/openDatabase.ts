@@ -32,6 +32,8 @@ export async function openDatabase(files: SqlDatabaseFiles, userId: string): Pro
   try {
     await database.query('PRAGMA journal_mode = WAL');
     await database.query('PRAGMA synchronous = FULL');
+    // Each multi-row write keeps a statement journal, which would otherwise be a temporary file.
+    await database.query('PRAGMA temp_store = MEMORY');
     await migrateDatabase(database);
   } catch (error) {
     await database.close();
