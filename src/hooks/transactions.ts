@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { TransactionFilter } from '../domain/transactionFilter';
 import type { ListCursor } from '../domain/transactionList';
 import { listMerchantUses } from '../repositories/merchantRepository';
-import { findRecord } from '../repositories/recordTable';
+import { getRecord } from '../repositories/recordTable';
 import { getDayTotals, hasTransactions } from '../repositories/transactionListRepository';
 import { transactionTable } from '../repositories/transactionRepository';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../services/transactions';
 import { useProfile, useSession } from './appContext';
 import { useIsVisible, useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** The category filter reads `categories`, for a category's children. */
 const LIST_TABLE_NAMES = ['transactions', 'categories'];
@@ -47,14 +48,11 @@ export function useHasTransactions() {
   });
 }
 
-/** The data is null when `id` is undefined or the transaction is deleted. */
-export function useTransaction(id: string | undefined) {
-  return useLocalQuery({
-    queryKey: ['transactions', 'record', id],
-    tableNames: ['transactions'],
-    load: async ({ database }) =>
-      id === undefined ? null : findRecord(database, transactionTable, id),
-  });
+/** The data is null when `id` is undefined. */
+export function useTransactionSnapshot(id: string | undefined) {
+  return useSnapshotQuery(['transactions', 'snapshot', id], async ({ database }) =>
+    id === undefined ? null : getRecord(database, transactionTable, id),
+  );
 }
 
 export function useMerchantUses(prefix: string) {

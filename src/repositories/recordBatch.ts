@@ -1,10 +1,9 @@
 import type { SqlWriter } from '../database/Database';
 import type { ChangeAction, ChangeLogEntry } from '../domain/changeLog';
 import { indexById } from '../domain/collections';
-import { AppError } from '../domain/errors';
 import { createRandomId } from '../domain/ids';
 import { SCHEMA_VERSION, type StoredRecord, type WithId } from '../domain/records/fields';
-import { findRecord, type RecordTable, selectRecordsById, storeRecords } from './recordTable';
+import { getRecord, type RecordTable, selectRecordsById, storeRecords } from './recordTable';
 
 export interface EditOptions {
   /** Edits with the same `changeId` form one ChangeLog entry, across batches too. */
@@ -115,10 +114,7 @@ export function createRecordBatch({ sql, deviceId, nowMs, onChange }: BatchConte
       await applyEdits(table, await loadEdits(table, records), options);
     },
     async update(table, id, changes) {
-      const previous = await findRecord(sql, table, id);
-      if (!previous) {
-        throw new AppError('recordNotFound', `${table.tableName} has no record with id ${id}`);
-      }
+      const previous = await getRecord(sql, table, id);
       await applyEdits(table, [{ record: { ...previous, ...changes }, previous }]);
     },
     remove: (table, ids, options) => setDeleted(table, ids, { ...options, deleted: true }),

@@ -6,6 +6,7 @@ import type { StoredRecord } from '../domain/records/fields';
 import type { SqlRow, SqlValue } from '../platform/SqlDatabase';
 import { type Column, decodeRow, encodeRecord, listColumns } from './columns';
 import { JSON_LIST, upsertRows } from './sql';
+import { AppError } from '../domain/errors';
 
 interface RecordTableDefinition<Fields> {
   entity: EntityName;
@@ -76,6 +77,19 @@ export async function findRecord<Fields>(
 ): Promise<StoredRecord<Fields> | null> {
   const [record] = await selectRecords(reader, table, 'WHERE id = ? AND deleted = 0', [id]);
   return record ?? null;
+}
+
+/** Rejects with `recordNotFound` for a missing or deleted record. */
+export async function getRecord<Fields>(
+  reader: SqlReader,
+  table: RecordTable<Fields>,
+  id: string,
+): Promise<StoredRecord<Fields>> {
+  const record = await findRecord(reader, table, id);
+  if (!record) {
+    throw new AppError('recordNotFound', `${table.tableName} has no record with id ${id}`);
+  }
+  return record;
 }
 
 /** Stores `records` as given, with their derived columns. User edits go through `RecordWriter`. */
