@@ -26,7 +26,7 @@ import { countTransactions, listExportRows } from '../repositories/exportReposit
 import { listHoldings } from '../repositories/holdingRepository';
 import { getToday, type Session } from './session';
 
-export interface ExportRequest {
+interface ExportRequest {
   range: DateRange;
   kinds: readonly ExportKind[];
   /** Receives the fraction of the transactions that has been written. */

@@ -36,7 +36,7 @@ import { getProfile, type Session } from './session';
 
 const importSettingsSchema = statementSettingsSchema.extend({ accountId: z.string() });
 
-export type ImportSettings = z.infer<typeof importSettingsSchema>;
+type ImportSettings = z.infer<typeof importSettingsSchema>;
 
 /** What the user has changed in the preview. */
 export type ImportChoices = Partial<ImportSettings> & { encoding?: string };
@@ -70,7 +70,7 @@ export type ImportPreview =
   | { layout: ImportLayout; plan: ImportPlan; problem?: never }
   | { layout: ImportLayout | null; plan?: never; problem: StatementProblem };
 
-export interface PreviewRequest {
+interface PreviewRequest {
   file: ImportFile;
   choices: ImportChoices;
   signal?: AbortSignal;

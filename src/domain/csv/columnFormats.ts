@@ -20,7 +20,7 @@ import { StatementError } from './problems';
 import { getCell, type Row } from './rows';
 import { type CellMeaning, findCellMeaning } from './vocabulary';
 
-export const AMOUNT_ROLES = ['amount', 'debit', 'credit', 'fee'] as const;
+const AMOUNT_ROLES = ['amount', 'debit', 'credit', 'fee'] as const;
 export type AmountRole = (typeof AMOUNT_ROLES)[number];
 
 /** A row whose cells are split into their parts, but not yet read in their column's format. */

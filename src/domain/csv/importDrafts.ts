@@ -15,7 +15,7 @@ import type { StatementRow } from './statementRow';
 
 export type ImportedTransaction = WithId<TransactionFields>;
 
-export interface DraftContext {
+interface DraftContext {
   /** Receives the rows that name no account. */
   accountId: string;
   accounts: readonly AccountDraft[];

@@ -1,4 +1,4 @@
-export type SkipReason =
+type SkipReason =
   | 'pending'
   | 'reverted'
   | 'balance'

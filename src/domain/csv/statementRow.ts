@@ -57,7 +57,7 @@ export interface RowFormat extends CurrencyContext {
 /** What statements put in an amount column that does not apply to the row. */
 const BLANK_AMOUNT = /^[-–—]*$/;
 
-export function getCurrencyMark(row: ParsedRow, context: CurrencyContext): string {
+function getCurrencyMark(row: ParsedRow, context: CurrencyContext): string {
   const { amount, debit, credit } = row.amounts;
   return (
     normalizeCurrencyMark(getCell(row, context.mapping.currency)) ||

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { Appearance } from '../../components/IconBadge';
@@ -12,9 +13,9 @@ import { SelectField } from '../../components/SelectField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { EXPORT_KINDS, type ExportKind } from '../../domain/csv/exportFormat';
-import { useTranslator } from '../../i18n/TranslatorProvider';
 import { DateField } from '../shared/DatePicker';
 import { MonthPickerSheet } from '../shared/MonthPickerSheet';
+import { useCountOptions } from '../shared/useCountOptions';
 import { EXPORT_PERIODS, useExportViewModel } from './viewmodel/useExportViewModel';
 
 const APPEARANCES: Record<ExportKind, Appearance> = {
@@ -25,14 +26,15 @@ const APPEARANCES: Record<ExportKind, Appearance> = {
 };
 
 export default function ExportScreen() {
-  const { t, formatter } = useTranslator();
+  const { t } = useTranslation();
+  const getCountOptions = useCountOptions();
   const viewModel = useExportViewModel();
   const { period, monthSelection, range, kinds, sharing } = viewModel;
   const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
 
   function describeRowCount(kind: ExportKind, count: number): string {
     if (count > 0) {
-      return t('dataTransfer.rowCount', { count, formattedCount: formatter.formatCount(count) });
+      return t('dataTransfer.rowCount', getCountOptions(count));
     }
     return kind === 'transactions' && period !== 'all'
       ? t('dataTransfer.export.noTransactions')

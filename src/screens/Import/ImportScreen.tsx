@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ImportHistory } from './components/ImportHistory';
 import { ImportPreviewStep } from './components/ImportPreviewStep';
 import { ImportProgress } from './components/ImportProgress';
-import { useCountOptions } from './viewmodel/useCountOptions';
+import { useCountOptions } from '../shared/useCountOptions';
 import { useImportViewModel } from './viewmodel/useImportViewModel';
 
 export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {

@@ -8,7 +8,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import type { ImportSummary } from '../../../domain/csv/importDrafts';
 import { useImports } from '../../../hooks/import';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { useCountOptions } from '../viewmodel/useCountOptions';
+import { useCountOptions } from '../../shared/useCountOptions';
 
 export function ImportHistory({ onUndo }: { onUndo(importId: string): void }) {
   const { t, formatter } = useTranslator();

@@ -12,7 +12,7 @@ import { getProblemMessage } from '../../../i18n/importMessages';
 import type { ImportRequest } from '../../../services/import';
 import type { ImportFile, ImportPreview } from '../../../services/importPreview';
 import { AccountField } from '../../shared/AccountPicker';
-import { useCountOptions } from '../viewmodel/useCountOptions';
+import { useCountOptions } from '../../shared/useCountOptions';
 import { usePreviewViewModel } from '../viewmodel/usePreviewViewModel';
 import { AnswerList } from './AnswerList';
 import { ColumnList } from './ColumnList';
@@ -60,7 +60,7 @@ export function ImportPreviewStep(props: ImportPreviewStepProps) {
         )}
         {problem && <AnswerList problem={problem} onChange={updateChoices} />}
         {hasEncodingProblem && encodingField}
-        {plan && <PlanSummary plan={plan} />}
+        {plan && <PlanSummary plan={plan} canSwapSigns={statementLayout !== null} />}
         {statementLayout && (
           <AccountField
             label={t('dataTransfer.import.account')}

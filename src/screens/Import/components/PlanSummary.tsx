@@ -9,7 +9,7 @@ import type { ImportTotal } from '../../../domain/csv/importDrafts';
 import { getAbsoluteAmount } from '../../../domain/money';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { ImportPlan } from '../../../services/importPreview';
-import { useCountOptions } from '../viewmodel/useCountOptions';
+import { useCountOptions } from '../../shared/useCountOptions';
 
 const MAX_LISTED_NAME_COUNT = 12;
 
@@ -20,7 +20,7 @@ function joinNames(records: readonly { name: string }[]): string {
 }
 
 /** The totals of an import, and what it creates and leaves out. */
-export function PlanSummary({ plan }: { plan: ImportPlan }) {
+export function PlanSummary({ plan, canSwapSigns }: { plan: ImportPlan; canSwapSigns: boolean }) {
   const { t, formatter } = useTranslator();
   const getCountOptions = useCountOptions();
   const { transactions, duplicateCount, newAccounts, newCategories } = plan;
@@ -77,7 +77,9 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
           message={t('dataTransfer.import.duplicates', getCountOptions(duplicateCount))}
         />
       )}
-      {isAllIncome && <Notice tone="warning" message={t('dataTransfer.import.allReceived')} />}
+      {canSwapSigns && isAllIncome && (
+        <Notice tone="warning" message={t('dataTransfer.import.allReceived')} />
+      )}
       {hasDetails && (
         <Card>
           {otherTotals.map(renderTotal)}

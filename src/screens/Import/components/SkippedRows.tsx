@@ -7,7 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import type { SkippedRow } from '../../../domain/csv/problems';
 import { getSkipMessage } from '../../../i18n/importMessages';
-import { useCountOptions } from '../viewmodel/useCountOptions';
+import { useCountOptions } from '../../shared/useCountOptions';
 
 const INLINE_ROW_COUNT = 3;
 

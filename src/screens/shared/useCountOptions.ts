@@ -1,4 +1,4 @@
-import { useFormatter } from '../../../i18n/TranslatorProvider';
+import { useFormatter } from '../../i18n/TranslatorProvider';
 
 /** Returns a function that gives the plural count and the grouped number for a translation. */
 export function useCountOptions() {

@@ -1,0 +1,43 @@
+import { undoImport } from '../../src/services/import';
+import { importCsv, listStoredTransactions, readFixture } from '../support/csv';
+import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import type { TestSession } from '../support/sessions';
+
+const STATEMENT = readFixture('direction-column.csv');
+
+let firstPhone: TestSession;
+let secondPhone: TestSession;
+
+async function syncPhones(): Promise<void> {
+  for (const phone of [firstPhone, secondPhone, firstPhone]) {
+    await phone.sync.syncNow();
+  }
+}
+
+beforeEach(async () => {
+  firstPhone = await createOnlineSession();
+  secondPhone = await createOnlineSession({ email: firstPhone.email });
+});
+
+afterAll(deleteFirebaseApps);
+
+test('a file imported on two phones before they sync is stored once', async () => {
+  await importCsv(firstPhone, STATEMENT);
+  await importCsv(secondPhone, STATEMENT);
+
+  await syncPhones();
+
+  expect(await listStoredTransactions(firstPhone)).toHaveLength(3);
+  expect(await listStoredTransactions(secondPhone)).toHaveLength(3);
+});
+
+test('undoing an import deletes its transactions on the other phone', async () => {
+  const importId = await importCsv(firstPhone, STATEMENT);
+  await syncPhones();
+  expect(await listStoredTransactions(secondPhone)).toHaveLength(3);
+
+  await undoImport(firstPhone, { importId });
+  await syncPhones();
+
+  expect(await listStoredTransactions(secondPhone)).toEqual([]);
+});
