@@ -54,3 +54,8 @@ export interface CloudStore extends StreamClient {
   /** Replaces the connection of the listeners, which can die without an error. */
   reconnectListeners(): Promise<void>;
 }
+
+/** Any other path is a collection. */
+export function isDocumentPath(path: string): boolean {
+  return path.split('/').length % 2 === 0;
+}

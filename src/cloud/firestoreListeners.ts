@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import type { Unsubscribe } from '../domain/emitter';
 import type { Cloud } from './Cloud';
-import type { PathListener } from './CloudStore';
+import { isDocumentPath, type PathListener } from './CloudStore';
 
 /** A lost connection is reported only as a change of `metadata.fromCache`. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -26,8 +26,7 @@ export function watchPath({ app }: Cloud, path: string, listener: PathListener):
     },
     error: () => listener.onError(),
   };
-  const isDocumentPath = path.split('/').length % 2 === 0;
-  return isDocumentPath
+  return isDocumentPath(path)
     ? onSnapshot(doc(firestore, path), LISTEN_OPTIONS, observer)
     : onSnapshot(collection(firestore, path), LISTEN_OPTIONS, observer);
 }

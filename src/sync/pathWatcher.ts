@@ -1,4 +1,4 @@
-import type { CloudStore } from '../cloud/CloudStore';
+import { type CloudStore, isDocumentPath } from '../cloud/CloudStore';
 import type { Unsubscribe } from '../domain/emitter';
 
 interface Subscription {
@@ -12,8 +12,9 @@ interface WatcherListener {
   onLiveChange(isLive: boolean): void;
 }
 
-function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
+/** A listener on a collection covers its documents; one on a document covers nothing below it. */
+function listCoveringPaths(path: string): string[] {
+  return isDocumentPath(path) ? [path, path.slice(0, path.lastIndexOf('/'))] : [path];
 }
 
 /** Keeps one listener for each watched path and collects the paths that have changed. */
@@ -88,7 +89,7 @@ export function createPathWatcher({ onChange, onLiveChange }: WatcherListener) {
           .map(([path]) => path),
       );
       changedPaths = new Set();
-      return path => !unchangedPaths.has(path) && !unchangedPaths.has(getParentPath(path));
+      return path => !listCoveringPaths(path).some(candidate => unchangedPaths.has(candidate));
     },
   };
 }

@@ -11,7 +11,7 @@ type LocalVersion = RemoteVersion & Pick<RecordMetadata, 'isDirty'>;
 export type Resolution = 'skip' | 'takeRemote' | 'keepLocal';
 
 /** Orders edits by `(updatedAt, deviceId)`. */
-export function isLaterEdit(left: EditStamp, right: EditStamp): boolean {
+function isLaterEdit(left: EditStamp, right: EditStamp): boolean {
   return left.updatedAt === right.updatedAt
     ? left.deviceId > right.deviceId
     : left.updatedAt > right.updatedAt;
