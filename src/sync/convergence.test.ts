@@ -3,7 +3,7 @@ import { createFakeCloudStore } from '../../test/fakes/fakeCloudStore';
 import { createTestCloud } from '../../test/support/sessions';
 import { checkConvergence, commandsArbitrary } from '../../test/support/syncSimulation';
 
-const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 15);
+const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 40);
 const TIMEOUT_PER_SEED_MS = 5000;
 
 test(

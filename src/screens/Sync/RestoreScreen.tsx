@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useRetrySync, useSyncState } from '../../hooks/sync';
 import { useFormatter } from '../../i18n/TranslatorProvider';
 import { GateLayout } from './components/GateLayout';
+import { useStyles } from './RestoreScreen.styles';
 import { useSyncSummary } from './viewmodel/useSyncSummary';
 
 /** Shows the first pull on a phone. Skipping is safe: the pull continues and loses no local edit. */
 export function RestoreScreen({ onSkip }: { onSkip(): void }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
   const { restoreProgress } = useSyncState();
@@ -53,8 +56,11 @@ export function RestoreScreen({ onSkip }: { onSkip(): void }) {
         icon="cloud-download-outline"
         title={t('sync.restore.title')}
         message={t('sync.restore.message', { count, formattedCount: formatCount(count) })}
-      />
-      <ProgressBar fraction={fraction} label={t('sync.restore.title')} />
+      >
+        <View style={styles.progress}>
+          <ProgressBar fraction={fraction} label={t('sync.restore.title')} />
+        </View>
+      </EmptyState>
     </GateLayout>
   );
 }
