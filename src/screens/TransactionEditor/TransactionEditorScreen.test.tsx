@@ -191,3 +191,21 @@ test('a confirmed deletion can be undone', async () => {
 
   expect(await screen.findByRole('button', { name: /^Noodle bar/ })).toBeOnTheScreen();
 });
+
+test('the first entry after onboarding preselects the Cash account', async () => {
+  await renderApp(await createTestSession({ baseCurrency: null }));
+  await pressButton('Continue without waiting');
+  // The currency picker caches the account list while it is still empty.
+  await pressButton(/^Base currency/);
+  await selectOption(/^SGD,/);
+  await pressButton('Continue');
+  await pressButton('Skip for now');
+  await pressButton('Start using Crossrate');
+
+  await pressButton('Add');
+  await pressButton(/^Manual/);
+
+  expect(await screen.findByRole('button', { name: /^Account,/ })).toHaveAccessibleName(
+    'Account, Cash',
+  );
+});

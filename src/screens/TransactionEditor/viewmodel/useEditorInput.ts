@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { QueryState } from '../../../components/QueryView';
 import type { TransactionDraft } from '../../../domain/transactionDraft';
 import { useAccounts } from '../../../hooks/accounts';
@@ -18,7 +19,12 @@ export function useEditorInput(
   const accountsQuery = useAccounts();
   const { recentChoices: recentAccountIds, isLoading } = useRecentChoices('account');
   const transaction = transactionQuery.data;
-  const accounts = accountsQuery.data;
+  // The default account is chosen once, so a stale cached list must not open the form.
+  const [hasFreshAccounts, setHasFreshAccounts] = useState(false);
+  if (!hasFreshAccounts && !accountsQuery.isStale) {
+    setHasFreshAccounts(true);
+  }
+  const accounts = hasFreshAccounts ? accountsQuery.data : undefined;
   const isLoaded = transaction !== undefined && accounts !== undefined && !isLoading;
   return {
     data: isLoaded
