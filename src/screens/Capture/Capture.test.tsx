@@ -165,7 +165,7 @@ describe('to review', () => {
 
     await pressButton('Discard');
     await screen.findByText('Discard this entry?');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).pop()!);
+    await pressButton('Discard');
 
     await screen.findByText('All caught up');
     expect(session.platform.mediaStore.listPaths()).toEqual([]);

@@ -50,6 +50,7 @@ export function Conversation({ viewModel }: { viewModel: AdvisorViewModel }) {
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       onContentSizeChange={scrollToEnd}
