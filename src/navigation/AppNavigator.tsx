@@ -8,7 +8,7 @@ import { InAppAlertBanner } from '../screens/Budgets/components/InAppAlertBanner
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/useTheme';
 import { MODAL_SCREENS } from './screens';
-import { renderLazyScreen, renderScreens, Stack } from './ScreenStack';
+import { renderScreens, NativeStack } from './NativeStack';
 import { TabNavigator } from './TabNavigator';
 import { useUsageStatistics } from '../hooks/useUsageStatistics';
 import { useNotificationNavigation } from './useNotificationNavigation';
@@ -27,13 +27,15 @@ export function AppNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderLazyScreen}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+      <NativeStack.Navigator screenOptions={{ headerShown: false }}>
+        <NativeStack.Screen name="Tabs" component={TabNavigator} />
         {/* Not native modals: on iOS those would cover sheets, dialogs and the app lock. */}
-        <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+        <NativeStack.Group
+          screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}
+        >
           {renderScreens(MODAL_SCREENS)}
-        </Stack.Group>
-      </Stack.Navigator>
+        </NativeStack.Group>
+      </NativeStack.Navigator>
       <InAppAlertBanner />
     </NavigationContainer>
   );

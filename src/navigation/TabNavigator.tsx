@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../components/Icon';
 import type { TabRoutes, TabStackRoutes } from './routes';
 import { TAB_STACK_SCREENS } from './screens';
-import { renderLazyScreen, renderScreens, Stack } from './ScreenStack';
+import { renderScreens, NativeStack } from './NativeStack';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useStyles } from './TabNavigator.styles';
@@ -34,13 +34,9 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 
 function TabStack({ firstScreen }: { firstScreen: keyof TabStackRoutes }) {
   return (
-    <Stack.Navigator
-      initialRouteName={firstScreen}
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderLazyScreen}
-    >
+    <NativeStack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false }}>
       {renderScreens(TAB_STACK_SCREENS)}
-    </Stack.Navigator>
+    </NativeStack.Navigator>
   );
 }
 
