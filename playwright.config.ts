@@ -20,7 +20,7 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'test/screenshots',
-      use: { viewport: { width: 1000, height: 900 }, deviceScaleFactor: 1.5 },
+      use: { viewport: { width: 1000, height: 960 }, deviceScaleFactor: 1.5 },
     },
   ],
   webServer: {

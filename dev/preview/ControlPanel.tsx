@@ -2,6 +2,8 @@ import { ControlGroup, Toggle } from './controls';
 import { BillingControls } from './standIns/billing';
 import { CaptureControls } from './standIns/captureDevices';
 import { isOnline } from './standIns/connectivity';
+import { DatabaseControls } from './standIns/databaseFiles';
+import { DeviceControls } from './standIns/device';
 import { ShareSheetControls } from './standIns/fileSharer';
 import { NotifierControls } from './standIns/notifier';
 import { AppLockControls } from './standIns/appLock';
@@ -18,6 +20,8 @@ export function ControlPanel() {
       <ShareSheetControls />
       <BillingControls />
       <CaptureControls />
+      <DeviceControls />
+      <DatabaseControls />
     </>
   );
 }

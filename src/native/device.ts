@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import {
   getCountry,
   getCurrencies,
@@ -16,5 +16,10 @@ export const device: Device = {
     currencies: getCurrencies(),
     ...getNumberFormatSettings(),
   }),
+  // The locale is changed in the system settings, so the app has been in the background.
+  onLocaleChange(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
   openSettings: () => Linking.openSettings(),
 };

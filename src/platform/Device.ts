@@ -1,3 +1,5 @@
+import type { Unsubscribe } from '../domain/emitter';
+
 export interface DeviceLocale {
   /** BCP 47 tags, most preferred first. */
   languageTags: string[];
@@ -13,6 +15,8 @@ export interface Device {
   /** The device model, as shown in the sync history. */
   name: string;
   getLocale(): DeviceLocale;
+  /** Calls `listener` when the result of `getLocale` may have changed. */
+  onLocaleChange(listener: () => void): Unsubscribe;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

@@ -52,7 +52,12 @@ export function createFakePlatform(today = '2024-07-10') {
       Component: (props: object) =>
         createElement('DatePicker', { ...props, testID: 'date-picker' }),
     },
-    device: { name: 'Test phone', getLocale: () => TEST_LOCALE, openSettings: async () => {} },
+    device: {
+      name: 'Test phone',
+      getLocale: () => TEST_LOCALE,
+      onLocaleChange: () => () => {},
+      openSettings: async () => {},
+    },
     filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),
     googleAuthorizer: { requestIdToken: async (): Promise<string | null> => null },

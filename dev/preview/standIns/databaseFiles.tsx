@@ -1,10 +1,34 @@
 import { openAsync } from '@op-engineering/op-sqlite';
+import { createObservable } from '../../../src/domain/emitter';
 import type { SqlDatabase, SqlDatabaseFiles, SqlRow } from '../../../src/platform/SqlDatabase';
+import { Choice, ControlGroup } from '../controls';
+
+const READ_BEHAVIORS = ['normal', 'slow', 'paused', 'failing'] as const;
+export type ReadBehavior = (typeof READ_BEHAVIORS)[number];
+
+const READ_DELAY_MS = 200;
+const readBehavior = createObservable<ReadBehavior>('normal');
+
+async function applyReadBehavior(): Promise<void> {
+  const waitForDelay = () => new Promise(resolve => setTimeout(resolve, READ_DELAY_MS));
+  if (readBehavior.getValue() === 'slow') {
+    await waitForDelay();
+  }
+  while (readBehavior.getValue() === 'paused') {
+    await waitForDelay();
+  }
+  if (readBehavior.getValue() === 'failing') {
+    throw new Error('disk I/O error: the simulated phone fails database reads');
+  }
+}
 
 async function openDatabase(name: string): Promise<SqlDatabase> {
   const connection = await openAsync({ name });
   return {
     async execute(sql, parameters) {
+      if (/^\s*(SELECT|WITH)\b/.test(sql)) {
+        await applyReadBehavior();
+      }
       const result = await connection.execute(
         sql,
         parameters.length > 0 ? [...parameters] : undefined,
@@ -32,3 +56,11 @@ export const databaseFiles: SqlDatabaseFiles = {
     await database.close();
   },
 };
+
+export function DatabaseControls() {
+  return (
+    <ControlGroup title="Storage">
+      <Choice label="Database reads" options={READ_BEHAVIORS} setting={readBehavior} />
+    </ControlGroup>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  getCountry,
+  getCurrencies,
+  getLocales,
+  getNumberFormatSettings,
+} from 'react-native-localize';
+import { LANGUAGES } from '../../../src/i18n/languages';
+import type { Device } from '../../../src/platform/Device';
+import { Choice, ControlGroup, createPreviewSetting } from '../controls';
+
+export const settingsOpenCount = createPreviewSetting('settingsOpenCount', 0);
+
+const LANGUAGE_OPTIONS = ['browser', ...LANGUAGES];
+const systemLanguage = createPreviewSetting('systemLanguage', 'browser');
+
+function getLanguageTags(): string[] {
+  const language = systemLanguage.getValue();
+  return language === 'browser' ? getLocales().map(locale => locale.languageTag) : [language];
+}
+
+export const device: Device = {
+  name: 'Browser preview',
+  getLocale: () => ({
+    languageTags: getLanguageTags(),
+    region: getCountry(),
+    currencies: getCurrencies(),
+    ...getNumberFormatSettings(),
+  }),
+  onLocaleChange: systemLanguage.subscribe,
+  openSettings: async () => settingsOpenCount.setValue(settingsOpenCount.getValue() + 1),
+};
+
+export function DeviceControls() {
+  return (
+    <ControlGroup title="System settings">
+      <Choice label="System language" options={LANGUAGE_OPTIONS} setting={systemLanguage} />
+    </ControlGroup>
+  );
+}
