@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { TransactionList } from '../shared/TransactionList';
 import { AccountSummary } from './components/AccountSummary';
 
-export default function AccountDetailScreen({ navigation, route }: ScreenProps<'AccountDetail'>) {
+export function AccountDetailScreen({ navigation, route }: ScreenProps<'AccountDetail'>) {
   const { accountId } = route.params;
   const { t } = useTranslation();
   const query = useAccountOverview();

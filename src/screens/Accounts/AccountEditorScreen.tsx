@@ -47,7 +47,7 @@ function AccountForm({ title, account }: { title: string; account?: Account }) {
   );
 }
 
-export default function AccountEditorScreen({ route }: ScreenProps<'AccountEditor'>) {
+export function AccountEditorScreen({ route }: ScreenProps<'AccountEditor'>) {
   const { t } = useTranslation();
   const accountId = route.params?.accountId;
   const query = useAccountSnapshot(accountId);

@@ -13,7 +13,7 @@ import { AccountOrderList } from './components/AccountOrderList';
 import { GroupOrderList } from './components/GroupOrderList';
 import { GroupSheet } from './components/GroupSheet';
 
-export default function AccountOrderScreen() {
+export function AccountOrderScreen() {
   const { t } = useTranslation();
   const query = useAccountsAndGroups();
   const [listName, setListName] = useState<'accounts' | 'groups'>('accounts');

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AccountSections } from './components/AccountSections';
 import { NetWorthSummary } from './components/NetWorthSummary';
 
-export default function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
+export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
   const { t } = useTranslation();
   const overviewQuery = useAccountOverview();
   const groupsQuery = useAccountsAndGroups();

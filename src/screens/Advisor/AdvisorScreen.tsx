@@ -63,7 +63,7 @@ function LockedState() {
   );
 }
 
-export default function AdvisorScreen() {
+export function AdvisorScreen() {
   const { t } = useTranslation();
   const viewModel = useAdvisorViewModel();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);

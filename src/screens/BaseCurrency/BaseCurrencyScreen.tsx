@@ -8,7 +8,7 @@ import { ChangePreview } from './components/ChangePreview';
 import { ConversionNotice } from './components/ConversionNotice';
 import { useBaseCurrencyViewModel } from './viewmodel/useBaseCurrencyViewModel';
 
-export default function BaseCurrencyScreen() {
+export function BaseCurrencyScreen() {
   const { t } = useTranslation();
   const viewModel = useBaseCurrencyViewModel();
   const { baseCurrency, currency, hasChange } = viewModel;

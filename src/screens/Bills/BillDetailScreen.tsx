@@ -68,7 +68,7 @@ function BillDetail({ scheduledBill }: { scheduledBill: ScheduledBill }) {
   );
 }
 
-export default function BillDetailScreen({ navigation, route }: ScreenProps<'BillDetail'>) {
+export function BillDetailScreen({ navigation, route }: ScreenProps<'BillDetail'>) {
   const { t } = useTranslator();
   const { billId } = route.params;
   const query = useScheduledBill(billId);

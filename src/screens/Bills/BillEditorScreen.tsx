@@ -106,7 +106,7 @@ function BillForm({ title, input }: { title: string; input: BillEditorInput }) {
   );
 }
 
-export default function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
+export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
   const { t } = useTranslator();
   const billId = route.params?.billId;
   const query = useEditedBill(billId);

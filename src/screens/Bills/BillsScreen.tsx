@@ -60,7 +60,7 @@ function BillList({ scheduledBills }: { scheduledBills: ScheduledBill[] }) {
   );
 }
 
-export default function BillsScreen({ navigation }: ScreenProps<'Bills'>) {
+export function BillsScreen({ navigation }: ScreenProps<'Bills'>) {
   const { t } = useTranslator();
   const query = useScheduledBills();
   const addBill = () => navigation.navigate('BillEditor');

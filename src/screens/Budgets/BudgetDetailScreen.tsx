@@ -91,7 +91,7 @@ function BudgetDetail({
   );
 }
 
-export default function BudgetDetailScreen({ navigation, route }: ScreenProps<'BudgetDetail'>) {
+export function BudgetDetailScreen({ navigation, route }: ScreenProps<'BudgetDetail'>) {
   const { categoryId, month } = route.params;
   // A tapped notification can change the parameters of the open screen; the key resets its state.
   return (

@@ -96,7 +96,7 @@ function BudgetForm({ budget }: { budget: BudgetProgress }) {
   );
 }
 
-export default function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>) {
+export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>) {
   const { t } = useTranslator();
   const query = useEditedBudget(route.params);
   return query.data ? (

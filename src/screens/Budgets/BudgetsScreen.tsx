@@ -90,7 +90,7 @@ function BudgetList({ total, categoryBudgets, onAdd }: BudgetListProps) {
   );
 }
 
-export default function BudgetsScreen({ navigation, route }: ScreenProps<'Budgets'>) {
+export function BudgetsScreen({ navigation, route }: ScreenProps<'Budgets'>) {
   const { t } = useTranslator();
   const { month, label, selectMonth } = usePeriodSelection(route.params?.month);
   const query = useBudgetOverview(month);

@@ -31,7 +31,7 @@ function ScaledPhoto({ uri, scale }: { uri: string; scale: number }) {
   );
 }
 
-export default function ReceiptPhotoScreen({ route }: ScreenProps<'ReceiptPhoto'>) {
+export function ReceiptPhotoScreen({ route }: ScreenProps<'ReceiptPhoto'>) {
   const { t } = useTranslation();
   const photoQuery = useReceiptPhoto(route.params.receiptFile);
   const [isZoomed, setIsZoomed] = useState(false);

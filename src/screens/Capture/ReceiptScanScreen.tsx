@@ -118,7 +118,7 @@ function ParseStep({ viewModel, job }: StepProps & { job: PendingJob }) {
   );
 }
 
-export default function ReceiptScanScreen() {
+export function ReceiptScanScreen() {
   const viewModel = useReceiptScanViewModel();
   const { job, photo } = viewModel;
   if (job) {

@@ -7,7 +7,7 @@ import { usePendingJobs } from '../../hooks/pendingJobs';
 import type { ScreenProps } from '../../navigation/routes';
 import { JobCard } from './components/JobCard';
 
-export default function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
+export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('capture.review.title')}>

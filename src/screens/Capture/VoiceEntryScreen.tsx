@@ -15,7 +15,7 @@ function formatDuration(durationMs: number): string {
   return `0:${String(Math.floor(durationMs / 1000)).padStart(2, '0')}`;
 }
 
-export default function VoiceEntryScreen() {
+export function VoiceEntryScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const viewModel = useVoiceEntryViewModel();

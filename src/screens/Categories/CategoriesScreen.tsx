@@ -15,7 +15,7 @@ import { CategoryBranchRows } from './components/CategoryBranchRows';
 import { CategoryKindControl } from './components/CategoryKindControl';
 import { useCategoriesViewModel } from './viewmodel/useCategoriesViewModel';
 
-export default function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
+export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
   const { t } = useTranslation();
   const { kind, selectKind, categoriesQuery, restoreCategory } = useCategoriesViewModel();
   const addAction = {

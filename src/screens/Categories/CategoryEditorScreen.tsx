@@ -64,7 +64,7 @@ function CategoryForm({ title, ...input }: CategoryEditorInput & { title: string
   );
 }
 
-export default function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
+export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation();
   const query = useCategoriesSnapshot();
   const title = route.params.categoryId ? t('categories.editTitle') : t('categories.newTitle');

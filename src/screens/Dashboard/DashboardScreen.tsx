@@ -18,7 +18,7 @@ import { CashFlowSummary } from './components/CashFlowSummary';
 import { MonthTitle } from './components/MonthTitle';
 import { useDashboardViewModel } from './viewmodel/useDashboardViewModel';
 
-export default function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
+export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
   const { t } = useTranslation();
   const { period, isEmpty, hasExpenses, cashFlowQuery } = useDashboardViewModel();
   return (

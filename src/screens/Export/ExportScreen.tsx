@@ -25,7 +25,7 @@ const APPEARANCES: Record<ExportKind, Appearance> = {
   bills: { icon: 'calendar-clock-outline', accent: 'violet' },
 };
 
-export default function ExportScreen() {
+export function ExportScreen() {
   const { t } = useTranslation();
   const getCountOptions = useCountOptions();
   const viewModel = useExportViewModel();

@@ -10,7 +10,7 @@ import { ImportProgress } from './components/ImportProgress';
 import { useCountOptions } from '../shared/useCountOptions';
 import { useImportViewModel } from './viewmodel/useImportViewModel';
 
-export default function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { t } = useTranslation();
   const getCountOptions = useCountOptions();
   const { file, picking, importing, undoing, ...viewModel } = useImportViewModel();

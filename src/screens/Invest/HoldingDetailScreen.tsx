@@ -13,7 +13,7 @@ import { useHoldingDetailViewModel } from './viewmodel/useHoldingDetailViewModel
 
 const TRADE_KINDS = ['buy', 'sell', 'split'] as const;
 
-export default function HoldingDetailScreen({ route }: ScreenProps<'HoldingDetail'>) {
+export function HoldingDetailScreen({ route }: ScreenProps<'HoldingDetail'>) {
   const { t } = useTranslation();
   const viewModel = useHoldingDetailViewModel(route.params.holdingId);
   const position = viewModel.position.data;

@@ -17,7 +17,7 @@ import {
   useHoldingEditorViewModel,
 } from './viewmodel/useHoldingEditorViewModel';
 
-export default function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
+export function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
   const { t } = useTranslation();
   const holding = route.params?.holding;
   const viewModel = useHoldingEditorViewModel(holding);

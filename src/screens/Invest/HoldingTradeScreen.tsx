@@ -46,7 +46,7 @@ function TradeResult({ before, after }: { before: HoldingFigures; after: Holding
   );
 }
 
-export default function HoldingTradeScreen({ route }: ScreenProps<'HoldingTrade'>) {
+export function HoldingTradeScreen({ route }: ScreenProps<'HoldingTrade'>) {
   const { t } = useTranslator();
   const { kind, holding } = route.params;
   const viewModel = useTradeViewModel(route.params);

@@ -12,7 +12,7 @@ import { useStyles } from './InvestScreen.styles';
 import { getHoldingAppearance } from './viewmodel/allocationColors';
 import { useInvestViewModel } from './viewmodel/useInvestViewModel';
 
-export default function InvestScreen() {
+export function InvestScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const viewModel = useInvestViewModel();

@@ -12,7 +12,7 @@ import { CurrencyField } from '../shared/CurrencyPicker';
 import { DisplayNameField } from './components/DisplayNameField';
 import { useOpenNewLedger } from './viewmodel/useOpenNewLedger';
 
-export default function LedgerCreateScreen() {
+export function LedgerCreateScreen() {
   const { t } = useTranslation();
   const { baseCurrency, displayName } = useProfile();
   const creation = useCreateLedger();

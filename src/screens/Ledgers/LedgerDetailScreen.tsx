@@ -43,7 +43,7 @@ function LedgerDetail({ overview }: { overview: LedgerOverview }) {
   );
 }
 
-export default function LedgerDetailScreen({ route }: ScreenProps<'LedgerDetail'>) {
+export function LedgerDetailScreen({ route }: ScreenProps<'LedgerDetail'>) {
   return (
     <LedgerGate ledgerId={route.params.ledgerId}>
       {overview => <LedgerDetail overview={overview} />}

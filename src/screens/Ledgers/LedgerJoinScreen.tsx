@@ -11,7 +11,7 @@ import { useJoinLedger } from '../../hooks/ledgers';
 import { DisplayNameField } from './components/DisplayNameField';
 import { useOpenNewLedger } from './viewmodel/useOpenNewLedger';
 
-export default function LedgerJoinScreen() {
+export function LedgerJoinScreen() {
   const { t } = useTranslation();
   const { displayName } = useProfile();
   const isOnline = useIsOnline();

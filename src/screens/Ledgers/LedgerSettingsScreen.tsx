@@ -110,7 +110,7 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
   );
 }
 
-export default function LedgerSettingsScreen({ route }: ScreenProps<'LedgerSettings'>) {
+export function LedgerSettingsScreen({ route }: ScreenProps<'LedgerSettings'>) {
   return (
     <LedgerGate ledgerId={route.params.ledgerId}>
       {({ ledger }) => <LedgerSettings ledger={ledger} />}

@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { LedgerNotices } from './components/LedgerNotices';
 import { LedgerRow } from './components/LedgerRow';
 
-export default function LedgersScreen({ navigation }: ScreenProps<'Ledgers'>) {
+export function LedgersScreen({ navigation }: ScreenProps<'Ledgers'>) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const query = useLedgerOverviews();

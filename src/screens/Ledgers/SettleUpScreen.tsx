@@ -73,7 +73,7 @@ function SettleUp({ overview }: { overview: LedgerOverview }) {
   );
 }
 
-export default function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
+export function SettleUpScreen({ route }: ScreenProps<'SettleUp'>) {
   return (
     <LedgerGate ledgerId={route.params.ledgerId}>
       {overview => <SettleUp overview={overview} />}

@@ -19,7 +19,7 @@ const DESTINATIONS = {
   settings: { route: 'Settings', icon: 'cog-outline', accent: 'slate' },
 } as const satisfies Record<string, Appearance & { route: string }>;
 
-export default function MoreScreen({ navigation }: ScreenProps<'More'>) {
+export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useTranslation();
 
   function renderCard(keys: (keyof typeof DESTINATIONS)[]) {

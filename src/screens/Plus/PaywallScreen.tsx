@@ -21,7 +21,7 @@ const BENEFITS = [
   { key: 'ledgers', icon: 'account-multiple-outline', accent: 'emerald' },
 ] as const satisfies readonly (Appearance & { key: string })[];
 
-export default function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { billing } = useApp().platform;

@@ -13,7 +13,7 @@ import { PeriodChip } from './components/PeriodChip';
 import { SpendingRankings } from './components/SpendingRankings';
 import { useReportsViewModel } from './viewmodel/useReportsViewModel';
 
-export default function ReportsScreen() {
+export function ReportsScreen() {
   const { t, formatter } = useTranslator();
   const viewModel = useReportsViewModel();
   const { baseCurrency, range, categoryKind } = viewModel;

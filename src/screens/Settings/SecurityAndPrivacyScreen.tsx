@@ -9,7 +9,7 @@ import { useUpdateProfile } from '../../hooks/profile';
 import { OwnKeySection } from '../Capture/components/OwnKeySection';
 import { PrivacyNotice } from '../shared/PrivacyNotice';
 
-export default function SecurityAndPrivacyScreen() {
+export function SecurityAndPrivacyScreen() {
   const { t } = useTranslation();
   const profile = useProfile();
   const showError = useErrorToast();

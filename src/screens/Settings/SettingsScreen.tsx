@@ -17,7 +17,7 @@ import { AccountActions } from '../Sync/components/AccountActions';
 import { ChoiceRow } from './components/ChoiceRow';
 import { useSettingsViewModel } from './viewmodel/useSettingsViewModel';
 
-export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const profile = useProfile();
   const viewModel = useSettingsViewModel();

@@ -17,7 +17,7 @@ import { useStyles } from './SyncHistoryScreen.styles';
 import type { HistoryItem } from './viewmodel/historyItems';
 import { useSyncHistoryViewModel } from './viewmodel/useSyncHistoryViewModel';
 
-export default function SyncHistoryScreen() {
+export function SyncHistoryScreen() {
   const styles = useStyles();
   const { t } = useTranslation();
   const viewModel = useSyncHistoryViewModel();

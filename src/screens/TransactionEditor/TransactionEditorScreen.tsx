@@ -107,7 +107,7 @@ function TransactionEditor({ input }: { input: EditorInput }) {
   );
 }
 
-export default function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>) {
+export function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>) {
   const query = useEditorInput(route.params?.transactionId, route.params?.draft);
   return query.data ? (
     <TransactionEditor input={{ ...query.data, capture: route.params?.capture }} />

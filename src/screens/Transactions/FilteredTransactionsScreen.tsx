@@ -4,7 +4,7 @@ import { useFormatter } from '../../i18n/TranslatorProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { TransactionList } from '../shared/TransactionList';
 
-export default function FilteredTransactionsScreen({ route }: ScreenProps<'FilteredTransactions'>) {
+export function FilteredTransactionsScreen({ route }: ScreenProps<'FilteredTransactions'>) {
   const { formatDateRange } = useFormatter();
   const { title, filter } = route.params;
   return (

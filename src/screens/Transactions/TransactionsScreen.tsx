@@ -10,7 +10,7 @@ import { FilterChips } from './components/FilterChips';
 import { MonthCalendar } from './components/MonthCalendar';
 import { useTransactionsViewModel } from './viewmodel/useTransactionsViewModel';
 
-export default function TransactionsScreen({ navigation }: ScreenProps<'Transactions'>) {
+export function TransactionsScreen({ navigation }: ScreenProps<'Transactions'>) {
   const { t } = useTranslation();
   const viewModel = useTransactionsViewModel();
   const { isCalendar, selectedDate, chipFilter } = viewModel;
