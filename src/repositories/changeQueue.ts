@@ -42,6 +42,18 @@ export function removeChanges(
   return storage.remove(entries.map(entry => CHANGE_QUEUE_PREFIX + entry.id));
 }
 
+/** Seeks from one `change_id` to the next, where DISTINCT would read every row of an import. */
+function listDirtyChanges(reader: SqlReader, tableName: string): Promise<{ id: string }[]> {
+  const selectNextId = `SELECT min(change_id) FROM ${tableName} WHERE is_dirty = 1 AND change_id >`;
+  return reader.query(
+    `WITH RECURSIVE changes (id) AS (
+       ${selectNextId} ''
+       UNION ALL SELECT (${selectNextId} changes.id) FROM changes WHERE changes.id IS NOT NULL
+     )
+     SELECT id FROM changes WHERE id IS NOT NULL`,
+  );
+}
+
 /** Queues an entry for dirty records whose entry was lost in a crash after the SQLite commit. */
 export async function recoverChanges(
   reader: SqlReader,
@@ -50,10 +62,7 @@ export async function recoverChanges(
 ): Promise<void> {
   const queuedIds = new Set((await listQueuedChanges(storage)).map(entry => entry.id));
   for (const { entity, tableName } of tables) {
-    const changes = await reader.query<{ id: string }>(
-      `SELECT DISTINCT change_id AS id FROM ${tableName}
-       WHERE is_dirty = 1 AND change_id IS NOT NULL`,
-    );
+    const changes = await listDirtyChanges(reader, tableName);
     for (const { id } of changes.filter(change => !queuedIds.has(change.id))) {
       const summaries = await reader.query<Omit<ChangeLogEntry, 'id' | 'entity' | 'syncStatus'>>(
         `SELECT iif(count(*) = 1, id, NULL) AS entityId, count(*) AS recordCount,
