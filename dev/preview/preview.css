@@ -7,6 +7,11 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+:root {
+  --phone-width: 390px;
+  --phone-height: min(844px, 100vh - 32px);
+}
+
 body {
   margin: 0;
   height: 100vh;
@@ -20,8 +25,8 @@ body {
 
 #phone {
   display: flex;
-  width: 390px;
-  height: min(844px, 100vh - 32px);
+  width: var(--phone-width);
+  height: var(--phone-height);
   border-radius: 28px;
   overflow: hidden;
   background: light-dark(#f9fafb, #0b0d12);
@@ -54,9 +59,12 @@ body {
 
 /* In a phone-sized window the app fills the window. */
 @media (max-width: 720px) {
+  :root {
+    --phone-width: 100vw;
+    --phone-height: 100vh;
+  }
+
   #phone {
-    width: 100vw;
-    height: 100vh;
     border-radius: 0;
   }
 
@@ -75,7 +83,9 @@ body {
   background-color: #fff !important;
 }
 
-/* react-native-safe-area-context measures this element; give it a status bar and a home bar. */
+/* react-native-safe-area-context measures this element; give it a status bar and a home bar.
+   Its insets start at the edges of the window. */
 body > div[style*='safe-area-inset'] {
-  padding: 36px 0 16px !important;
+  --frame-margin: calc((100vh - var(--phone-height)) / 2);
+  padding: calc(var(--frame-margin) + 32px) 0 calc(var(--frame-margin) + 16px) !important;
 }

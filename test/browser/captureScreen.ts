@@ -43,10 +43,10 @@ const VARIANTS: Variant[] = [
 async function applyVariant(page: Page, { width, height, colorScheme, language }: Variant) {
   await page.emulateMedia({ colorScheme });
   await getControls(page).getByLabel('System language').selectOption(language);
-  await getApp(page).evaluate((phone, style) => void Object.assign(phone.style, style), {
-    width: `${width}px`,
-    height: `${height}px`,
-  });
+  await page.evaluate(
+    style => document.documentElement.setAttribute('style', style),
+    `--phone-width: ${width}px; --phone-height: ${height}px`,
+  );
 }
 
 /** Returns the first screenshot that equals the one before it, so animations have ended. */
