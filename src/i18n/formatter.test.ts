@@ -25,3 +25,15 @@ test('amounts in India are grouped in lakhs and crores', () => {
 test('dates follow the locale', () => {
   expect(german.formatDate('2024-03-01', 'dayMonthYear')).toBe('1. März 2024');
 });
+
+test.each([
+  ['en-SG', '1–31 Jan 2024'],
+  ['en-US', 'Jan 1–31, 2024'],
+  ['de-DE', '1.–31. Jan. 2024'],
+  ['ja-JP', '2024年1月1–31日'],
+])('a range within one month names the month once in %s', (locale, expected) => {
+  const formatter = createFormatter(locale, { decimalSeparator: '.', groupingSeparator: ',' });
+  const range = { startDate: '2024-01-01', endDate: '2024-01-31' };
+
+  expect(formatter.formatDateRange(range, 'dayMonthYear')).toBe(expected);
+});

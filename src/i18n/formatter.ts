@@ -28,6 +28,8 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 const MINUS_SIGN = '−';
+/** Includes the period of a German ordinal. */
+const DATE_NUMBER = /\d+\.?/g;
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 const LAKH_BOUNDARY = /\B(?=(\d{2})*\d{3}$)/g;
 
@@ -59,11 +61,26 @@ export function createFormatter(locale: string, separators: NumberSeparators) {
     return formatInstant(toLocalMidnight(date), style);
   }
 
+  /** Names the month once when both dates share it; Hermes has no `formatRange`. */
+  function formatDateRange({ startDate, endDate }: DateRange, style: DateStyle = 'dayMonth') {
+    const startText = formatDate(startDate, style);
+    const endText = formatDate(endDate, style);
+    if (startDate.slice(0, 7) !== endDate.slice(0, 7)) {
+      return `${startText} – ${endText}`;
+    }
+    const endNumbers: string[] = endText.match(DATE_NUMBER) ?? [];
+    return startText.replace(DATE_NUMBER, startNumber => {
+      const endNumber = endNumbers.shift();
+      return startNumber === endNumber ? startNumber : `${startNumber}–${endNumber}`;
+    });
+  }
+
   return {
     locale,
     decimalSeparator,
     formatAmount,
     formatDate,
+    formatDateRange,
     formatInstant,
     formatMoney: (amount: string, currency: string, options?: AmountOptions) =>
       `${currency}\u00a0${formatAmount(amount, options)}`,
@@ -73,7 +90,5 @@ export function createFormatter(locale: string, separators: NumberSeparators) {
       `${formatAmount(new Decimal(percentage).toFixed(decimalCount), options)}%`,
     /** Returns a stored decimal string as the user would type it. */
     formatForInput: (value: string) => value.replace('.', decimalSeparator),
-    formatDateRange: ({ startDate, endDate }: DateRange, style: DateStyle = 'dayMonth') =>
-      `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`,
   };
 }
