@@ -37,6 +37,18 @@ export function useErrorToast(): (error: unknown) => void {
   return useCallback(error => showToast({ message: getErrorMessage(t, error) }), [showToast, t]);
 }
 
+/** Returns a function that shows `message` with an Undo action, and the cause if `undo` rejects. */
+export function useUndoToast(): (message: string, undo: () => Promise<unknown>) => void {
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const { t } = useTranslation();
+  return (message, undo) =>
+    showToast({
+      message,
+      action: { label: t('common.undo'), onPress: () => undo().catch(showError) },
+    });
+}
+
 export function ToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

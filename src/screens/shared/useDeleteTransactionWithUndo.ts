@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorToast, useToast } from '../../components/ToastProvider';
+import { useErrorToast, useUndoToast } from '../../components/ToastProvider';
 import { useDeleteTransaction, useRestoreTransaction } from '../../hooks/transactions';
 
 /** Returns a function that resolves to whether the transaction was deleted. */
 export function useDeleteTransactionWithUndo(): (id: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const offerUndo = useUndoToast();
   const showError = useErrorToast();
   const { mutateAsync: deleteTransaction } = useDeleteTransaction();
   const { mutateAsync: restoreTransaction } = useRestoreTransaction();
@@ -17,10 +17,7 @@ export function useDeleteTransactionWithUndo(): (id: string) => Promise<boolean>
       showError(error);
       return false;
     }
-    showToast({
-      message: t('transactions.deleted'),
-      action: { label: t('common.undo'), onPress: () => restoreTransaction(id).catch(showError) },
-    });
+    offerUndo(t('transactions.deleted'), () => restoreTransaction(id));
     return true;
   };
 }

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorNotice, Notice } from '../../../components/Notice';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useUndoToast } from '../../../components/ToastProvider';
 import { applyBalanceSign, createAdjustmentFormSchema } from '../../../domain/accountForm';
 import type { AccountValue } from '../../../domain/netWorth';
 import { useAdjustBalance } from '../../../hooks/accounts';
@@ -18,8 +18,7 @@ interface AdjustBalanceSheetProps {
 function AdjustmentForm({ value, onDismiss }: AdjustBalanceSheetProps) {
   const { account, balance, holdings } = value;
   const { t, formatter } = useTranslator();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const offerUndo = useUndoToast();
   const adjustment = useAdjustBalance();
   const form = useForm({
     resolver: zodResolver(createAdjustmentFormSchema(account, formatter.decimalSeparator)),
@@ -29,13 +28,10 @@ function AdjustmentForm({ value, onDismiss }: AdjustBalanceSheetProps) {
   });
 
   function finishAdjustment(): void {
-    const undoAdjustment = () =>
-      adjustment.mutateAsync({ accountId: account.id, balance: balance.amount }).catch(showError);
     onDismiss();
-    showToast({
-      message: t('accounts.adjustment.done'),
-      action: { label: t('common.undo'), onPress: undoAdjustment },
-    });
+    offerUndo(t('accounts.adjustment.done'), () =>
+      adjustment.mutateAsync({ accountId: account.id, balance: balance.amount }),
+    );
   }
 
   return (

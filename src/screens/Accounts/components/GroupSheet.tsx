@@ -5,7 +5,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/Notice';
 import { FormTextField } from '../../../components/TextField';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useUndoToast } from '../../../components/ToastProvider';
 import { groupFormSchema } from '../../../domain/accountForm';
 import type { AccountGroup } from '../../../domain/records/account';
 import {
@@ -23,8 +23,7 @@ interface GroupSheetProps {
 
 function GroupForm({ group, onSaved, onDismiss }: GroupSheetProps) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const offerUndo = useUndoToast();
   const saving = useSaveAccountGroup();
   const deletion = useDeleteAccountGroup();
   const restoration = useRestoreAccountGroup();
@@ -49,13 +48,7 @@ function GroupForm({ group, onSaved, onDismiss }: GroupSheetProps) {
     deletion.mutate(id, {
       onSuccess() {
         onDismiss();
-        showToast({
-          message: t('accounts.groups.deleted', { name }),
-          action: {
-            label: t('common.undo'),
-            onPress: () => restoration.mutateAsync(id).catch(showError),
-          },
-        });
+        offerUndo(t('accounts.groups.deleted', { name }), () => restoration.mutateAsync(id));
       },
     });
   }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm } from '../../../components/ConfirmProvider';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useToast, useUndoToast } from '../../../components/ToastProvider';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { createAccountFormSchema } from '../../../domain/accountForm';
 import type { Account } from '../../../domain/records/account';
@@ -23,7 +23,7 @@ export function useAccountEditorViewModel(account: Account | undefined) {
   const { baseCurrency } = useProfile();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const offerUndo = useUndoToast();
   const saving = useSaveAccount();
   const archival = useSetAccountArchived();
   const deletion = useDeleteAccountIfUnused();
@@ -48,10 +48,7 @@ export function useAccountEditorViewModel(account: Account | undefined) {
       screen: 'AccountsTab',
       params: { screen: 'Accounts', pop: true },
     });
-    showToast({
-      message,
-      action: { label: t('common.undo'), onPress: () => undo().catch(showError) },
-    });
+    offerUndo(message, undo);
   }
 
   function archiveAccount({ id: accountId, name }: Account): void {

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useErrorToast, useUndoToast } from '../../../components/ToastProvider';
 import type { DueBill, Occurrence } from '../../../domain/billSchedule';
 import { useApp } from '../../../hooks/appContext';
 import { useBillMutations } from '../../../hooks/bills';
@@ -18,17 +18,10 @@ export type BillActions = ReturnType<typeof useBillActions>;
 export function useBillActions() {
   const { t, formatter } = useTranslator();
   const { clock } = useApp().platform;
-  const showToast = useToast();
+  const offerUndo = useUndoToast();
   const showError = useErrorToast();
   const mutations = useBillMutations();
   const lastTapMs = useRef(-Infinity);
-
-  function offerUndo(message: string, undo: () => Promise<void>): void {
-    showToast({
-      message,
-      action: { label: t('common.undo'), onPress: () => undo().catch(showError) },
-    });
-  }
 
   function runOncePerTap(action: () => Promise<void>): void {
     const nowMs = clock.getTime();

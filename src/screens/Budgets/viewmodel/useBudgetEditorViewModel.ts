@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useUndoToast } from '../../../components/ToastProvider';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { createBudgetFormSchema } from '../../../domain/budgetForm';
 import { type BudgetProgress, computeAverageSpending } from '../../../domain/budgetProgress';
@@ -19,8 +19,7 @@ export function useBudgetEditorViewModel(initialBudget: BudgetProgress) {
   const { month, plan, usage } = initialBudget;
   const { t, formatter } = useTranslator();
   const { baseCurrency } = useProfile();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const offerUndo = useUndoToast();
   const save = useSaveBudget();
   const { mutateAsync: undoChange } = useUndoBudgetChange();
   const { mutate: requestPermission } = useRequestNotificationPermission();
@@ -84,13 +83,7 @@ export function useBudgetEditorViewModel(initialBudget: BudgetProgress) {
         },
         {
           onSuccess(change) {
-            showToast({
-              message: t('budgets.editor.removed'),
-              action: {
-                label: t('common.undo'),
-                onPress: () => undoChange(change).catch(showError),
-              },
-            });
+            offerUndo(t('budgets.editor.removed'), () => undoChange(change));
             leaveScreen();
           },
         },

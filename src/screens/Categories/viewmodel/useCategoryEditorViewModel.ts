@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useUndoToast } from '../../../components/ToastProvider';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { type CategoryFormValues, createCategoryFormSchema } from '../../../domain/categoryForm';
 import { buildCategoryTree } from '../../../domain/categoryTree';
@@ -30,8 +30,7 @@ function getInitialValues(input: CategoryEditorInput): CategoryFormValues {
 export function useCategoryEditorViewModel(input: CategoryEditorInput) {
   const { categories, categoryId } = input;
   const { t } = useTranslation();
-  const showToast = useToast();
-  const showError = useErrorToast();
+  const offerUndo = useUndoToast();
   const saving = useSaveCategory();
   const archival = useSetCategoryArchived();
   const form = useForm({
@@ -49,17 +48,13 @@ export function useCategoryEditorViewModel(input: CategoryEditorInput) {
   }
 
   function archiveCategory({ id, name }: Category): void {
-    const undoArchival = () =>
-      archival.mutateAsync({ categoryId: id, archived: false }).catch(showError);
+    const undoArchival = () => archival.mutateAsync({ categoryId: id, archived: false });
     archival.mutate(
       { categoryId: id, archived: true },
       {
         onSuccess() {
           leaveScreen();
-          showToast({
-            message: t('categories.archived', { name }),
-            action: { label: t('common.undo'), onPress: undoArchival },
-          });
+          offerUndo(t('categories.archived', { name }), undoArchival);
         },
       },
     );

@@ -1,18 +1,23 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useErrorToast } from '../../../components/ToastProvider';
+import { useErrorToast, useUndoToast } from '../../../components/ToastProvider';
 import type { Position } from '../../../domain/portfolio';
 import type { Trade } from '../../../domain/trades';
-import { useDeleteHolding, usePosition, useQuotePolling } from '../../../hooks/portfolio';
-import { useHoldingUndo } from './useHoldingUndo';
+import {
+  useDeleteHolding,
+  usePosition,
+  useQuotePolling,
+  useRestoreHolding,
+} from '../../../hooks/portfolio';
 
 export function useHoldingDetailViewModel(holdingId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const position = usePosition(holdingId);
   const deletion = useDeleteHolding();
-  const offerUndo = useHoldingUndo();
+  const restoration = useRestoreHolding();
+  const offerUndo = useUndoToast();
   const showError = useErrorToast();
   useQuotePolling();
 
@@ -37,7 +42,10 @@ export function useHoldingDetailViewModel(holdingId: string) {
       deletion
         .mutateAsync(holding.id)
         .then(
-          () => offerUndo(t('invest.detail.deleted', { symbol: holding.symbol }), holding),
+          () =>
+            offerUndo(t('invest.detail.deleted', { symbol: holding.symbol }), () =>
+              restoration.mutateAsync(holding),
+            ),
           showError,
         ),
   };

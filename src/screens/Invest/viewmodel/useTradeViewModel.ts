@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
+import { useUndoToast } from '../../../components/ToastProvider';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { createTradeFormSchema } from '../../../domain/holdingForm';
 import { applyTrade } from '../../../domain/trades';
-import { useRecordTrade } from '../../../hooks/portfolio';
+import { useRecordTrade, useRestoreHolding } from '../../../hooks/portfolio';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { ModalRoutes } from '../../../navigation/routes';
-import { useHoldingUndo } from './useHoldingUndo';
 
 export function useTradeViewModel({ kind, holding, marketPrice }: ModalRoutes['HoldingTrade']) {
   const { t, formatter } = useTranslator();
   const recording = useRecordTrade();
-  const offerUndo = useHoldingUndo();
+  const restoration = useRestoreHolding();
+  const offerUndo = useUndoToast();
   const schema = createTradeFormSchema(kind, holding, formatter.decimalSeparator);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -40,7 +41,9 @@ export function useTradeViewModel({ kind, holding, marketPrice }: ModalRoutes['H
         { holdingId: holding.id, trade },
         {
           onSuccess(previousHolding) {
-            offerUndo(t(`invest.trade.recorded.${kind}`), previousHolding);
+            offerUndo(t(`invest.trade.recorded.${kind}`), () =>
+              restoration.mutateAsync(previousHolding),
+            );
             leaveScreen();
           },
         },

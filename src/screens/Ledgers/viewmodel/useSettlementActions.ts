@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useErrorToast, useUndoToast } from '../../../components/ToastProvider';
 import type { Ledger } from '../../../domain/ledgers/ledger';
 import type { SettlementFields } from '../../../domain/records/ledgerEntry';
 import {
@@ -11,7 +11,7 @@ import type { SettlementInput } from '../../../services/settlements';
 
 export function useSettlementActions(ledger: Ledger) {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const offerUndo = useUndoToast();
   const showError = useErrorToast();
   const recording = useRecordSettlement();
   const undoing = useUndoSettlement();
@@ -36,10 +36,7 @@ export function useSettlementActions(ledger: Ledger) {
         {
           onSuccess(settlement) {
             onRecorded();
-            showToast({
-              message: t('ledgers.settle.recordedToast'),
-              action: { label: t('common.undo'), onPress: () => undoPayment(settlement) },
-            });
+            offerUndo(t('ledgers.settle.recordedToast'), () => undoing.mutateAsync(settlement));
           },
         },
       );

@@ -1,4 +1,4 @@
-import { useErrorToast, useToast } from '../../../components/ToastProvider';
+import { useToast, useUndoToast } from '../../../components/ToastProvider';
 import type { RecordContent } from '../../../domain/records/conflict';
 import { useAccountsAndGroups } from '../../../hooks/accounts';
 import { useCategories } from '../../../hooks/categories';
@@ -21,28 +21,25 @@ function useNameById(): Map<string, string> {
 export function useConflictViewModel(conflictId: string, onRestored: () => void) {
   const translator = useTranslator();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const offerUndo = useUndoToast();
   const query = useConflictDetail(conflictId);
   const restoration = useRestoreContent();
   const nameById = useNameById();
 
   function restoreVersion({ entity, recordId }: RecordReference, content: RecordContent): void {
-    function createUndoAction(previousContent: RecordContent) {
-      return {
-        label: translator.t('common.undo'),
-        onPress: () =>
-          restoration.mutateAsync({ entity, recordId, content: previousContent }).catch(showError),
-      };
-    }
+    const message = translator.t('sync.conflict.restored');
     restoration.mutate(
       { entity, recordId, content },
       {
         onSuccess(previousContent) {
           onRestored();
-          showToast({
-            message: translator.t('sync.conflict.restored'),
-            action: previousContent ? createUndoAction(previousContent) : undefined,
-          });
+          if (previousContent) {
+            offerUndo(message, () =>
+              restoration.mutateAsync({ entity, recordId, content: previousContent }),
+            );
+          } else {
+            showToast({ message });
+          }
         },
       },
     );
