@@ -192,8 +192,27 @@ test('a confirmed deletion can be undone', async () => {
   expect(await screen.findByRole('button', { name: /^Noodle bar/ })).toBeOnTheScreen();
 });
 
+/** Makes reads of the accounts finish after the editor's other queries, as they can on a phone. */
+function delayAccountReads({ databaseFiles }) {
+  const openDatabase = databaseFiles.open;
+  jest.spyOn(databaseFiles, 'open').mockImplementation(async fileName => {
+    const database = await openDatabase(fileName);
+    return {
+      ...database,
+      async execute(sql, parameters) {
+        if (sql.includes('FROM accounts')) {
+          await new Promise(resolve => setTimeout(resolve, 100));
+        }
+        return database.execute(sql, parameters);
+      },
+    };
+  });
+}
+
 test('the first entry after onboarding preselects the Cash account', async () => {
-  await renderApp(await createTestSession({ baseCurrency: null }));
+  const session = await createTestSession({ baseCurrency: null });
+  delayAccountReads(session.platform);
+  await renderApp(session);
   await pressButton('Continue without waiting');
   // The currency picker caches the account list while it is still empty.
   await pressButton(/^Base currency/);
