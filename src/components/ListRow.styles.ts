@@ -11,7 +11,16 @@ export const useStyles = createStyles(({ sizes, spacing }) => ({
     gap: spacing.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-  values: { maxWidth: '58%' },
+  // A value that would leave the texts less than their basis moves below them.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  values: { maxWidth: '100%' },
   trailing: { paddingRight: spacing.md },
 }));

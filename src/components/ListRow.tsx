@@ -42,32 +42,34 @@ function RowContent(props: ListRowProps) {
     <>
       <View style={styles.line}>
         {props.leading ?? (appearance && <IconBadge {...appearance} />)}
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color={props.titleColor} numberOfLines={lineCount}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text
-              variant="caption"
-              color={props.subtitleColor ?? 'muted'}
-              numberOfLines={lineCount}
-            >
-              {subtitle}
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" color={props.titleColor} numberOfLines={lineCount}>
+              {title}
             </Text>
-          ) : null}
-        </View>
-        {value !== undefined && (
-          <View style={styles.values}>
-            <Text variant="bodyStrong" color={props.valueColor} align="right">
-              {value}
-            </Text>
-            {valueDetail ? (
-              <Text variant="caption" color={props.valueDetailColor ?? 'muted'} align="right">
-                {valueDetail}
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color={props.subtitleColor ?? 'muted'}
+                numberOfLines={lineCount}
+              >
+                {subtitle}
               </Text>
             ) : null}
           </View>
-        )}
+          {value !== undefined && (
+            <View style={styles.values}>
+              <Text variant="bodyStrong" color={props.valueColor} align="right">
+                {value}
+              </Text>
+              {valueDetail ? (
+                <Text variant="caption" color={props.valueDetailColor ?? 'muted'} align="right">
+                  {valueDetail}
+                </Text>
+              ) : null}
+            </View>
+          )}
+        </View>
         {props.isSelected && <Icon name="check" color="primary" />}
         {props.hasChevron && <Icon name="chevron-right" />}
       </View>

@@ -11,5 +11,17 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   },
   clearOfAction: { paddingBottom: sizes.fab + spacing.xxl },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.sm },
+  footerPanel: {
+    backgroundColor: colors.surface,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  belowFooterPanel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.surface,
+  },
   floatingAction: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
 }));

@@ -11,6 +11,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   refreshControl?: ScrollViewProps['refreshControl'];
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Sets the footer apart on a surface, as a keyboard is. */
+  hasFooterPanel?: boolean;
   /** Floats at the bottom right; the content scrolls clear of it. */
   floatingAction?: ReactNode;
 }
@@ -29,6 +31,9 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   };
   return (
     <View style={[styles.screen, safeAreaPadding]}>
+      {props.hasFooterPanel && (
+        <View style={[styles.belowFooterPanel, { height: safeAreaPadding.paddingBottom }]} />
+      )}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
           <ScreenHeader
@@ -52,7 +57,9 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, props.hasFooterPanel && styles.footerPanel]}>{footer}</View>
+        ) : null}
         {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
       </KeyboardAvoidingView>
     </View>

@@ -57,6 +57,7 @@ function TransactionEditor({ input }: { input: EditorInput }) {
           <View style={styles.actionSpace} />
         )
       }
+      hasFooterPanel
       footer={
         <>
           <ErrorNotice error={viewModel.saveError} />

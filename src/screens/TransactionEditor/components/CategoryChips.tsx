@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { getCategoryAppearance } from '../../../components/appearance';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipRow } from '../../../components/Chip';
 import { listSelectableCategories } from '../../../domain/categoryTree';
 import { moveToFront } from '../../../domain/collections';
 import type { CategoryKind } from '../../../domain/records/category';
 import { useCategories } from '../../../hooks/categories';
 import { useRecentChoices } from '../../../hooks/recentChoices';
 import { CategoryPickerSheet } from '../../shared/CategoryPicker';
-import { useStyles } from './CategoryChips.styles';
 
 interface CategoryChipsProps {
   kind: CategoryKind;
@@ -22,7 +20,6 @@ const MAX_CHIP_COUNT = 12;
 
 /** Recent categories first. A category that was not chosen by its chip moves to the front. */
 export function CategoryChips({ kind, categoryId, isAiFilled, onSelect }: CategoryChipsProps) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { data: categories = [] } = useCategories();
   const { recentChoices } = useRecentChoices('category');
@@ -42,13 +39,14 @@ export function CategoryChips({ kind, categoryId, isAiFilled, onSelect }: Catego
   }
 
   return (
-    <View style={styles.line}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+    <>
+      <ChipRow>
+        <Chip
+          label={t('common.all')}
+          accessibilityLabel={t('editor.allCategories')}
+          hasMenu
+          onPress={() => setIsPickerOpen(true)}
+        />
         {[...frontCategories, ...otherCategories].slice(0, MAX_CHIP_COUNT).map(category => (
           <Chip
             key={category.id}
@@ -60,12 +58,7 @@ export function CategoryChips({ kind, categoryId, isAiFilled, onSelect }: Catego
             onPress={() => pressChip(category.id)}
           />
         ))}
-      </ScrollView>
-      <Chip
-        label={t('common.all')}
-        accessibilityLabel={t('editor.allCategories')}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      </ChipRow>
       {isPickerOpen && (
         <CategoryPickerSheet
           kind={kind}
@@ -74,6 +67,6 @@ export function CategoryChips({ kind, categoryId, isAiFilled, onSelect }: Catego
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
