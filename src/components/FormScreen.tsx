@@ -1,20 +1,30 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { FieldError } from './FieldFrame';
 import { ErrorNotice } from './Notice';
 import { Screen } from './Screen';
 
 interface FormScreenProps {
   title: string;
+  kind?: 'modal' | 'detail';
   error: unknown;
+  /** Points to field errors that can be out of view. */
+  validationMessage?: string;
+  saveLabel?: string;
+  isSaveDisabled?: boolean;
   isSaving: boolean;
   onSave(): void;
 }
 
-/** A modal editor with a Save button, and the cause of a failed save, above the keyboard. */
+/** An editor with a Save button, and the cause of a failed save, above the keyboard. */
 export function FormScreen({
   title,
+  kind = 'modal',
   error,
+  validationMessage,
+  saveLabel,
+  isSaveDisabled,
   isSaving,
   onSave,
   children,
@@ -23,11 +33,17 @@ export function FormScreen({
   return (
     <Screen
       title={title}
-      kind="modal"
+      kind={kind}
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label={t('common.save')} isLoading={isSaving} onPress={onSave} />
+          <FieldError align="center" message={validationMessage} />
+          <Button
+            label={saveLabel ?? t('common.save')}
+            isDisabled={isSaveDisabled}
+            isLoading={isSaving}
+            onPress={onSave}
+          />
         </>
       }
     >

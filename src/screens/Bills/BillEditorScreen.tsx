@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { FieldError } from '../../components/FieldFrame';
-import { ErrorNotice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { EditorGate } from '../../components/EditorGate';
+import { FormScreen } from '../../components/FormScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FormTextField } from '../../components/TextField';
 import { CATEGORY_KINDS } from '../../domain/records/category';
@@ -59,22 +56,12 @@ function BillForm({ title, input }: { title: string; input: BillEditorInput }) {
   const viewModel = useBillEditorViewModel(input);
   const { values, changeValue } = viewModel;
   return (
-    <Screen
-      kind="modal"
+    <FormScreen
       title={title}
-      footer={
-        <>
-          <ErrorNotice error={viewModel.error} />
-          {viewModel.hasFieldErrors && (
-            <FieldError align="center" message={t('bills.editor.hasErrors')} />
-          )}
-          <Button
-            label={t('common.save')}
-            isLoading={viewModel.isSaving}
-            onPress={viewModel.saveBill}
-          />
-        </>
-      }
+      error={viewModel.error}
+      validationMessage={viewModel.hasFieldErrors ? t('bills.editor.hasErrors') : undefined}
+      isSaving={viewModel.isSaving}
+      onSave={viewModel.submitForm}
     >
       <SegmentedControl
         label={t('bills.editor.type')}
@@ -102,7 +89,7 @@ function BillForm({ title, input }: { title: string; input: BillEditorInput }) {
         />
       )}
       <ScheduleFields viewModel={viewModel} />
-    </Screen>
+    </FormScreen>
   );
 }
 
@@ -111,11 +98,9 @@ export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>) {
   const billId = route.params?.billId;
   const query = useEditedBill(billId);
   const title = billId === undefined ? t('bills.editor.newTitle') : t('bills.edit');
-  return query.data ? (
-    <BillForm title={title} input={query.data} />
-  ) : (
-    <Screen kind="modal" title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  return (
+    <EditorGate title={title} query={query}>
+      {input => <BillForm title={title} input={input} />}
+    </EditorGate>
   );
 }

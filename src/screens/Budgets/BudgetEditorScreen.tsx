@@ -1,10 +1,9 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { EditorGate } from '../../components/EditorGate';
+import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
 import { FormTextField } from '../../components/TextField';
@@ -25,19 +24,11 @@ function BudgetForm({ budget }: { budget: BudgetProgress }) {
   const { categoryField, rolloverField, currentLimit, suggestions } = viewModel;
   const { title: budgetName, appearance } = describeBudget(translator, budget);
   return (
-    <Screen
-      kind="modal"
+    <FormScreen
       title={budget.plan ? t('budgets.edit') : t('budgets.editor.newTitle')}
-      footer={
-        <>
-          <ErrorNotice error={viewModel.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={viewModel.isSaving}
-            onPress={viewModel.saveBudget}
-          />
-        </>
-      }
+      error={viewModel.error}
+      isSaving={viewModel.isSaving}
+      onSave={viewModel.submitForm}
     >
       {budget.plan ? (
         <Card>
@@ -92,18 +83,16 @@ function BudgetForm({ budget }: { budget: BudgetProgress }) {
           onPress={viewModel.removeBudget}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 
 export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>) {
   const { t } = useTranslator();
   const query = useEditedBudget(route.params);
-  return query.data ? (
-    <BudgetForm budget={query.data} />
-  ) : (
-    <Screen kind="modal" title={t('budgets.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  return (
+    <EditorGate title={t('budgets.title')} query={query}>
+      {budget => <BudgetForm budget={budget} />}
+    </EditorGate>
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { getCategoryAppearance } from '../../components/appearance';
 import { Card } from '../../components/Card';
+import { EditorGate } from '../../components/EditorGate';
 import { FormScreen } from '../../components/FormScreen';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
 import { useCategoriesSnapshot } from '../../hooks/categories';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,11 +67,9 @@ export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation();
   const query = useCategoriesSnapshot();
   const title = route.params.categoryId ? t('categories.editTitle') : t('categories.newTitle');
-  return query.data ? (
-    <CategoryForm title={title} categories={query.data} {...route.params} />
-  ) : (
-    <Screen title={title} kind="modal">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  return (
+    <EditorGate title={title} query={query}>
+      {categories => <CategoryForm title={title} categories={categories} {...route.params} />}
+    </EditorGate>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ACCOUNT_APPEARANCES } from '../../components/appearance';
-import { Button } from '../../components/Button';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { FormScreen } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { FormTextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,20 +22,12 @@ export function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
   const viewModel = useHoldingEditorViewModel(holding);
   const { control, currency, accountId, setField } = viewModel;
   return (
-    <Screen
-      kind="modal"
+    <FormScreen
       title={holding ? t('invest.editor.editTitle') : t('invest.editor.newTitle')}
-      footer={
-        <>
-          <ErrorNotice error={viewModel.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={viewModel.isSaving}
-            isDisabled={viewModel.accounts.data === undefined}
-            onPress={viewModel.saveHolding}
-          />
-        </>
-      }
+      error={viewModel.error}
+      isSaveDisabled={viewModel.accounts.data === undefined}
+      isSaving={viewModel.isSaving}
+      onSave={viewModel.submitForm}
     >
       <SymbolField
         control={control}
@@ -88,6 +79,6 @@ export function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
         prefix={currency}
         inputMode="decimal"
       />
-    </Screen>
+    </FormScreen>
   );
 }

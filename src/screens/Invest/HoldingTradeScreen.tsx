@@ -1,8 +1,7 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
@@ -53,19 +52,12 @@ export function HoldingTradeScreen({ route }: ScreenProps<'HoldingTrade'>) {
   const { tradedHolding = holding } = viewModel;
   const numberField = { control: viewModel.control, inputMode: 'decimal' } as const;
   return (
-    <Screen
-      kind="modal"
+    <FormScreen
       title={t(`invest.trade.titles.${kind}`, { symbol: holding.symbol })}
-      footer={
-        <>
-          <ErrorNotice error={viewModel.error} />
-          <Button
-            label={t(`invest.trade.submit.${kind}`)}
-            isLoading={viewModel.isSaving}
-            onPress={viewModel.recordTrade}
-          />
-        </>
-      }
+      error={viewModel.error}
+      saveLabel={t(`invest.trade.submit.${kind}`)}
+      isSaving={viewModel.isSaving}
+      onSave={viewModel.submitForm}
     >
       {kind === 'buy' && (
         <Columns>
@@ -119,6 +111,6 @@ export function HoldingTradeScreen({ route }: ScreenProps<'HoldingTrade'>) {
         {kind === 'split' ? t('invest.trade.splitHint') : t('invest.trade.cashHint')}
       </Text>
       <TradeResult before={holding} after={tradedHolding} />
-    </Screen>
+    </FormScreen>
   );
 }

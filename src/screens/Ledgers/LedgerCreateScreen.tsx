@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/TextField';
 import { createFormSchema } from '../../domain/ledgers/forms';
 import { useProfile } from '../../hooks/appContext';
@@ -23,18 +21,13 @@ export function LedgerCreateScreen() {
   useOpenNewLedger(creation.data, form.formState.isDirty);
 
   return (
-    <Screen
+    <FormScreen
+      kind="detail"
       title={t('ledgers.list.create')}
-      footer={
-        <>
-          <ErrorNotice error={creation.error} />
-          <Button
-            label={t('ledgers.form.create')}
-            isLoading={creation.isPending || creation.isSuccess}
-            onPress={form.handleSubmit(values => creation.mutate(values))}
-          />
-        </>
-      }
+      error={creation.error}
+      saveLabel={t('ledgers.form.create')}
+      isSaving={creation.isPending || creation.isSuccess}
+      onSave={form.handleSubmit(values => creation.mutate(values))}
     >
       <FormTextField
         control={form.control}
@@ -48,6 +41,6 @@ export function LedgerCreateScreen() {
         onSelect={currency => form.setValue('baseCurrency', currency, { shouldDirty: true })}
       />
       <DisplayNameField control={form.control} name="displayName" />
-    </Screen>
+    </FormScreen>
   );
 }

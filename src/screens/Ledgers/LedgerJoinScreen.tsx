@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ErrorNotice, Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { FormScreen } from '../../components/FormScreen';
+import { Notice } from '../../components/Notice';
 import { FormTextField } from '../../components/TextField';
 import { joinFormSchema } from '../../domain/ledgers/forms';
 import { useIsOnline, useProfile } from '../../hooks/appContext';
@@ -23,19 +22,14 @@ export function LedgerJoinScreen() {
   useOpenNewLedger(joining.data, form.formState.isDirty);
 
   return (
-    <Screen
+    <FormScreen
+      kind="detail"
       title={t('ledgers.list.join')}
-      footer={
-        <>
-          <ErrorNotice error={joining.error} />
-          <Button
-            label={t('ledgers.form.join')}
-            isDisabled={!isOnline}
-            isLoading={joining.isPending || joining.isSuccess}
-            onPress={form.handleSubmit(values => joining.mutate(values))}
-          />
-        </>
-      }
+      error={joining.error}
+      saveLabel={t('ledgers.form.join')}
+      isSaveDisabled={!isOnline}
+      isSaving={joining.isPending || joining.isSuccess}
+      onSave={form.handleSubmit(values => joining.mutate(values))}
     >
       {!isOnline && <Notice icon="cloud-off-outline" message={t('ledgers.form.joinOffline')} />}
       <FormTextField
@@ -48,6 +42,6 @@ export function LedgerJoinScreen() {
         autoCorrect={false}
       />
       <DisplayNameField control={form.control} name="displayName" />
-    </Screen>
+    </FormScreen>
   );
 }

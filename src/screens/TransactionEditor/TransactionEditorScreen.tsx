@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { EditorGate } from '../../components/EditorGate';
 import { IconButton } from '../../components/IconButton';
 import { ErrorNotice, Notice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
@@ -110,11 +110,9 @@ function TransactionEditor({ input }: { input: EditorInput }) {
 
 export function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>) {
   const query = useEditorInput(route.params?.transactionId, route.params?.draft);
-  return query.data ? (
-    <TransactionEditor input={{ ...query.data, capture: route.params?.capture }} />
-  ) : (
-    <Screen kind="modal" title={null}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  return (
+    <EditorGate title={null} query={query}>
+      {input => <TransactionEditor input={{ ...input, capture: route.params?.capture }} />}
+    </EditorGate>
   );
 }

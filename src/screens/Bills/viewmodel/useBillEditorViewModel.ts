@@ -73,7 +73,7 @@ export function useBillEditorViewModel({ previous, accounts }: BillEditorInput) 
   const { t, formatter } = useTranslator();
   const { baseCurrency } = useProfile();
   const today = useToday();
-  const save = useSaveBill();
+  const saving = useSaveBill();
   const { mutate: requestPermission } = useRequestNotificationPermission();
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(createBillFormSchema(useAmountContext(), previous?.bill.endDate ?? null)),
@@ -99,8 +99,8 @@ export function useBillEditorViewModel({ previous, accounts }: BillEditorInput) 
     accountError: getFieldErrorMessage(t, errors.accountId?.message),
     endDateError: getFieldErrorMessage(t, errors.endDate?.message),
     hasFieldErrors: Object.keys(errors).length > 0,
-    error: save.error,
-    isSaving: save.isPending || save.isSuccess,
+    error: saving.error,
+    isSaving: saving.isPending || saving.isSuccess,
     changeValue,
     selectType(type: BillFormValues['type']) {
       if (type !== values.type) {
@@ -115,8 +115,8 @@ export function useBillEditorViewModel({ previous, accounts }: BillEditorInput) 
         setValue('currency', account.currency);
       }
     },
-    saveBill: handleSubmit(output =>
-      save.mutate(
+    submitForm: handleSubmit(output =>
+      saving.mutate(
         { ...output, billId: previous?.bill.id },
         {
           onSuccess() {

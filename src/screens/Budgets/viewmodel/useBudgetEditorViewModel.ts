@@ -20,7 +20,7 @@ export function useBudgetEditorViewModel(initialBudget: BudgetProgress) {
   const { t, formatter } = useTranslator();
   const { baseCurrency } = useProfile();
   const offerUndo = useUndoToast();
-  const save = useSaveBudget();
+  const saving = useSaveBudget();
   const { mutateAsync: undoChange } = useUndoBudgetChange();
   const { mutate: requestPermission } = useRequestNotificationPermission();
   const { control, formState, handleSubmit, setValue } = useForm({
@@ -59,10 +59,10 @@ export function useBudgetEditorViewModel(initialBudget: BudgetProgress) {
     suggestions,
     /** The limit that a save replaces. */
     currentLimit: history?.current.plan?.limit,
-    error: save.error,
-    isSaving: save.isPending || save.isSuccess,
-    saveBudget: handleSubmit(fields =>
-      save.mutate(
+    error: saving.error,
+    isSaving: saving.isPending || saving.isSuccess,
+    submitForm: handleSubmit(fields =>
+      saving.mutate(
         { ...fields, month },
         {
           onSuccess() {
@@ -73,7 +73,7 @@ export function useBudgetEditorViewModel(initialBudget: BudgetProgress) {
       ),
     ),
     removeBudget: () =>
-      save.mutate(
+      saving.mutate(
         {
           categoryId: categoryField.value,
           month,

@@ -91,7 +91,7 @@ export function useHoldingEditorViewModel(holding: WithId<HoldingFields> | undef
         setField('currency', EXCHANGE_CURRENCIES[exchangeId]);
       }
     },
-    saveHolding: form.handleSubmit(fields =>
+    submitForm: form.handleSubmit(fields =>
       saving.mutate(
         { id, fields: { ...fields, accountId }, newAccountName: t('invest.editor.newAccountName') },
         { onSuccess: leaveScreen },

@@ -36,7 +36,7 @@ export function useTradeViewModel({ kind, holding, marketPrice }: ModalRoutes['H
         shouldDirty: true,
         shouldValidate: true,
       }),
-    recordTrade: form.handleSubmit(trade =>
+    submitForm: form.handleSubmit(trade =>
       recording.mutate(
         { holdingId: holding.id, trade },
         {

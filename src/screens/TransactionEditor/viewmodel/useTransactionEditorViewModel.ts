@@ -17,7 +17,7 @@ export function useTransactionEditorViewModel(input: EditorInput) {
   const { clock } = useApp().platform;
   const transactionForm = useTransactionForm(input);
   const { form } = transactionForm;
-  const leaveEditor = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const requestConfirmation = useConfirm();
   const deleteTransaction = useDeleteTransactionWithUndo();
   const saving = useSaveTransaction();
@@ -40,7 +40,7 @@ export function useTransactionEditorViewModel(input: EditorInput) {
       { ...fixedFields, ...fields },
       {
         onSuccess() {
-          leaveEditor();
+          leaveScreen();
           recentAccounts.recordChoice(fields.accountId);
           if (fields.categoryId !== null) {
             recentCategories.recordChoice(fields.categoryId);
@@ -58,7 +58,7 @@ export function useTransactionEditorViewModel(input: EditorInput) {
       isDestructive: true,
     });
     if (isConfirmed && (await deleteTransaction(fixedFields.id))) {
-      leaveEditor();
+      leaveScreen();
     }
   }
 
