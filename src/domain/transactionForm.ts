@@ -54,6 +54,26 @@ export interface AmountPreview {
   received: Conversion | null;
 }
 
+/**
+ * A transfer is in its source account's currency, without a typed rate or a charged amount. The
+ * form keeps those values, so selecting another type again restores them.
+ */
+export function applyTransferCurrency<Values extends AmountValues>(
+  values: Values,
+  accountCurrency: string | null,
+): Values {
+  if (values.type !== 'transfer') {
+    return values;
+  }
+  return {
+    ...values,
+    currency: accountCurrency ?? values.currency,
+    chargedAmount: null,
+    manualRate: null,
+    manualRateCurrency: null,
+  };
+}
+
 function getReceivedAmount(
   values: AmountValues,
   amount: string,
@@ -112,12 +132,13 @@ function findError(values: AmountValues, preview: AmountPreview): FieldError | n
 }
 
 export function createTransactionFormSchema(context: TransactionFormContext) {
-  return valuesSchema.transform((values, refinement): TransactionFormOutput => {
+  return valuesSchema.transform((input, refinement): TransactionFormOutput => {
     function reportError([field, code]: FieldError): never {
       refinement.addIssue({ code: 'custom', message: code, path: [field] });
       return z.NEVER;
     }
 
+    const values = applyTransferCurrency(input, context.getAccountCurrency(input.accountId));
     const { expression, accountId, ...fields } = values;
     const preview = computeAmountPreview(values, context);
     if (!preview) {

@@ -140,6 +140,76 @@ test('a known merchant fills in its last category and account', async () => {
   expect(await saveAndRead(session)).toMatchObject({ amount: '2.00', accountId, categoryId });
 });
 
+test('selecting Transfer and then Expense again leaves a foreign expense unchanged', async () => {
+  const session = await createSessionWithRates();
+  const fields = { amount: '10000', currency: 'JPY', categoryId: getDefaultCategoryId('food') };
+  await addTransaction(session, { ...fields, merchant: 'Sushi bar', chargedAmount: '86.28' });
+  await renderApp(session);
+  await openTab('Transactions');
+  await pressButton(/^Sushi bar/);
+
+  await selectOption('Transfer');
+  await selectOption('Expense');
+
+  expect(await saveAndRead(session)).toMatchObject({ ...fields, baseAmount: '86.28' });
+});
+
+describe('a known merchant whose last account has another currency', () => {
+  async function openEditorWithYenMerchant() {
+    const session = await createSessionWithRates();
+    const { id: accountId } = await addAccount(session, { name: 'Yen wallet', currency: 'JPY' });
+    const categoryId = getDefaultCategoryId('transport');
+    const fields = { merchant: 'Metro', currency: 'JPY', date: '2024-01-01' };
+    await addTransaction(session, { ...fields, accountId, categoryId });
+    await openEditor(session);
+    return session;
+  }
+
+  async function enterMerchant() {
+    await fillField('Merchant', 'Metro');
+    await screen.findByRole('radio', { name: 'Transport', checked: true });
+  }
+
+  test('sets the currency while no amount is entered', async () => {
+    await openEditorWithYenMerchant();
+
+    await enterMerchant();
+
+    expect(screen.getByRole('button', { name: /^Currency,/ })).toHaveAccessibleName(
+      'Currency, JPY',
+    );
+  });
+
+  test('keeps the account of a charged amount', async () => {
+    const session = await openEditorWithYenMerchant();
+    await enterAmount('10000', 'JPY');
+    await pressButton(/Edit conversion/);
+    await fillField('Amount charged', '86.28');
+    await pressButton('Done');
+    await screen.findByText(/86\.28 charged/);
+
+    await enterMerchant();
+
+    expect(await saveAndRead(session)).toMatchObject({ baseAmount: '86.28' });
+  });
+});
+
+test('a rate typed for one account is not applied to an account in another currency', async () => {
+  const session = await createSessionWithRates();
+  const { id: accountId } = await addAccount(session, { name: 'US card', currency: 'USD' });
+  await addAccount(session, { name: 'Yen wallet', currency: 'JPY' });
+  const typedRate = { manualRate: '0.5', manualRateCurrency: 'USD' };
+  await addTransaction(session, { ...typedRate, merchant: 'Hotel', amount: '1000.00', accountId });
+  await renderApp(session);
+  await openTab('Transactions');
+  await pressButton(/^Hotel/);
+
+  await pressButton(/^Account, US card/);
+  await selectOption(/^Yen wallet/);
+
+  expect(await screen.findByText(/^JPY\s.* rate of/)).toHaveTextContent(/JPY\s107,122/);
+});
+
 test('a failed write leaves the editor open with its text and an error', async () => {
   const session = await createTestSession();
   await openEditor(session);

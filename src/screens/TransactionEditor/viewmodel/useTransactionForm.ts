@@ -8,6 +8,7 @@ import { createRateLookup } from '../../../domain/rates';
 import type { Account } from '../../../domain/records/account';
 import type { TransactionType } from '../../../domain/records/transaction';
 import {
+  applyTransferCurrency,
   computeAmountPreview,
   createTransactionFormSchema,
   type TransactionFormContext,
@@ -33,7 +34,7 @@ export function useTransactionForm(input: EditorInput) {
   const resolver: Resolver<TransactionFormValues, unknown, TransactionFormOutput> = (...args) =>
     zodResolver(createTransactionFormSchema(context))(...args);
   const form = useForm({ defaultValues, resolver });
-  const values = form.watch();
+  const formValues = form.watch();
 
   /** A suggestion never replaces what the user or the draft chose. */
   const isChosen = useRef({
@@ -43,8 +44,9 @@ export function useTransactionForm(input: EditorInput) {
   }).current;
 
   const findAccount = (accountId: string | null) => accounts.find(({ id }) => id === accountId);
-  const account = findAccount(values.accountId);
-  const toAccount = findAccount(values.toAccountId);
+  const account = findAccount(formValues.accountId);
+  const toAccount = findAccount(formValues.toAccountId);
+  const values = applyTransferCurrency(formValues, account?.currency ?? null);
   const currencies = [
     baseCurrency,
     values.currency,
@@ -70,13 +72,19 @@ export function useTransactionForm(input: EditorInput) {
   }
 
   function changeCurrency(currency: string): void {
-    if (currency !== values.currency) {
+    if (currency !== formValues.currency) {
       changeValues({ currency, ...NO_TYPED_AMOUNTS, ...NO_TYPED_RATE });
     }
   }
 
   function changeAccount({ id, currency }: Account): void {
-    changeValues({ accountId: id, ...(currency === account?.currency ? {} : NO_TYPED_AMOUNTS) });
+    changeValues({ accountId: id });
+    if (currency !== account?.currency) {
+      const isRateStillUsed = [baseCurrency, currency].some(
+        code => code === formValues.manualRateCurrency,
+      );
+      changeValues({ ...NO_TYPED_AMOUNTS, ...(isRateStillUsed ? {} : NO_TYPED_RATE) });
+    }
   }
 
   return {
@@ -102,12 +110,9 @@ export function useTransactionForm(input: EditorInput) {
       if (type === values.type) {
         return;
       }
-      changeValues({ type, categoryId: null });
-      isChosen.category = false;
-      // A transfer is always in its source account's currency.
-      if (type === 'transfer' && account) {
-        changeCurrency(account.currency);
-      }
+      const categoryId = type === defaultValues.type ? defaultValues.categoryId : null;
+      changeValues({ type, categoryId });
+      isChosen.category = categoryId !== null;
     },
     selectCurrency(currency: string) {
       isChosen.currency = true;
@@ -116,7 +121,7 @@ export function useTransactionForm(input: EditorInput) {
     selectAccount(nextAccount: Account) {
       isChosen.account = true;
       changeAccount(nextAccount);
-      if (!isChosen.currency || values.type === 'transfer') {
+      if (!isChosen.currency) {
         changeCurrency(nextAccount.currency);
       }
     },
@@ -135,8 +140,14 @@ export function useTransactionForm(input: EditorInput) {
       if (!isChosen.category && type === values.type) {
         changeValues({ categoryId });
       }
-      if (!isChosen.account && lastAccount && !lastAccount.archived) {
-        changeAccount(lastAccount);
+      const isAccountFixed = isChosen.account || values.chargedAmount !== null;
+      if (isAccountFixed || !lastAccount || lastAccount.archived) {
+        return;
+      }
+      changeAccount(lastAccount);
+      // An amount that is already entered keeps its currency.
+      if (!isChosen.currency && values.expression === '') {
+        changeCurrency(lastAccount.currency);
       }
     },
   };
