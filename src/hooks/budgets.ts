@@ -7,6 +7,7 @@ import {
   getEditedBudget,
   type RequiredRates,
   saveBudget,
+  setMonthStartDay,
   undoBudgetChange,
 } from '../services/budgets';
 import type { Session } from '../services/session';
@@ -44,6 +45,10 @@ export function useEditedBudget(key: Parameters<typeof getEditedBudget>[1]) {
 
 export function useSaveBudget() {
   return useSessionMutation(saveBudget);
+}
+
+export function useSetMonthStartDay() {
+  return useSessionMutation(setMonthStartDay);
 }
 
 export function useUndoBudgetChange() {

@@ -5,7 +5,13 @@ import { listOverspentBudgets } from '../domain/budgetProgress';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
 import { PROFILE_ID, type ProfileFields } from '../domain/records/profile';
 import { profileTable } from '../repositories/profileRepository';
-import { getBudgetHistory, getBudgetOverview, getEditedBudget, undoBudgetChange } from './budgets';
+import {
+  getBudgetHistory,
+  getBudgetOverview,
+  getEditedBudget,
+  setMonthStartDay,
+  undoBudgetChange,
+} from './budgets';
 import type { Session } from './session';
 
 const FOOD_ID = getDefaultCategoryId('food');
@@ -189,6 +195,40 @@ describe('rollover', () => {
       remaining: '-50.00',
       percentage: 100,
     });
+  });
+});
+
+describe('changing the start day', () => {
+  test('keeps the current limit when the current period gets an earlier month', async () => {
+    const session = await createTestSession({ today: '2025-05-17' });
+    await addBudget(session);
+
+    await setMonthStartDay(session, 25);
+
+    expect(await listAvailableAmounts(session, ['2025-03', '2025-04'])).toEqual([
+      undefined,
+      '100.00',
+    ]);
+  });
+
+  test('does not let the previous limit return in the next period', async () => {
+    const session = await createTestSession({ today: '2025-05-17' });
+    await addBudget(session);
+    await setMonthStartDay(session, 25);
+
+    await addBudget(session, { limitAmount: '250.00' });
+
+    expect(await listAvailableAmounts(session, ['2025-05'])).toEqual(['250.00']);
+  });
+
+  test('adds no period to the rollover when the current period gets a later month', async () => {
+    const session = await createTestSession({ today: '2025-05-17' });
+    await setMonthStartDay(session, 25);
+    await addBudget(session, { hasRollover: true });
+
+    await setMonthStartDay(session, 1);
+
+    expect(await listAvailableAmounts(session, ['2025-05'])).toEqual(['100.00']);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { SqlReader } from '../database/Database';
-import { getPeriodOfMonth } from '../domain/budgetPeriod';
+import { getPeriodMonth, getPeriodOfMonth } from '../domain/budgetPeriod';
 import {
   type BudgetKey,
   type BudgetPlan,
@@ -13,14 +13,15 @@ import { listSelectableCategories } from '../domain/categoryTree';
 import { removeDuplicates } from '../domain/collections';
 import { addMonthsToMonth } from '../domain/dates';
 import type { Budget, BudgetFields } from '../domain/records/budget';
-import type { Profile } from '../domain/records/profile';
+import { type Profile, PROFILE_ID } from '../domain/records/profile';
 import type { CategoryTotal } from '../domain/totals';
 import { budgetTable, listBudgets } from '../repositories/budgetRepository';
 import { listCategories } from '../repositories/categoryRepository';
+import { profileTable } from '../repositories/profileRepository';
 import { loadRateLookup } from '../repositories/rateRepository';
-import { findRecord } from '../repositories/recordTable';
+import { findRecord, getRecord } from '../repositories/recordTable';
 import { getCategoryTotals } from '../repositories/totalsRepository';
-import { getProfile, type Session } from './session';
+import { getProfile, getToday, type Session } from './session';
 
 /** The tables that budget progress is computed from. */
 export const BUDGET_TABLE_NAMES = ['budgets', 'categories', 'fx_rates', 'profiles', 'transactions'];
@@ -160,4 +161,30 @@ export function undoBudgetChange({ records }: Session, change: BudgetChange): Pr
       ? batch.save(budgetTable, [change.previous])
       : batch.remove(budgetTable, [getBudgetId(change)]),
   );
+}
+
+/**
+ * A new start day can give the current period another month. The limits that were set in the
+ * current period then move to that month, so they stay in effect.
+ */
+export function setMonthStartDay(session: Session, monthStartDay: number): Promise<void> {
+  const today = getToday(session);
+  return session.records.write(async batch => {
+    const profile = await getRecord(batch.sql, profileTable, PROFILE_ID);
+    const previousMonth = getPeriodMonth(today, profile.monthStartDay);
+    const month = getPeriodMonth(today, monthStartDay);
+    await batch.update(profileTable, PROFILE_ID, { monthStartDay });
+    if (month === previousMonth) {
+      return;
+    }
+    const budgets = (await listBudgets(batch.sql)).filter(budget => budget.month === previousMonth);
+    await batch.remove(
+      budgetTable,
+      budgets.map(({ id }) => id),
+    );
+    await batch.save(
+      budgetTable,
+      budgets.map(budget => ({ ...budget, month, id: getBudgetId({ ...budget, month }) })),
+    );
+  });
 }

@@ -7,7 +7,7 @@ import { useErrorToast } from '../../../components/ToastProvider';
 import { Touchable } from '../../../components/Touchable';
 import { getBudgetPeriod } from '../../../domain/budgetPeriod';
 import { useProfile } from '../../../hooks/appContext';
-import { useUpdateProfile } from '../../../hooks/profile';
+import { useSetMonthStartDay } from '../../../hooks/budgets';
 import { useToday } from '../../../hooks/useToday';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { useStyles } from './MonthStartRow.styles';
@@ -21,12 +21,12 @@ export function MonthStartRow() {
   const { monthStartDay } = useProfile();
   const today = useToday();
   const showError = useErrorToast();
-  const { mutate: updateProfile } = useUpdateProfile();
+  const { mutate: setMonthStartDay } = useSetMonthStartDay();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectDay(day: number): void {
     setIsOpen(false);
-    updateProfile({ monthStartDay: day }, { onError: showError });
+    setMonthStartDay(day, { onError: showError });
   }
 
   return (
