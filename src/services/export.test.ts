@@ -28,6 +28,7 @@ import { getAccountBalances } from '../repositories/balanceRepository';
 import { listCategories } from '../repositories/categoryRepository';
 import { holdingTable } from '../repositories/holdingRepository';
 import { getCategoryTotals } from '../repositories/totalsRepository';
+import { adjustBalance } from './accounts';
 
 const DATE = '2024-07-10';
 const RATES = { SGD: '1.4605', USD: '1.0825', JPY: '174.79', KWD: '0.3312' };
@@ -176,6 +177,18 @@ describe('importing an export', () => {
     expect(await listCategories(target.database)).toContainEqual(
       expect.objectContaining({ name: 'Coffee', parentId }),
     );
+  });
+
+  test('keeps the opening balance of an account that is named like the default one', async () => {
+    await adjustBalance(session, { accountId: getDefaultAccountId('SGD'), balance: '500.00' });
+    await addTransaction(session);
+
+    const target = await importIntoEmptyProfile(session);
+
+    expect(await getAccountBalances(target.database, DATE)).toMatchObject([
+      { amount: '0.00' },
+      { amount: '490.00' },
+    ]);
   });
 
   test('keeps two accounts with one name apart', async () => {

@@ -1,6 +1,6 @@
 /** Matches the account and category names of a file to records, and drafts the missing ones. */
 import { createDeterministicId } from '../ids';
-import { roundAmount } from '../money';
+import { getAmountSign, roundAmount } from '../money';
 import type { AccountFields } from '../records/account';
 import { ACCENT_COLORS, type CategoryFields, type CategoryKind } from '../records/category';
 import type { WithId } from '../records/fields';
@@ -16,6 +16,11 @@ export function getAccountKey(name: string, currency: string | undefined): strin
 
 function getNextSort(records: readonly { sort: number }[]): number {
   return records.reduce((nextSort, { sort }) => Math.max(nextSort, sort + 1), 0);
+}
+
+/** An empty profile has a Cash account, which must not take rows without their opening balance. */
+function lacksOpeningBalance(account: AccountDraft, { openingBalance = '0' }: AccountReference) {
+  return getAmountSign(account.openingBalance) === 0 && getAmountSign(openingBalance) !== 0;
 }
 
 export function createAccountResolver(existingAccounts: readonly AccountDraft[]) {
@@ -38,7 +43,7 @@ export function createAccountResolver(existingAccounts: readonly AccountDraft[])
   /** A new account without a currency of its own takes `rowCurrency`. */
   function resolveAccount(reference: AccountReference, rowCurrency: string): AccountDraft {
     const namedAccount = findAccount(reference);
-    if (namedAccount) {
+    if (namedAccount && !lacksOpeningBalance(namedAccount, reference)) {
       return namedAccount;
     }
     const { name, currency = rowCurrency, kind = 'bank' } = reference;
