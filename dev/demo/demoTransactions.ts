@@ -100,7 +100,7 @@ function listScheduledEntries(date: string): Entry[] {
         categoryId: category('utilities'),
       },
     ],
-    '15': [createTransfer(card.id, '690.00')],
+    '15': [createTransfer(card.id, '980.00')],
     '20': [
       {
         accountId: euro.id,

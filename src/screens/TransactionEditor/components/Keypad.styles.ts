@@ -11,5 +11,7 @@ export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.fill,
   },
+  compactGap: { gap: spacing.xs },
+  compactKey: { height: sizes.touchTarget },
   operatorKey: { backgroundColor: colors.primaryContainer },
 }));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -9,11 +10,14 @@ import { useFormatter } from '../../../i18n/TranslatorProvider';
 import { useStyles } from './Keypad.styles';
 
 const MAX_KEY_FONT_SCALE = 1.3;
+/** On a shorter screen, smaller keys leave room for the categories. */
+const MIN_REGULAR_SCREEN_HEIGHT = 750;
 
 export function Keypad({ currency, onPress }: { currency: string; onPress(key: KeypadKey): void }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter();
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;
   const rows: KeypadKey[][] = [
     ['1', '2', '3', '÷'],
     ['4', '5', '6', '×'],
@@ -29,14 +33,18 @@ export function Keypad({ currency, onPress }: { currency: string; onPress(key: K
   }
 
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, isCompact && styles.compactGap]}>
       {rows.map((keys, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, isCompact && styles.compactGap]}>
           {keys.map(key => (
             <Touchable
               key={key}
               aria-label={getLabel(key)}
-              style={[styles.key, isOperator(key) && styles.operatorKey]}
+              style={[
+                styles.key,
+                isCompact && styles.compactKey,
+                isOperator(key) && styles.operatorKey,
+              ]}
               onPress={() => onPress(key)}
               onLongPress={key === 'backspace' ? () => onPress('clear') : undefined}
             >
