@@ -3,16 +3,20 @@ import 'intl-pluralrules';
 import { createInstance, type i18n as I18nInstance, type TFunction } from 'i18next';
 import { de } from './de';
 import { en, type Translation } from './en';
+import { es } from './es';
 import { createFormatter, type Formatter, type NumberSeparators } from './formatter';
+import { ja } from './ja';
 import type { Language } from './languages';
+import { addManyForms, type Texts } from './pluralForms';
+import { zh } from './zh';
 
 // Metro inlines each import at its use, so only the called loader's modules are evaluated.
-const TRANSLATION_LOADERS: Record<Language, () => Translation> = {
+const TRANSLATION_LOADERS: Record<Language, () => Texts> = {
   en: () => en,
   de: () => de,
-  es: () => en,
-  ja: () => en,
-  zh: () => en,
+  es: () => addManyForms(es),
+  ja: () => ja,
+  zh: () => zh,
 };
 
 declare module 'i18next' {
@@ -41,6 +45,8 @@ export function createTranslator(
     // Interpolated user text is neither markup nor a nested translation key.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
-  const locale = [language, deviceLocale.region].filter(Boolean).join('-');
+  // Without a script subtag, `Intl` selects Traditional Chinese in the regions HK, MO and TW.
+  const languageTag = language === 'zh' ? 'zh-Hans' : language;
+  const locale = [languageTag, deviceLocale.region].filter(Boolean).join('-');
   return { language, i18n, t: i18n.t, formatter: createFormatter(locale, deviceLocale) };
 }

@@ -1,7 +1,6 @@
 import type { Translation } from '../en';
 
 export const common: Translation['common'] = {
-  appName: 'Crossrate',
   add: 'Hinzufügen',
   all: 'Alle',
   archivedSection: 'Archiviert ({{rowCount}})',

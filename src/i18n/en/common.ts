@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Crossrate',
   add: 'Add',
   all: 'All',
   archivedSection: 'Archived ({{rowCount}})',

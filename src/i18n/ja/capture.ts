@@ -1,0 +1,83 @@
+import type { TranslationWithoutSingular } from '../en';
+
+export const capture: TranslationWithoutSingular['capture'] = {
+  enterManually: '手動で入力',
+  getPlus: 'Plusに登録',
+  willParseOnline: 'オンライン時に読み取ります',
+  kinds: { voice: '録音', receipt: 'レシート' },
+  voice: {
+    title: '音声入力',
+    timeLimit: '/ {{duration}}',
+    example: '例：「ランチに1,000円」',
+    tooShort: '話している間はボタンを押し続けてください。',
+    hold: '長押しで録音',
+    release: '指を離して終了',
+    accessibilityHint: 'ダブルタップで録音を開始し、もう一度ダブルタップで終了します。',
+    offlineMessage: '今すぐ録音できます。録音はこの端末に保存されます。',
+    waitingCount_other: '{{count}}件の録音が待機中です。',
+    deniedTitle: 'マイクへのアクセスがオフです',
+    deniedMessage: '音声で取引を追加するには、設定でマイクを許可してください。',
+  },
+  scan: {
+    title: 'レシート読み取り',
+    heading: '撮って確認するだけ',
+    introduction: 'AIがお店、合計、日付を読み取ります。確認するまで保存されません。',
+    camera: 'カメラ',
+    library: '写真ライブラリ',
+    offlineMessage: '今すぐ撮影できます。写真はこの端末に保存されます。',
+    deniedTitle: 'カメラへのアクセスがオフです',
+    deniedMessage: '設定でカメラを許可するか、ライブラリから写真を選んでください。',
+    scanAnother: '続けて読み取る',
+  },
+  crop: {
+    title: 'レシートを切り抜く',
+    hint: 'レシートだけが収まるように四隅をドラッグしてください。',
+    confirm: '写真を使用',
+    retake: '選び直す',
+    corners: {
+      top: { left: '左上の角', right: '右上の角' },
+      bottom: { left: '左下の角', right: '右下の角' },
+    },
+  },
+  job: {
+    reading: '読み取り中です。画面を離れても「確認待ち」に残ります。',
+    retrying: '失敗しました。再試行しています。',
+    noAmount: '金額が見つかりませんでした。',
+    allowanceUsed:
+      '今月の無料AI入力（{{limit}}回）を使い切りました。Plusに登録するか自分のAPIキーを追加して、再試行してください。',
+    review: '確認',
+    discardTitle: 'この記録を破棄しますか？',
+    discardMessage: '録音または写真がこの端末から削除されます。元に戻せません。',
+  },
+  review: {
+    title: '確認待ち',
+    readyCount_other: '下書き{{count}}件',
+    waitingCount_other: '待機中{{count}}件',
+    failedCount_other: '失敗{{count}}件',
+    emptyTitle: 'すべて確認済みです',
+    emptyMessage: '録音とレシートは、保存または破棄するまでここに残ります。',
+  },
+  draft: {
+    aiMark: 'AI',
+    aiMarkLabel: 'AIが入力',
+    transcript: '「{{transcript}}」',
+    noAmount: '金額が見つかりませんでした。手動で入力してください。',
+  },
+  photo: {
+    title: 'レシート写真',
+    chip: '写真',
+    onAnotherDevice: '写真は別の端末にあります。レシート写真は撮影した端末にのみ保存されます。',
+    zoomIn: '拡大',
+    zoomOut: '縮小',
+  },
+  ownKey: {
+    title: '自分のAPIキー',
+    notSet: 'PlusなしでAI機能を使う',
+    suffix: '末尾 {{suffix}}',
+    explanation:
+      'Crossrateが利用するAIプロバイダーのキーをお持ちなら、音声入力、レシート読み取り、アドバイザーをPlusなしで使えます。料金はプロバイダーから請求されます。キーはこの端末のキーチェーンに保存され、AIへのリクエスト時にのみ送信されます。同期されることも、当社のサーバーに保存されることもありません。',
+    label: 'APIキー',
+    replacementLabel: '新しいAPIキー',
+    remove: 'キーを削除',
+  },
+};

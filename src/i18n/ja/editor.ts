@@ -1,0 +1,38 @@
+import type { TranslationWithoutSingular } from '../en';
+
+export const editor: TranslationWithoutSingular['editor'] = {
+  type: '種類',
+  merchant: 'お店',
+  payer: '入金元',
+  note: 'メモ',
+  notePlaceholder: 'メモを追加',
+  allCategories: 'すべてのカテゴリ',
+  fromAccount: '振替元',
+  toAccount: '振替先',
+  accountRequired: 'この取引を保存するには、口座を選択または追加してください。',
+  addAccount: '口座を追加',
+  keypad: {
+    decimalSeparator: '小数点',
+    backspace: '最後の桁を削除',
+    '÷': '割る',
+    '×': '掛ける',
+    '−': '引く',
+    '+': '足す',
+  },
+  conversion: {
+    marketRate: '{{money}} · {{date}}のレート',
+    typedRate: '{{money}} · 指定レート',
+    charged: '請求額 {{money}}',
+    received: '入金額 {{money}}',
+    receivedRequired: 'この振替のレートがありません。入金額を入力してください。',
+    edit: '換算を編集',
+    title: '換算',
+    rateLabel: '為替レート',
+    rateHint: '空欄の場合はその日のレートを使います。',
+    chargedLabel: '請求額',
+    chargedHint: '明細に記載された手数料込みの金額です。レートの代わりに使われます。',
+    receivedLabel: '入金額',
+  },
+  deleteTitle: 'この取引を削除しますか？',
+  deleteMessage: '残高と合計から除かれます。',
+};

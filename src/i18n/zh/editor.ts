@@ -1,0 +1,38 @@
+import type { TranslationWithoutSingular } from '../en';
+
+export const editor: TranslationWithoutSingular['editor'] = {
+  type: '类型',
+  merchant: '商家',
+  payer: '付款方',
+  note: '备注',
+  notePlaceholder: '添加备注',
+  allCategories: '全部分类',
+  fromAccount: '转出',
+  toAccount: '转入',
+  accountRequired: '请选择或添加账户，以保存这笔交易。',
+  addAccount: '添加账户',
+  keypad: {
+    decimalSeparator: '小数点',
+    backspace: '删除最后一位',
+    '÷': '除',
+    '×': '乘',
+    '−': '减',
+    '+': '加',
+  },
+  conversion: {
+    marketRate: '{{money}} · {{date}}汇率',
+    typedRate: '{{money}} · 自定汇率',
+    charged: '实扣 {{money}}',
+    received: '实收 {{money}}',
+    receivedRequired: '这笔转账没有可用汇率，请输入实收金额。',
+    edit: '编辑换算',
+    title: '换算',
+    rateLabel: '汇率',
+    rateHint: '留空则使用当日汇率。',
+    chargedLabel: '实扣金额',
+    chargedHint: '对账单上的金额，含手续费。填写后将不再按汇率换算。',
+    receivedLabel: '实收金额',
+  },
+  deleteTitle: '删除这笔交易？',
+  deleteMessage: '它将从余额和合计中移除。',
+};
