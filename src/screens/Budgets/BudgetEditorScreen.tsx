@@ -1,4 +1,3 @@
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { EditorGate } from '../../components/EditorGate';
@@ -76,12 +75,15 @@ function BudgetForm({ budget }: { budget: BudgetProgress }) {
         />
       </Card>
       {budget.plan && (
-        <Button
-          variant="destructive"
-          label={t('budgets.editor.remove')}
-          isDisabled={viewModel.isSaving}
-          onPress={viewModel.removeBudget}
-        />
+        <Card>
+          <ListRow
+            title={t('budgets.editor.remove')}
+            titleColor="negative"
+            appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
+            isDisabled={viewModel.isSaving}
+            onPress={viewModel.removeBudget}
+          />
+        </Card>
       )}
     </FormScreen>
   );

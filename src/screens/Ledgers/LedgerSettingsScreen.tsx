@@ -73,6 +73,7 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
         {viewModel.canLeave && (
           <ListRow
             title={t('ledgers.settings.leave')}
+            appearance={{ icon: 'exit-to-app', accent: 'rose' }}
             titleColor="negative"
             isDisabled={isDisabled}
             onPress={() => viewModel.exitLedger('leave')}
@@ -81,6 +82,7 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
         {isOwner && (
           <ListRow
             title={t('ledgers.settings.delete')}
+            appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
             titleColor="negative"
             isDisabled={isDisabled}
             onPress={() => viewModel.exitLedger('delete')}

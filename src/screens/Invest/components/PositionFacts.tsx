@@ -1,5 +1,5 @@
 import { Card } from '../../../components/Card';
-import { ListRow, type ListRowProps } from '../../../components/ListRow';
+import { FactRow } from '../../../components/FactRow';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { getGainColor } from '../../../components/Text';
@@ -17,10 +17,6 @@ import {
 import { useMarketContext } from '../viewmodel/useMarketContext';
 
 const PERCENTAGE_DECIMAL_COUNT = 2;
-
-function FactRow(props: ListRowProps) {
-  return <ListRow titleColor="muted" {...props} />;
-}
 
 function GainRow({ title, gain, value }: { title: string; gain: string; value: string }) {
   const { formatter } = useTranslator();
@@ -59,7 +55,7 @@ export function PositionFacts({ position }: { position: Position }) {
             }
           />
         )}
-        {account && <FactRow title={t('common.account')} value={account.name} />}
+        <FactRow title={t('common.account')} value={account?.name} />
       </Card>
     </Section>
   );
