@@ -2,9 +2,10 @@
 import type { SqlReader } from '../database/Database';
 import { addDaysToDate, type DateRange, getMonth, listDates } from '../domain/dates';
 import { Decimal } from '../domain/decimal';
-import { AppError } from '../domain/errors';
 import { fromMinorUnits } from '../domain/money';
 import type { AccountBalance, BalancePoint } from '../domain/netWorth';
+import { accountTable } from './accountRepository';
+import { createNotFoundError } from './recordTable';
 
 /** Adds the monthly sums before the month of `date` and that month's rows up to `date`. */
 async function selectBalances(
@@ -57,7 +58,7 @@ export async function getAccountBalance(
 ): Promise<AccountBalance> {
   const [balance] = await selectBalances(reader, date, accountId);
   if (!balance) {
-    throw new AppError('recordNotFound', `accounts has no record with id ${accountId}`);
+    throw createNotFoundError(accountTable, accountId);
   }
   return balance;
 }

@@ -12,7 +12,7 @@ import {
   findBaseCurrency,
   loadConversionContext,
 } from './transactionDerivation';
-import { transactionTable } from './transactionRepository';
+import { countTransactions, transactionTable } from './transactionRepository';
 
 export interface PendingCursor {
   date: string;
@@ -91,13 +91,6 @@ export function listPendingRateKeys(reader: SqlReader): Promise<RateKey[]> {
      UNION SELECT accounts.currency, date FROM pending JOIN accounts ON accounts.id = account_id
      UNION SELECT base_currency, date FROM pending, profiles`,
   );
-}
-
-export async function countTransactions(reader: SqlReader): Promise<number> {
-  const [row] = await reader.query<{ rowCount: number }>(
-    'SELECT count(*) AS rowCount FROM transactions WHERE deleted = 0',
-  );
-  return row?.rowCount ?? 0;
 }
 
 /** Returns null unless transactions await recomputation for the current base currency. */

@@ -2,14 +2,6 @@ import type { SqlReader } from '../database/Database';
 import type { ExportRow } from '../domain/csv/exportLines';
 import type { DateRange } from '../domain/dates';
 
-export async function countTransactions(reader: SqlReader, range: DateRange): Promise<number> {
-  const [row] = await reader.query<{ rowCount: number }>(
-    'SELECT count(*) AS rowCount FROM transactions WHERE deleted = 0 AND date BETWEEN ? AND ?',
-    [range.startDate, range.endDate],
-  );
-  return row?.rowCount ?? 0;
-}
-
 /**
  * Returns the rows after `previousRow`, oldest first. The page is one JSON value, because the
  * driver's cost is per column value and parsing JSON is several times cheaper.

@@ -79,6 +79,10 @@ export async function findRecord<Fields>(
   return record ?? null;
 }
 
+export function createNotFoundError({ tableName }: RecordTable, id: string): AppError {
+  return new AppError('recordNotFound', `${tableName} has no record with id ${id}`);
+}
+
 /** Rejects with `recordNotFound` for a missing or deleted record. */
 export async function getRecord<Fields>(
   reader: SqlReader,
@@ -87,7 +91,7 @@ export async function getRecord<Fields>(
 ): Promise<StoredRecord<Fields>> {
   const record = await findRecord(reader, table, id);
   if (!record) {
-    throw new AppError('recordNotFound', `${table.tableName} has no record with id ${id}`);
+    throw createNotFoundError(table, id);
   }
   return record;
 }

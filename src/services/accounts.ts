@@ -14,7 +14,7 @@ import {
   listAccounts,
 } from '../repositories/accountRepository';
 import { getAccountBalance } from '../repositories/balanceRepository';
-import { findRecord } from '../repositories/recordTable';
+import { getRecord } from '../repositories/recordTable';
 import { getToday, type Session } from './session';
 
 export type AccountInput = AccountFormOutput & Pick<AccountFields, 'groupId'>;
@@ -66,10 +66,7 @@ export function adjustBalance(
   { accountId, balance }: { accountId: string; balance: string },
 ): Promise<void> {
   return session.records.write(async batch => {
-    const account = await findRecord(batch.sql, accountTable, accountId);
-    if (!account) {
-      throw new AppError('recordNotFound', `accounts has no record with id ${accountId}`);
-    }
+    const account = await getRecord(batch.sql, accountTable, accountId);
     const current = await getAccountBalance(batch.sql, accountId, getToday(session));
     const openingBalance = sumAmounts(
       [account.openingBalance, balance, negateAmount(current.amount)],

@@ -2,12 +2,12 @@ import { addDaysToDate, listDates } from '../domain/dates';
 import { roundAmount } from '../domain/money';
 import { convertMoney } from '../domain/rates';
 import {
-  type CashFlowPreview,
-  countTransactions,
   listUsedCurrencies,
   previewCashFlow,
+  type CashFlowPreview,
 } from '../repositories/conversionRepository';
 import { loadRateLookup } from '../repositories/rateRepository';
+import { countTransactions } from '../repositories/transactionRepository';
 import { getProfile, getToday, type Session } from './session';
 
 export const PREVIEW_DAY_COUNT = 30;

@@ -7,17 +7,17 @@ import {
   type Occurrence,
   type ScheduledBill,
 } from '../domain/billSchedule';
-import { AppError } from '../domain/errors';
 import { createRandomId } from '../domain/ids';
 import { TRANSACTION_DEFAULTS } from '../domain/records/transaction';
 import { billPaymentTable, billTable, findScheduledBill } from '../repositories/billRepository';
+import { createNotFoundError } from '../repositories/recordTable';
 import { transactionTable } from '../repositories/transactionRepository';
 import { getToday, type Session } from './session';
 
 export async function getScheduledBill(reader: SqlReader, billId: string): Promise<ScheduledBill> {
   const scheduledBill = await findScheduledBill(reader, billId);
   if (!scheduledBill) {
-    throw new AppError('recordNotFound', `bills has no record with id ${billId}`);
+    throw createNotFoundError(billTable, billId);
   }
   return scheduledBill;
 }

@@ -4,10 +4,10 @@ import { hasSameContent, type RecordContent } from '../domain/records/conflict';
 import type { EntityName } from '../domain/records/entities';
 import { conflictTable } from '../repositories/conflictRepository';
 import {
-  findRecord,
+  getRecord,
   getRecordFields,
-  type RecordTable,
   selectRecordsById,
+  type RecordTable,
 } from '../repositories/recordTable';
 import { PERSONAL_TABLES } from '../repositories/recordTables';
 import type { Session } from './session';
@@ -51,10 +51,7 @@ export async function getConflictDetail(
   { database }: Session,
   conflictId: string,
 ): Promise<ConflictDetail> {
-  const conflict = await findRecord(database, conflictTable, conflictId);
-  if (!conflict) {
-    throw new AppError('recordNotFound', `conflicts has no record with id ${conflictId}`);
-  }
+  const conflict = await getRecord(database, conflictTable, conflictId);
   const reference = { entity: conflict.recordEntity, recordId: conflict.recordId };
   const current = await findContent(database, reference);
 

@@ -22,8 +22,9 @@ import { listAccountGroups, listAccounts } from '../repositories/accountReposito
 import { getAccountBalances } from '../repositories/balanceRepository';
 import { listScheduledBills } from '../repositories/billRepository';
 import { listCategories } from '../repositories/categoryRepository';
-import { countTransactions, listExportRows } from '../repositories/exportRepository';
+import { listExportRows } from '../repositories/exportRepository';
 import { listHoldings } from '../repositories/holdingRepository';
+import { countTransactions } from '../repositories/transactionRepository';
 import { getToday, type Session } from './session';
 
 interface ExportRequest {

@@ -5,11 +5,12 @@ import { createRandomId } from '../domain/ids';
 import { roundAmount } from '../domain/money';
 import type { WithId } from '../domain/records/fields';
 import type { Holding, HoldingFields } from '../domain/records/holding';
+import { getNextSort } from '../domain/sortOrder';
 import { applyTrade, findFiguresError, type Trade } from '../domain/trades';
 import { accountTable, listAccounts } from '../repositories/accountRepository';
 import { holdingTable } from '../repositories/holdingRepository';
 import type { RecordBatch } from '../repositories/recordBatch';
-import { findRecord } from '../repositories/recordTable';
+import { getRecord } from '../repositories/recordTable';
 import { getProfile, type Session } from './session';
 
 export interface HoldingInput {
@@ -30,7 +31,7 @@ async function createInvestmentAccount(batch: RecordBatch, name: string, currenc
       kind: 'investment',
       currency,
       openingBalance: roundAmount(0, currency),
-      sort: Math.max(-1, ...accounts.map(account => account.sort)) + 1,
+      sort: getNextSort(accounts),
       archived: false,
     },
   ]);
@@ -65,10 +66,7 @@ export function recordTrade(
   { holdingId, trade }: { holdingId: string; trade: Trade },
 ): Promise<Holding> {
   return records.write(async batch => {
-    const holding = await findRecord(batch.sql, holdingTable, holdingId);
-    if (!holding) {
-      throw new AppError('recordNotFound', `holdings has no record with id ${holdingId}`);
-    }
+    const holding = await getRecord(batch.sql, holdingTable, holdingId);
     const tradedHolding = applyTrade(holding, trade);
     const error = findFiguresError(tradedHolding);
     if (error) {

@@ -4,6 +4,7 @@ import { getAmountSign, roundAmount } from '../money';
 import type { AccountFields } from '../records/account';
 import { ACCENT_COLORS, type CategoryFields, type CategoryKind } from '../records/category';
 import type { WithId } from '../records/fields';
+import { getNextSort } from '../sortOrder';
 import { normalizeSearchText } from '../text';
 import type { AccountReference } from './statementRow';
 
@@ -12,10 +13,6 @@ export type CategoryDraft = WithId<CategoryFields>;
 
 export function getAccountKey(name: string, currency: string | undefined): string {
   return `${currency ?? ''}/${normalizeSearchText(name)}`;
-}
-
-function getNextSort(records: readonly { sort: number }[]): number {
-  return records.reduce((nextSort, { sort }) => Math.max(nextSort, sort + 1), 0);
 }
 
 /** An empty profile has a Cash account, which must not take rows without their opening balance. */
