@@ -2,6 +2,7 @@ import { addDaysToDate } from './dates';
 import { createDeterministicId } from './ids';
 import type { Bill, BillFields } from './records/bill';
 import { getDayOfMonth, getOccurrenceDate } from './recurrence';
+import { compareStrings } from './text';
 
 type Schedule = Pick<BillFields, 'firstDue' | 'dueDay' | 'frequency' | 'interval' | 'endDate'>;
 
@@ -95,9 +96,7 @@ export function listOpenDates({ bill, nextDue, settledDates }: DueBill, lastDate
 export function listDueBills(scheduledBills: readonly ScheduledBill[]): DueBill[] {
   return scheduledBills
     .filter((entry): entry is DueBill => entry.bill.active && entry.nextDue !== null)
-    .sort(
-      (left, right) => Number(left.nextDue > right.nextDue) - Number(left.nextDue < right.nextDue),
-    );
+    .sort((left, right) => compareStrings(left.nextDue, right.nextDue));
 }
 
 /** Returns the date that the editor shows for `scheduledBill`. */

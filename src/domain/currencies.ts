@@ -1,4 +1,5 @@
 import { data as isoCurrencies } from 'currency-codes';
+import { compareStrings } from './text';
 
 export interface Currency {
   code: string;
@@ -24,7 +25,7 @@ export const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !EXCLUDED_CODES.has(code))
   .map(({ code, currency, digits }) => ({ code, name: currency, minorUnits: digits }))
   .concat(ADDITIONAL_CURRENCIES)
-  .sort((left, right) => (left.code < right.code ? -1 : 1));
+  .sort((left, right) => compareStrings(left.code, right.code));
 
 const currencyByCode = new Map(CURRENCIES.map(currency => [currency.code, currency]));
 

@@ -4,6 +4,7 @@ import { countDaysBetween, type DateRange } from './dates';
 import { defineFunctionContract } from './functionContract';
 import type { RateKey } from './rates';
 import { currencySchema, dateSchema, positiveDecimalSchema } from './records/fields';
+import { compareStrings } from './text';
 
 /** The provider's history starts here. */
 export const EARLIEST_RATE_DATE = '1948-01-01';
@@ -63,7 +64,8 @@ export function planRateRequests(keys: readonly RateKey[]): RateRequest[] {
     ({ date }) => date,
   );
   const requests: RateRequest[] = [];
-  for (const [date, dateKeys] of [...keysByDate].sort(([a], [b]) => (a < b ? 1 : -1))) {
+  const newestFirst = [...keysByDate].sort(([left], [right]) => compareStrings(right, left));
+  for (const [date, dateKeys] of newestFirst) {
     const currencies = removeDuplicates(dateKeys.map(({ currency }) => currency));
     const lastRequest = requests[requests.length - 1];
     const extendedRequest = lastRequest && {

@@ -1,4 +1,5 @@
 import { Decimal } from './decimal';
+import { compareStrings } from './text';
 
 export interface Transfer {
   fromUserId: string;
@@ -12,18 +13,13 @@ interface Party {
   remaining: Decimal;
 }
 
-/** Compares code units, because `localeCompare` differs between devices. */
-export function compareUserIds(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 /** Returns the parties with a remaining amount, largest first. */
 function sortOpenParties(parties: readonly Party[]): Party[] {
   return parties
     .filter(party => party.remaining.greaterThan(0))
     .sort(
       (left, right) =>
-        right.remaining.comparedTo(left.remaining) || compareUserIds(left.userId, right.userId),
+        right.remaining.comparedTo(left.remaining) || compareStrings(left.userId, right.userId),
     );
 }
 

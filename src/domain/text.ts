@@ -22,3 +22,8 @@ export function normalizeSearchText(text: string): string {
     .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter] ?? letter)
     .trim();
 }
+
+/** Compares code units, because `localeCompare` differs between devices. */
+export function compareStrings(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}

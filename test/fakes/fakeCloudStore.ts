@@ -5,6 +5,7 @@ import type {
   PathListener,
 } from '../../src/cloud/CloudStore';
 import { AppError } from '../../src/domain/errors';
+import { compareStrings } from '../../src/domain/text';
 
 export type FakeCloudStore = ReturnType<typeof createFakeCloudStore>;
 
@@ -47,7 +48,8 @@ export function createFakeCloudStore(userId: string) {
             (getSequence(record) === sequence && recordId !== null && record.id > recordId),
         )
         .sort(
-          (left, right) => getSequence(left) - getSequence(right) || (left.id < right.id ? -1 : 1),
+          (left, right) =>
+            getSequence(left) - getSequence(right) || compareStrings(left.id, right.id),
         )
         .slice(0, limit);
     },

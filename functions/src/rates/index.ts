@@ -18,6 +18,7 @@ import {
   MAX_CARRY_FORWARD_DAY_COUNT,
   toUtcDate,
 } from '../../../src/domain/rateSeries';
+import { compareStrings } from '../../../src/domain/text';
 import { defineCallable } from '../shared/callable';
 import { type MonthlyRates, readMonthlyRates, storeMonthlyRates } from './rateCache';
 import { fetchObservations } from './rateProvider';
@@ -104,7 +105,7 @@ export async function getRateLookup(
   );
   const oldestFirst = responses
     .flatMap(response => response.rates)
-    .sort((left, right) => left.date.localeCompare(right.date));
+    .sort((left, right) => compareStrings(left.date, right.date));
   // Of several fallback rates of one currency, the last one is used.
   return createRateLookup(oldestFirst, oldestFirst);
 }

@@ -4,7 +4,7 @@ import { createDeterministicId } from '../ids';
 import { fromMinorUnits, getAbsoluteAmount, toMinorUnits } from '../money';
 import type { WithId } from '../records/fields';
 import { TRANSACTION_DEFAULTS, type TransactionFields } from '../records/transaction';
-import { normalizeSearchText } from '../text';
+import { compareStrings, normalizeSearchText } from '../text';
 import {
   type AccountDraft,
   type CategoryDraft,
@@ -38,7 +38,7 @@ export function sortOldestFirst(rows: readonly StatementRow[]): readonly Stateme
   const isNewestFirst = (rows[0]?.date ?? '') > (rows[rows.length - 1]?.date ?? '');
   const orderedRows = isNewestFirst ? [...rows].reverse() : rows;
   return [...groupItems(orderedRows, row => row.date)]
-    .sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1))
+    .sort(([leftDate], [rightDate]) => compareStrings(leftDate, rightDate))
     .flatMap(([, rowsOfDate]) => rowsOfDate);
 }
 

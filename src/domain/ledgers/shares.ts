@@ -3,7 +3,7 @@ import { getMinorUnits } from '../currencies';
 import { Decimal } from '../decimal';
 import { roundAmount } from '../money';
 import type { SplitWeights } from '../records/transaction';
-import { compareUserIds } from '../settleUp';
+import { compareStrings } from '../text';
 
 export interface SplitAmount {
   /** Negative for a refund. */
@@ -52,7 +52,7 @@ export function allocateShares(
   });
   shares.sort(
     (left, right) =>
-      right.remainder.comparedTo(left.remainder) || compareUserIds(left.userId, right.userId),
+      right.remainder.comparedTo(left.remainder) || compareStrings(left.userId, right.userId),
   );
   const leftoverCount = sumDecimals(shares.map(share => share.remainder))
     .dividedBy(minorUnit)

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
+import { compareStrings } from '../text';
 import { ENTITY_NAMES } from './entities';
 import { idSchema, type StoredRecord, timestampSchema } from './fields';
 
@@ -29,7 +30,9 @@ export type Conflict = StoredRecord<ConflictFields>;
 
 function sortKeys(_key: string, value: unknown): unknown {
   return value !== null && typeof value === 'object' && !Array.isArray(value)
-    ? Object.fromEntries(Object.entries(value).sort(([left], [right]) => (left < right ? -1 : 1)))
+    ? Object.fromEntries(
+        Object.entries(value).sort(([left], [right]) => compareStrings(left, right)),
+      )
     : value;
 }
 
