@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/dates';
 import { createEmitter, createObservable, type MutableObservable } from '../../src/domain/emitter';
 import { AppError } from '../../src/domain/errors';
 import { createRandomId } from '../../src/domain/ids';
@@ -5,7 +6,7 @@ import { PLUS_PRODUCT_ID, type Store, type StorePurchase } from '../../src/domai
 import type { Billing } from '../../src/platform/Billing';
 import { findLocalSubscription, saveLocalSubscription } from './localStore';
 
-const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
+const SUBSCRIPTION_DURATION_MS = 30 * DAY_MS;
 
 export const STORE_BEHAVIORS = ['succeed', 'cancel', 'pend', 'fail', 'hang'] as const;
 export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];

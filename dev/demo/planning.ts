@@ -1,9 +1,8 @@
 import { getOccurrenceIds } from '../../src/domain/billSchedule';
 import { getBudgetId } from '../../src/domain/budgetProgress';
-import { addDaysToDate, addMonthsToMonth, getMonth } from '../../src/domain/dates';
+import { addDaysToDate, addMonthsToMonth, getDayOfMonth, getMonth } from '../../src/domain/dates';
 import { type DefaultCategoryKey, getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import type { BillFields } from '../../src/domain/records/bill';
-import { getDayOfMonth } from '../../src/domain/recurrence';
 import { billPaymentTable, billTable } from '../../src/repositories/billRepository';
 import { budgetTable } from '../../src/repositories/budgetRepository';
 import type { RecordBatch } from '../../src/repositories/recordBatch';

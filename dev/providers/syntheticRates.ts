@@ -1,6 +1,12 @@
 /** Deterministic, plausible exchange rates. Imports nothing from Node, so a browser can use it. */
 import { CURRENCIES } from '../../src/domain/currencies';
-import { addDaysToDate, type DateRange, listDates } from '../../src/domain/dates';
+import {
+  addDaysToDate,
+  DAY_MS,
+  listDates,
+  toUtcDate,
+  type DateRange,
+} from '../../src/domain/dates';
 import { Decimal } from '../../src/domain/decimal';
 import { type DailyRate, PIVOT_CURRENCY } from '../../src/domain/rates';
 import {
@@ -8,7 +14,6 @@ import {
   getBusinessDate,
   MAX_CARRY_FORWARD_DAY_COUNT,
   type RateObservation,
-  toUtcDate,
 } from '../../src/domain/rateSeries';
 
 /** The synthetic provider has no rates for this currency. */
@@ -30,7 +35,6 @@ const RATE_LEVELS = new Map(
 );
 
 const HOLIDAYS = ['01-01', '12-25'];
-const DAY_MS = 86_400_000;
 const SIGNIFICANT_DIGIT_COUNT = 5;
 
 export function hashText(text: string): number {

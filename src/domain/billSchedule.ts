@@ -1,7 +1,7 @@
-import { addDaysToDate } from './dates';
+import { addDaysToDate, getDayOfMonth, getEarlierDate, getYear } from './dates';
 import { createDeterministicId } from './ids';
 import type { Bill, BillFields } from './records/bill';
-import { getDayOfMonth, getOccurrenceDate } from './recurrence';
+import { getOccurrenceDate } from './recurrence';
 import { compareStrings } from './text';
 
 type Schedule = Pick<BillFields, 'firstDue' | 'dueDay' | 'frequency' | 'interval' | 'endDate'>;
@@ -52,7 +52,7 @@ export function getOccurrenceIds({ billId, dueDate }: Occurrence) {
 }
 
 function getMaxOccurrenceIndex({ firstDue, frequency, interval }: Schedule): number {
-  const yearCount = MAX_YEAR - Number(firstDue.slice(0, 4));
+  const yearCount = MAX_YEAR - getYear(firstDue);
   return Math.floor(yearCount / (YEARS_PER_UNIT[frequency] * interval));
 }
 
@@ -88,7 +88,7 @@ export function findNextDueDate(
 
 /** Returns the open due dates of an active bill up to `lastDate`, including overdue ones. */
 export function listOpenDates({ bill, nextDue, settledDates }: DueBill, lastDate: string) {
-  const endDate = bill.endDate !== null && bill.endDate < lastDate ? bill.endDate : lastDate;
+  const endDate = getEarlierDate(bill.endDate ?? lastDate, lastDate);
   return [...iterateOpenDates({ ...bill, firstDue: nextDue, endDate }, settledDates)];
 }
 

@@ -6,6 +6,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
+export const DAY_MS = 86_400_000;
 const MIN_DAYS_PER_MONTH = 28;
 
 /** Both ends are inclusive. */
@@ -17,6 +18,10 @@ export interface DateRange {
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date | number): string {
   return formatISO(instant, { representation: 'date' });
+}
+
+export function toUtcDate(instantMs: number): string {
+  return new Date(instantMs).toISOString().slice(0, 10);
 }
 
 /** Returns the start of `date` in the device's time zone. */
@@ -33,12 +38,24 @@ export function addMonthsToDate(date: string, monthCount: number): string {
   return toCalendarDate(addMonths(parseISO(date), monthCount));
 }
 
+export function getYear(dateOrMonth: string): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(-2));
+}
+
+export function getEarlierDate(left: string, right: string): string {
+  return left < right ? left : right;
+}
+
 export function addMonthsToMonth(month: string, monthCount: number): string {
-  const monthIndex = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + monthCount;
+  const monthIndex = getYear(month) * 12 + Number(month.slice(5, 7)) - 1 + monthCount;
   const yearDigits = String(Math.floor(monthIndex / 12)).padStart(4, '0');
   return `${yearDigits}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }

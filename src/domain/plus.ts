@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from './dates';
 import { defineFunctionContract } from './functionContract';
 import { createDeterministicId } from './ids';
 
@@ -7,7 +8,7 @@ export const APPLICATION_ID = 'app.crossrate';
 /** The monthly auto-renewing subscription. It has this id in both stores. */
 export const PLUS_PRODUCT_ID = 'app.crossrate.plus.monthly';
 
-const VERIFICATION_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const VERIFICATION_INTERVAL_MS = DAY_MS;
 const MAX_PURCHASE_COUNT = 10;
 
 export const STORES = ['appStore', 'playStore'] as const;

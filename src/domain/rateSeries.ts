@@ -1,6 +1,6 @@
 /** Decides which of a provider's observations applies to a date, and whether that is final. */
 import { groupItems } from './collections';
-import { addDaysToDate, type DateRange, listDates } from './dates';
+import { addDaysToDate, DAY_MS, listDates, type DateRange } from './dates';
 import type { DailyRate } from './rates';
 
 /** A rate that the provider published for `date`, in units per EUR. */
@@ -13,16 +13,11 @@ export interface RateObservation {
 /** An observation applies to at most this many later days. */
 export const MAX_CARRY_FORWARD_DAY_COUNT = 14;
 
-const DAY_MS = 86_400_000;
 /** The time after the end of a UTC day during which its observation can still be published. */
 const PUBLICATION_DELAY_MS = 2 * DAY_MS;
 
 /** Indexed by `getUTCDay`: Sunday is 2 days and Saturday 1 day after the last business day. */
 const DAYS_SINCE_BUSINESS_DAY = [2, 0, 0, 0, 0, 0, 1];
-
-export function toUtcDate(instantMs: number): string {
-  return new Date(instantMs).toISOString().slice(0, 10);
-}
 
 /** Returns Friday for a weekend date, and any other date unchanged. */
 export function getBusinessDate(date: string): string {

@@ -1,4 +1,4 @@
-import { addDaysToDate, addMonthsToMonth, getClampedDate, getMonth } from './dates';
+import { addDaysToDate, addMonthsToMonth, getClampedDate, getDayOfMonth, getMonth } from './dates';
 import type { Frequency } from './records/bill';
 
 export interface Recurrence {
@@ -7,10 +7,6 @@ export interface Recurrence {
   interval: number;
   /** For a monthly or yearly recurrence. Defaults to the day of `firstDueDate`. */
   dayOfMonth?: number;
-}
-
-export function getDayOfMonth(date: string): number {
-  return Number(date.slice(-2));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { getPeriodMonth, getPeriodOfMonth } from './budgetPeriod';
-import { addMonthsToMonth, type DateRange } from './dates';
+import { addMonthsToMonth, getYear, type DateRange } from './dates';
 
 export const REPORT_PRESETS = [
   'thisMonth',
@@ -23,7 +23,7 @@ export function getPresetRange(
   monthStartDay: number,
 ): DateRange {
   const currentMonth = getPeriodMonth(today, monthStartDay);
-  const currentYear = Number(today.slice(0, 4));
+  const currentYear = getYear(today);
 
   function getPeriod(monthOffset: number): DateRange {
     return getPeriodOfMonth(addMonthsToMonth(currentMonth, monthOffset), monthStartDay);

@@ -1,5 +1,6 @@
 import { addAccount, addTransaction } from '../../test/support/records';
 import { createTestSession, restartSession } from '../../test/support/sessions';
+import { DAY_MS } from '../domain/dates';
 import { accountTable } from './accountRepository';
 import { listQueuedChanges } from './changeQueue';
 import { findProfile } from './profileRepository';
@@ -25,7 +26,7 @@ test('an edit on a slow clock is later than the version that it replaces', async
   const session = await createTestSession();
   const { id } = await addAccount(session);
   const createdAtMs = session.platform.clock.getTime();
-  session.platform.clock.setTime(createdAtMs - 86_400_000);
+  session.platform.clock.setTime(createdAtMs - DAY_MS);
 
   await session.records.write(batch => batch.update(accountTable, id, { name: 'Savings' }));
 

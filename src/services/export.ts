@@ -15,7 +15,7 @@ import {
   toTransactionLine,
 } from '../domain/csv/exportLines';
 import { CHUNK_ROW_COUNT } from '../domain/csv/limits';
-import type { DateRange } from '../domain/dates';
+import { getEarlierDate, type DateRange } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import type { CsvFile } from '../platform/FileSharer';
 import { listAccountGroups, listAccounts } from '../repositories/accountRepository';
@@ -80,8 +80,7 @@ async function formatTransactions(session: Session, request: ExportRequest, name
 
 /** Balances are at the end of the range, or today's when the range ends later. */
 async function formatAccounts(session: Session, { range }: ExportRequest, names: ExportNames) {
-  const today = getToday(session);
-  const balanceDate = range.endDate < today ? range.endDate : today;
+  const balanceDate = getEarlierDate(range.endDate, getToday(session));
   const balances = await getAccountBalances(session.database, balanceDate);
   const groupById = indexById(await listAccountGroups(session.database));
   const lines = [...names.accountById.values()].map(account =>

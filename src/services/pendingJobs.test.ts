@@ -2,6 +2,7 @@ import { addReceiptJob } from '../../test/support/pendingJobs';
 import { addTransaction } from '../../test/support/records';
 import { createTestSession, restartSession, type TestSession } from '../../test/support/sessions';
 import type { PendingJob } from '../domain/ai/pendingJob';
+import { DAY_MS } from '../domain/dates';
 import { listUnfinishedJobs, updateJob } from '../repositories/pendingJobRepository';
 import { findMediaBase64, findOwnKey, storeOwnKey } from './aiData';
 import { wipeLocalData } from './localWipe';
@@ -9,7 +10,6 @@ import { discardJob, enqueueRecording, removeUnusedMedia } from './pendingJobs';
 import { deleteTransaction } from './transactions';
 
 const AUDIO = Uint8Array.of(1, 2, 3);
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function saveDraft(session: TestSession, { id, kind, payloadPath }: PendingJob) {
   const fields = { id, receiptFile: kind === 'receipt' ? payloadPath : null };

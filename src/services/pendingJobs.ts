@@ -1,6 +1,7 @@
 import { MAX_MEDIA_BYTES } from '../domain/ai/limits';
 import type { JobKind, PendingJob } from '../domain/ai/pendingJob';
 import { toPixelCrop, type CropArea } from '../domain/ai/crop';
+import { DAY_MS } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import { createRandomId } from '../domain/ids';
 import type { Photo } from '../platform/PhotoPicker';
@@ -16,7 +17,7 @@ import { getToday, type Session } from './session';
 const FILE_EXTENSIONS = { voice: 'm4a', receipt: 'jpg' };
 
 /** A deleted transaction can be restored, so its photo is kept for 30 days. */
-const DELETED_PHOTO_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const DELETED_PHOTO_RETENTION_MS = 30 * DAY_MS;
 
 async function enqueueJob(session: Session, kind: JobKind, bytes: Uint8Array): Promise<PendingJob> {
   if (bytes.length > MAX_MEDIA_BYTES[kind]) {

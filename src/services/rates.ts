@@ -1,5 +1,5 @@
 import { CURRENCIES } from '../domain/currencies';
-import { listDates } from '../domain/dates';
+import { getEarlierDate, listDates } from '../domain/dates';
 import type { Unsubscribe } from '../domain/emitter';
 import {
   fxRatesContract,
@@ -28,7 +28,7 @@ async function fetchMissingRates(session: Session, keys: readonly RateKey[]): Pr
     database,
     keys
       .filter(({ currency }) => currency !== PIVOT_CURRENCY)
-      .map(({ currency, date }) => ({ currency, date: date < today ? date : today })),
+      .map(({ currency, date }) => ({ currency, date: getEarlierDate(date, today) })),
     platform.clock.getTime(),
   );
   for (const request of planRateRequests(missingKeys)) {

@@ -8,6 +8,7 @@ import {
   listConflicts,
   syncInOrder,
 } from '../../test/support/syncPhones';
+import { DAY_MS } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import { accountTable } from '../repositories/accountRepository';
 import { findRecord } from '../repositories/recordTable';
@@ -15,8 +16,6 @@ import { transactionTable } from '../repositories/transactionRepository';
 import { getConflictDetail, restoreContent } from '../services/conflicts';
 import { convertPendingTransactions } from '../services/conversion';
 import { getProfile } from '../services/session';
-
-const DAY_MS = 86_400_000;
 
 /** Phone A's edit is earlier than Phone B's. */
 async function createConcurrentEdits() {

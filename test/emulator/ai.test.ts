@@ -19,6 +19,7 @@ import { advisorContract, type AdvisorRequest } from '../../src/domain/ai/adviso
 import { parseReceiptContract, type ParseRequest } from '../../src/domain/ai/parsing';
 import { createCapturedDraft, type PendingJob } from '../../src/domain/ai/pendingJob';
 import { ALL_DATES, EXPORT_KINDS } from '../../src/domain/csv/exportFormat';
+import { toUtcDate } from '../../src/domain/dates';
 import { getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import type { Unsubscribe } from '../../src/domain/emitter';
 import { getErrorCode } from '../../src/domain/errors';
@@ -73,7 +74,7 @@ function getOutcome(call: Promise<unknown>): Promise<string> {
 async function createSessionWithUsage(usage: object) {
   const session = await createOnlineSession();
   await setDoc(doc(serverFirestore, 'ai_usage', session.userId), {
-    date: new Date().toISOString().slice(0, 10),
+    date: toUtcDate(Date.now()),
     daily_call_count: 0,
     monthly_entry_count: 0,
     ...usage,

@@ -15,6 +15,7 @@ import {
   saveLocalSubscription,
 } from '../../dev/billing/localStore';
 import { callFunction } from '../../src/cloud/callFunction';
+import { DAY_MS } from '../../src/domain/dates';
 import { createRandomId } from '../../src/domain/ids';
 import {
   getAccountToken,
@@ -35,8 +36,6 @@ import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSess
 import { serverFirestore } from '../support/serverFirestore';
 import type { TestSession } from '../support/sessions';
 import { waitUntil } from '../support/waitUntil';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // The SDK logs each refused write, which one test provokes.
 setLogLevel('error');

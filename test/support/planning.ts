@@ -1,10 +1,10 @@
 /** Adds bills and budgets, with defaults for what a test does not state. */
 import { getPeriodMonth } from '../../src/domain/budgetPeriod';
+import { getDayOfMonth } from '../../src/domain/dates';
 import { getDefaultAccountId, getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import { roundAmount } from '../../src/domain/money';
 import type { BillFields } from '../../src/domain/records/bill';
 import type { BudgetFields } from '../../src/domain/records/budget';
-import { getDayOfMonth } from '../../src/domain/recurrence';
 import { billTable } from '../../src/repositories/billRepository';
 import { getScheduledBill, payBill } from '../../src/services/bills';
 import { saveBudget } from '../../src/services/budgets';

@@ -1,6 +1,7 @@
 /** Three devices of one user under random edits and faults. */
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import fc from 'fast-check';
+import { DAY_MS } from '../../src/domain/dates';
 import { createDeterministicId } from '../../src/domain/ids';
 import { en } from '../../src/i18n/en';
 import { listQueuedChanges } from '../../src/repositories/changeQueue';
@@ -13,7 +14,6 @@ import { createFakePlatform } from '../fakes/fakePlatform';
 import { type DeviceConnection, type FaultyDevice, startFaultyDevice } from './faultyDevice';
 import { createExpense, listConflicts } from './syncPhones';
 
-const DAY_MS = 86_400_000;
 const CLOCK_OFFSETS_MS = [0, DAY_MS, -DAY_MS];
 const RECORD_IDS = [0, 1, 2].map(index => createDeterministicId('simulation', index));
 

@@ -1,7 +1,7 @@
 /** Counts AI calls in `ai_usage/{userId}`, which only the server can access. Periods are in UTC. */
 import { getFirestore } from 'firebase-admin/firestore';
 import { FREE_MONTHLY_ENTRY_COUNT, MAX_DAILY_CALL_COUNT } from '../../../src/domain/ai/limits';
-import { getMonth } from '../../../src/domain/dates';
+import { getMonth, toUtcDate } from '../../../src/domain/dates';
 import { AppError } from '../../../src/domain/errors';
 
 interface Usage {
@@ -17,7 +17,7 @@ function updateUsage<Result>(userId: string, update: (usage: Usage) => Result): 
   const reference = firestore.doc(`ai_usage/${userId}`);
   return firestore.runTransaction(async transaction => {
     const stored = (await transaction.get(reference)).data() as Usage | undefined;
-    const date = new Date().toISOString().slice(0, 10);
+    const date = toUtcDate(Date.now());
     const usage = {
       date,
       daily_call_count: stored?.date === date ? stored.daily_call_count : 0,

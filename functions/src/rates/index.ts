@@ -1,5 +1,12 @@
 import { groupItems, removeDuplicates } from '../../../src/domain/collections';
-import { addDaysToDate, getClampedDate, getMonth, listDates } from '../../../src/domain/dates';
+import {
+  addDaysToDate,
+  getClampedDate,
+  getEarlierDate,
+  getMonth,
+  listDates,
+  toUtcDate,
+} from '../../../src/domain/dates';
 import {
   fxRatesContract,
   listRateKeys,
@@ -13,11 +20,7 @@ import {
   PIVOT_CURRENCY,
   type RateLookup,
 } from '../../../src/domain/rates';
-import {
-  fillDailyRates,
-  MAX_CARRY_FORWARD_DAY_COUNT,
-  toUtcDate,
-} from '../../../src/domain/rateSeries';
+import { fillDailyRates, MAX_CARRY_FORWARD_DAY_COUNT } from '../../../src/domain/rateSeries';
 import { compareStrings } from '../../../src/domain/text';
 import { defineCallable } from '../shared/callable';
 import { type MonthlyRates, readMonthlyRates, storeMonthlyRates } from './rateCache';
@@ -25,8 +28,7 @@ import { fetchObservations } from './rateProvider';
 
 /** Clamps `date` to the latest local date in any time zone. */
 function clampToPresent(date: string, nowMs: number): string {
-  const latestDate = addDaysToDate(toUtcDate(nowMs), 1);
-  return date < latestDate ? date : latestDate;
+  return getEarlierDate(date, addDaysToDate(toUtcDate(nowMs), 1));
 }
 
 function needsFetch(entry: MonthlyRates, dates: readonly string[], nowMs: number): boolean {

@@ -1,12 +1,13 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
+import { toUtcDate } from '../../../src/domain/dates';
 import { usageReportSchema } from '../../../src/domain/usageEvents';
 
 /** Firestore sustains about one write a second per document, so a day's counters are sharded. */
 const SHARD_COUNT = 10;
 
 async function addDailyCounts(counts: Partial<Record<string, number>>): Promise<void> {
-  const date = new Date().toISOString().slice(0, 10);
+  const date = toUtcDate(Date.now());
   const shardIndex = Math.floor(Math.random() * SHARD_COUNT);
   const increments = Object.entries(counts).map(([eventName, count = 0]) => [
     eventName,
