@@ -1,9 +1,8 @@
 import { createStyles } from '../theme/createStyles';
 
 export const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1, pointerEvents: 'box-none', shadowOpacity: 0 },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
+  overlay: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
     marginTop: spacing.xl,

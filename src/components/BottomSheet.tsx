@@ -1,12 +1,20 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Modal } from 'react-native-paper';
+import {
+  Animated,
+  Easing,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from './BottomSheet.styles';
 import { IconButton } from './IconButton';
 import { SheetPortal } from './SheetHost';
 import { Text } from './Text';
+import { useBackButton } from './useBackButton';
 
 interface BottomSheetProps {
   title: string;
@@ -33,6 +41,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
+  useBackButton(true, onDismiss);
   useEffect(() => {
     Keyboard.dismiss();
     Animated.timing(translateY, {
@@ -45,46 +54,42 @@ export function BottomSheet({
 
   return (
     <SheetPortal>
-      <Modal
-        visible
-        overlayAccessibilityLabel={t('common.cancel')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
-        onDismiss={onDismiss}
+      {/* Not Paper's Modal: on iOS its outer layer takes the touches meant for the backdrop. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, { paddingTop: insets.top }]}
+        onAccessibilityEscape={onDismiss}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          pointerEvents="box-none"
-          style={[styles.keyboardArea, { paddingTop: insets.top }]}
+        <Pressable
+          role="button"
+          aria-label={t('common.cancel')}
+          style={styles.backdrop}
+          onPress={onDismiss}
+        />
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          style={[
+            styles.sheet,
+            layout === 'list' && styles.listSheet,
+            { paddingBottom: insets.bottom, transform: [{ translateY }] },
+          ]}
         >
-          <Animated.View
-            role="dialog"
-            aria-label={title}
-            style={[
-              styles.sheet,
-              layout === 'list' && styles.listSheet,
-              { paddingBottom: insets.bottom, transform: [{ translateY }] },
-            ]}
-          >
-            <View style={styles.header}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
-            </View>
-            {layout === 'list' ? (
-              children
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles[layout]}
-              >
-                {children}
-              </ScrollView>
-            )}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </Modal>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
+          </View>
+          {layout === 'list' ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
     </SheetPortal>
   );
 }

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStyles } from './SheetHost.styles';
 
-/** Keeps TalkBack out of covered content; Paper's modal does that only for VoiceOver. */
+/** Keeps VoiceOver and TalkBack out of the content under a sheet or a dialog. */
 export function ModalBackground({
   isCovered,
   children,
@@ -17,6 +17,7 @@ export function ModalBackground({
   return (
     <View
       collapsable={false}
+      accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       style={useStyles().fill}
     >

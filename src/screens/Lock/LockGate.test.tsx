@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { mockBackButton } from '../../../test/support/backButton';
 import { openFromMore, pressButton, renderApp } from '../../../test/support/renderApp';
 import { createTestSession } from '../../../test/support/sessions';
 import { LOCK_ENABLED_SETTING } from '../../services/deviceSettings';
@@ -73,6 +75,18 @@ test.each([
 
   await screen.findByRole('button', { name: 'Unlock', disabled: false });
   expect(screen.queryByText(CONTENT)).toBeNull();
+});
+
+test('the back button leaves a locked app', async () => {
+  const pressBackButton = mockBackButton();
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  const platform = await startUnlockedApp();
+  await openFromMore('Settings');
+  await returnFromBackground(platform, 5 * MINUTE_MS);
+
+  await pressBackButton();
+
+  expect(exitApp).toHaveBeenCalled();
 });
 
 test('the content is covered in the app switcher', async () => {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
+import { useBackButton } from '../../../components/useBackButton';
 import { useApp } from '../../../hooks/appContext';
 import { useAuthenticateOwner } from './useAuthenticateOwner';
 
@@ -41,6 +42,9 @@ export function useLockViewModel(isEnabled: boolean) {
       setIsActive(status === 'active');
     });
   }, [appStatus, appSwitcher, clock, isEnabled]);
+
+  // The back button would otherwise navigate the covered screens.
+  useBackButton(isLocked, () => BackHandler.exitApp());
 
   const promptOnce = useEffectEvent(() => authentication.isIdle && requestUnlock());
   useEffect(() => {

@@ -1,0 +1,19 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
+
+/** Call it before rendering. Returns a function that presses Android's back button. */
+export function mockBackButton(): () => Promise<void> {
+  const listeners = new Set<BackListener>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () =>
+    act(async () => {
+      [...listeners]
+        .reverse()
+        .some(listener => listener({ type: 'hardwareBackPress', timeStamp: 0 }));
+    });
+}
