@@ -1,11 +1,8 @@
 import { FunctionsError, httpsCallableFromURL } from 'firebase/functions';
-import { z } from 'zod';
-import { AppError, ERROR_CODES, type ErrorCode } from '../domain/errors';
-import type { FunctionContract } from '../domain/functionContract';
+import { AppError, type ErrorCode } from '../domain/errors';
+import { errorDetailsSchema, type FunctionContract } from '../domain/functionContract';
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
 import type { Cloud } from './Cloud';
-
-const errorDetailsSchema = z.object({ code: z.enum(ERROR_CODES) });
 
 /** Failures without details come from the SDK, which reports a network failure as `internal`. */
 const ERROR_CODE_BY_SDK_CODE: Record<string, ErrorCode> = {

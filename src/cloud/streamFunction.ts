@@ -1,10 +1,11 @@
 /** The SDK's own `stream()` needs fetch streams, which React Native lacks, so this uses XHR. */
 import EventSource from 'react-native-sse';
 import { z } from 'zod';
-import { AppError, ERROR_CODES } from '../domain/errors';
-import type { FunctionContract } from '../domain/functionContract';
+import { AppError } from '../domain/errors';
+import { errorDetailsSchema, type FunctionContract } from '../domain/functionContract';
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
 import type { Clock } from '../platform/Clock';
+import { waitWithTimeout } from '../platform/timeout';
 import type { Cloud } from './Cloud';
 
 export interface StreamOptions {
@@ -17,7 +18,7 @@ export interface StreamOptions {
 /** The callable protocol reports an error as an event, under HTTP 200. */
 const streamEventSchema = z.union([
   z.object({ message: z.string() }),
-  z.object({ error: z.object({ details: z.object({ code: z.enum(ERROR_CODES) }) }) }),
+  z.object({ error: z.object({ details: errorDetailsSchema }) }),
   z.object({ result: z.looseObject({}) }),
 ]);
 
@@ -62,45 +63,34 @@ export async function streamFunction<Request, Response>(
     // Any other value repeats the request after the response has ended.
     pollingInterval: 0,
   });
-  let cancelTimer = () => {};
-  try {
-    return await new Promise<Response>((resolve, reject) => {
-      const rejectAsAborted = () =>
-        reject(new Error(`signal aborted the call to ${contract.name}`));
-      if (signal.aborted) {
-        rejectAsAborted();
-      }
-      signal.addEventListener('abort', rejectAsAborted);
-      cancelTimer = clock.startTimer(
-        () =>
-          reject(
-            new AppError(
-              'timeout',
-              `${contract.name} had no result after ${REQUEST_TIMEOUT_MS} ms`,
-            ),
-          ),
-        REQUEST_TIMEOUT_MS,
-      );
-      source.addEventListener('error', event =>
-        reject(createConnectionError(event.type === 'error' ? event.xhrStatus : 0)),
-      );
-      source.addEventListener('message', ({ data }) => {
-        try {
-          const event = streamEventSchema.parse(JSON.parse(String(data)));
-          if ('message' in event) {
-            onChunk(event.message);
-          } else if ('error' in event) {
-            reject(new AppError(event.error.details.code, `Function ${contract.name} failed`));
-          } else {
-            resolve(contract.responseSchema.parse(event.result));
-          }
-        } catch (error) {
-          reject(new AppError('unknown', `${contract.name} sent an invalid event`, error));
+  const response = new Promise<Response>((resolve, reject) => {
+    const rejectAsAborted = () => reject(new Error(`signal aborted the call to ${contract.name}`));
+    if (signal.aborted) {
+      rejectAsAborted();
+    }
+    signal.addEventListener('abort', rejectAsAborted);
+
+    source.addEventListener('error', event =>
+      reject(createConnectionError(event.type === 'error' ? event.xhrStatus : 0)),
+    );
+    source.addEventListener('message', ({ data }) => {
+      try {
+        const event = streamEventSchema.parse(JSON.parse(String(data)));
+        if ('message' in event) {
+          onChunk(event.message);
+        } else if ('error' in event) {
+          reject(new AppError(event.error.details.code, `Function ${contract.name} failed`));
+        } else {
+          resolve(contract.responseSchema.parse(event.result));
         }
-      });
+      } catch (error) {
+        reject(new AppError('unknown', `${contract.name} sent an invalid event`, error));
+      }
     });
+  });
+  try {
+    return await waitWithTimeout(clock, REQUEST_TIMEOUT_MS, response);
   } finally {
-    cancelTimer();
     source.close();
   }
 }

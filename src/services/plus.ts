@@ -10,6 +10,7 @@ import {
   type StorePurchase,
   verifyPurchasesContract,
 } from '../domain/plus';
+import { waitWithTimeout } from '../platform/timeout';
 import type { StorageEntry } from '../repositories/userStorage';
 import type { BackgroundTask } from './backgroundTasks';
 import type { Session } from './session';
@@ -36,20 +37,6 @@ export const ENTITLEMENT_ENTRY: StorageEntry<Entitlement> = {
 
 export type PlusOutcome = 'active' | 'pending' | 'cancelled' | 'nothingToRestore';
 
-function callStore<Result>(
-  { platform }: Session,
-  timeoutMs: number,
-  request: Promise<Result>,
-): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancelTimer = platform.clock.startTimer(
-      () => reject(new AppError('timeout', `The store did not respond within ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    request.then(resolve, reject).finally(cancelTimer);
-  });
-}
-
 /** A purchase is finished only after the server has answered, so a failure here loses nothing. */
 async function verifyPurchases({ cloud, platform, storage }: Session, purchases: StorePurchase[]) {
   const response = await callFunction(cloud, verifyPurchasesContract, { purchases });
@@ -70,18 +57,23 @@ async function activatePurchases(session: Session, purchases: StorePurchase[]): 
 }
 
 export function getPlusPrice(session: Session): Promise<string> {
-  return callStore(session, REQUEST_TIMEOUT_MS, session.platform.billing.getPrice(PLUS_PRODUCT_ID));
+  const { billing, clock } = session.platform;
+  return waitWithTimeout(clock, REQUEST_TIMEOUT_MS, billing.getPrice(PLUS_PRODUCT_ID));
 }
 
 export async function purchasePlus(session: Session): Promise<PlusOutcome> {
-  const { billing } = session.platform;
+  const { billing, clock } = session.platform;
   // Also retries a purchase that was paid but not verified, and finds one made on another platform.
-  const ownedPurchases = await callStore(session, REQUEST_TIMEOUT_MS, billing.getEntitlements());
+  const ownedPurchases = await waitWithTimeout(
+    clock,
+    REQUEST_TIMEOUT_MS,
+    billing.getEntitlements(),
+  );
   if (await activatePurchases(session, ownedPurchases)) {
     return 'active';
   }
-  const outcome = await callStore(
-    session,
+  const outcome = await waitWithTimeout(
+    clock,
     STORE_SHEET_TIMEOUT_MS,
     billing.purchase(PLUS_PRODUCT_ID, getAccountToken(session.userId)),
   );
@@ -92,8 +84,8 @@ export async function purchasePlus(session: Session): Promise<PlusOutcome> {
 }
 
 export async function restorePlus(session: Session): Promise<PlusOutcome> {
-  const { billing } = session.platform;
-  const purchases = await callStore(session, STORE_SHEET_TIMEOUT_MS, billing.restore());
+  const { billing, clock } = session.platform;
+  const purchases = await waitWithTimeout(clock, STORE_SHEET_TIMEOUT_MS, billing.restore());
   return (await activatePurchases(session, purchases)) ? 'active' : 'nothingToRestore';
 }
 
@@ -105,8 +97,8 @@ export const startEntitlementRefresh: BackgroundTask = session => {
 
   async function refreshEntitlement(): Promise<void> {
     // A device without a store still refreshes a subscription that was bought on another one.
-    const ownedPurchases = await callStore(
-      session,
+    const ownedPurchases = await waitWithTimeout(
+      clock,
       REQUEST_TIMEOUT_MS,
       billing.getEntitlements(),
     ).catch(() => []);
@@ -144,8 +136,11 @@ export const startEntitlementRefresh: BackgroundTask = session => {
       subscribe: subscribeToChanges,
     },
     async () => {
+      if (!isOnline.getValue()) {
+        return;
+      }
       try {
-        await (isOnline.getValue() ? refreshEntitlement() : undefined);
+        await refreshEntitlement();
       } catch (error) {
         if (!TRANSIENT_ERROR_CODES.includes(getErrorCode(error))) {
           throw error;

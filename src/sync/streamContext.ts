@@ -1,9 +1,9 @@
 import type { StreamClient } from '../cloud/CloudStore';
-import type { Unsubscribe } from '../domain/emitter';
 import { AppError } from '../domain/errors';
 import { MAX_NAME_LENGTH, REQUEST_TIMEOUT_MS } from '../domain/limits';
 import type { RestoreProgress } from '../domain/syncState';
 import type { Clock } from '../platform/Clock';
+import { waitWithTimeout } from '../platform/timeout';
 import { type Cursor, getCursorEntry } from '../repositories/cursorRepository';
 import type { Refusals } from './refusals';
 import type { SyncSession } from './syncSource';
@@ -45,16 +45,7 @@ export async function sendWithTimeout<Result>(
   sendRequest: () => Promise<Result>,
 ): Promise<Result> {
   throwIfStopped(signal);
-  let cancelTimer: Unsubscribe | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    const error = new AppError('timeout', `No response within ${REQUEST_TIMEOUT_MS} ms`);
-    cancelTimer = clock.startTimer(() => reject(error), REQUEST_TIMEOUT_MS);
-  });
-  try {
-    const result = await Promise.race([sendRequest(), timeout]);
-    throwIfStopped(signal);
-    return result;
-  } finally {
-    cancelTimer?.();
-  }
+  const result = await waitWithTimeout(clock, REQUEST_TIMEOUT_MS, sendRequest());
+  throwIfStopped(signal);
+  return result;
 }
