@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { nameInput, type ParseResult, parseTypedAmount, unwrapField } from './formInputs';
+import {
+  nameInput,
+  parseTypedAmount,
+  reportFieldError,
+  unwrapField,
+  type ParseResult,
+} from './formInputs';
 import { isWithinAmountLimit } from './money';
 import { convertMoney, type RateLookup } from './rates';
 import { FREQUENCIES, MAX_INTERVAL } from './records/bill';
@@ -64,7 +70,7 @@ export function createBillFormSchema(amountContext: AmountContext, storedEndDate
         context.addIssue({ code: 'custom', message, path: ['name'] }),
       );
       if (endDate !== null && endDate !== storedEndDate && endDate < dueDate) {
-        unwrapField({ error: 'endBeforeDue' }, 'endDate', context);
+        reportFieldError('endBeforeDue', 'endDate', context);
       }
       const amount = parseBillAmount(values.amount, currency, amountContext);
       return {
@@ -73,7 +79,7 @@ export function createBillFormSchema(amountContext: AmountContext, storedEndDate
         name: name.data ?? z.NEVER,
         amount: unwrapField(amount, 'amount', context),
         interval: Number(unwrapField(parseInterval(values.interval), 'interval', context)),
-        accountId: accountId ?? unwrapField({ error: 'required' }, 'accountId', context),
+        accountId: accountId ?? reportFieldError('required', 'accountId', context),
       };
     });
 }

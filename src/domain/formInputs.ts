@@ -92,11 +92,20 @@ export function parseTypedAmount(
   return isWithinAmountLimit(amount) ? { value: amount } : { error: 'tooLarge' };
 }
 
+/** For use in a form schema's `transform`. `field` is a name, or the path of a nested field. */
+export function reportFieldError(
+  code: FieldErrorCode,
+  field: string | (string | number)[],
+  context: z.RefinementCtx,
+) {
+  context.addIssue({ code: 'custom', message: code, path: [field].flat() });
+  return z.NEVER;
+}
+
 /** For use in a form schema's `transform`: returns the value, or reports the error on `field`. */
 export function unwrapField(result: ParseResult, field: string, context: z.RefinementCtx): string {
   if (result.error) {
-    context.addIssue({ code: 'custom', message: result.error, path: [field] });
-    return z.NEVER;
+    return reportFieldError(result.error, field, context);
   }
   return result.value;
 }

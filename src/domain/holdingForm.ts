@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { optionalNameInput, type ParseResult, parseTypedDecimal, unwrapField } from './formInputs';
+import {
+  optionalNameInput,
+  parseTypedDecimal,
+  reportFieldError,
+  unwrapField,
+  type ParseResult,
+} from './formInputs';
 import { SYMBOL_PATTERN } from './quotes';
 import { applyTrade, findFiguresError, type HoldingFigures, type Trade } from './trades';
 
@@ -7,7 +13,7 @@ import { applyTrade, findFiguresError, type HoldingFigures, type Trade } from '.
 function checkFigures(getFigures: () => HoldingFigures, field: string, context: z.RefinementCtx) {
   const error = context.issues.length === 0 && findFiguresError(getFigures());
   if (error) {
-    unwrapField({ error }, field, context);
+    reportFieldError(error, field, context);
   }
 }
 

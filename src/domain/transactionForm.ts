@@ -1,7 +1,12 @@
 /** The rules that turn the transaction editor's values into a record's fields. */
 import { z } from 'zod';
 import { evaluateExpression } from './calculator';
-import { type FieldErrorCode, optionalNameInput, optionalNoteInput } from './formInputs';
+import {
+  optionalNameInput,
+  optionalNoteInput,
+  reportFieldError,
+  type FieldErrorCode,
+} from './formInputs';
 import { getAmountSign, isWithinAmountLimit } from './money';
 import { type Conversion, convertMoney, type RateLookup } from './rates';
 import {
@@ -133,10 +138,7 @@ function findError(values: AmountValues, preview: AmountPreview): FieldError | n
 
 export function createTransactionFormSchema(context: TransactionFormContext) {
   return valuesSchema.transform((input, refinement): TransactionFormOutput => {
-    function reportError([field, code]: FieldError): never {
-      refinement.addIssue({ code: 'custom', message: code, path: [field] });
-      return z.NEVER;
-    }
+    const reportError = ([field, code]: FieldError) => reportFieldError(code, field, refinement);
 
     const values = applyTransferCurrency(input, context.getAccountCurrency(input.accountId));
     const { expression, accountId, ...fields } = values;

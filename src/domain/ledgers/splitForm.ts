@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { Decimal } from '../decimal';
-import { type FieldErrorCode, parseTypedAmount, parseTypedDecimal } from '../formInputs';
+import {
+  parseTypedAmount,
+  parseTypedDecimal,
+  reportFieldError,
+  type FieldErrorCode,
+} from '../formInputs';
 import type { Money } from '../money';
 import { type SplitWeights, splitWeightsSchema } from '../records/transaction';
 
@@ -53,15 +58,15 @@ export function parseSplitWeights(
 /** `money` is the expense, or null while it has no amount. */
 export function createSplitFormSchema(money: Money | null, decimalSeparator: string) {
   return valuesSchema.transform((values, context): SplitWeights => {
-    const reportError = (message: FieldErrorCode, path: (string | number)[]) =>
-      context.addIssue({ code: 'custom', message, path });
     const { splitWeights, errorByIndex } = parseSplitWeights(values, money, decimalSeparator);
     if (errorByIndex.size > 0) {
-      errorByIndex.forEach((error, index) => reportError(error, ['participants', index, 'weight']));
+      errorByIndex.forEach((error, index) =>
+        reportFieldError(error, ['participants', index, 'weight'], context),
+      );
     } else if (!splitWeightsSchema.safeParse(splitWeights).success) {
-      reportError('invalidParticipantCount', ['mode']);
+      reportFieldError('invalidParticipantCount', 'mode', context);
     } else if (values.mode === 'amounts' && money && !isSumOf(splitWeights, money)) {
-      reportError('splitTotalMismatch', ['mode']);
+      reportFieldError('splitTotalMismatch', 'mode', context);
     }
     return splitWeights;
   });

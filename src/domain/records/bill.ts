@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { CATEGORY_KINDS } from './category';
 import {
+  amountScaleCheck,
   amountSchema,
   currencySchema,
   dateSchema,
   idSchema,
-  isAtCurrencyScale,
   nameSchema,
-  type StoredRecord,
   timestampSchema,
+  type StoredRecord,
 } from './fields';
 import { splitWeightsSchema } from './transaction';
 
@@ -37,10 +37,7 @@ export const billSchema = z
     remindDays: z.int().min(0).max(365).nullable(),
     active: z.boolean(),
   })
-  .refine(
-    ({ amount, currency }) => isAtCurrencyScale(amount, currency),
-    'amount must have the scale of currency',
-  );
+  .check(amountScaleCheck);
 
 export type BillFields = z.infer<typeof billSchema>;
 export type Bill = StoredRecord<BillFields>;

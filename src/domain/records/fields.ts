@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { isCurrencyCode } from '../currencies';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
-import { hasCurrencyScale, isWithinAmountLimit } from '../money';
+import { hasCurrencyScale, isWithinAmountLimit, type Money } from '../money';
 
 /** The format version of records that this release writes. */
 export const SCHEMA_VERSION = 1;
@@ -37,6 +37,11 @@ export const amountSchema = signedAmountSchema.regex(/^[\d.]*[1-9][\d.]*$/);
 export function isAtCurrencyScale(amount: string, currency: string): boolean {
   return !isCurrencyCode(currency) || hasCurrencyScale(amount, currency);
 }
+
+export const amountScaleCheck = z.refine<Money>(
+  ({ amount, currency }) => isAtCurrencyScale(amount, currency),
+  'amount must have the scale of currency',
+);
 
 export interface RecordMetadata {
   schemaVersion: number;

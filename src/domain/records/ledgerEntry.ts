@@ -2,17 +2,17 @@
 import { z } from 'zod';
 import { ACCENT_COLORS, iconSchema } from './category';
 import {
+  amountScaleCheck,
   amountSchema,
   currencySchema,
   dateSchema,
   idSchema,
-  isAtCurrencyScale,
   nameSchema,
   noteSchema,
   positiveDecimalSchema,
-  type StoredRecord,
   timestampSchema,
   userIdSchema,
+  type StoredRecord,
 } from './fields';
 import { splitWeightsSchema } from './transaction';
 
@@ -39,10 +39,7 @@ export const ledgerEntrySchema = z
     categoryIcon: iconSchema.nullable(),
     categoryColor: z.enum(ACCENT_COLORS).nullable(),
   })
-  .refine(
-    ({ amount, currency }) => isAtCurrencyScale(amount, currency),
-    'amount must have the scale of currency',
-  );
+  .check(amountScaleCheck);
 
 export type LedgerEntryFields = z.infer<typeof ledgerEntrySchema>;
 export type LedgerEntry = StoredRecord<LedgerEntryFields>;
@@ -58,10 +55,7 @@ export const settlementSchema = z
     currency: currencySchema,
     createdAt: timestampSchema,
   })
-  .refine(
-    ({ amount, currency }) => isAtCurrencyScale(amount, currency),
-    'amount must have the scale of currency',
-  )
+  .check(amountScaleCheck)
   .refine(
     ({ authorId, fromUser, toUser }) =>
       fromUser !== toUser && (authorId === fromUser || authorId === toUser),

@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import { MAX_LEDGER_MEMBER_COUNT } from '../limits';
 import {
+  amountScaleCheck,
   amountSchema,
   currencySchema,
   dateSchema,
   idSchema,
-  isAtCurrencyScale,
   nameSchema,
   noteSchema,
   positiveDecimalSchema,
-  type StoredRecord,
   timestampSchema,
   userIdSchema,
+  type StoredRecord,
 } from './fields';
 
 export const TRANSACTION_TYPES = ['expense', 'income', 'transfer'] as const;
@@ -54,10 +54,7 @@ export const transactionSchema = z
     /** Orders the transactions of one date. */
     createdAt: timestampSchema,
   })
-  .refine(
-    ({ amount, currency }) => isAtCurrencyScale(amount, currency),
-    'amount must have the scale of currency',
-  )
+  .check(amountScaleCheck)
   .refine(
     ({ type, toAccountId, toAmount }) =>
       [toAccountId, toAmount].every(value => (value !== null) === (type === 'transfer')),
