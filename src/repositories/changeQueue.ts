@@ -2,6 +2,7 @@
 import type { SqlReader } from '../database/Database';
 import { type ChangeLogEntry, changeLogEntrySchema } from '../domain/changeLog';
 import type { RecordTable } from './recordTable';
+import { listDirtyChangeIds } from './syncRepository';
 import type { UserStorage } from './userStorage';
 
 export const CHANGE_QUEUE_PREFIX = 'changes/';
@@ -42,18 +43,6 @@ export function removeChanges(
   return storage.remove(entries.map(entry => CHANGE_QUEUE_PREFIX + entry.id));
 }
 
-/** Seeks from one `change_id` to the next, where DISTINCT would read every row of an import. */
-function listDirtyChanges(reader: SqlReader, tableName: string): Promise<{ id: string }[]> {
-  const selectNextId = `SELECT min(change_id) FROM ${tableName} WHERE is_dirty = 1 AND change_id >`;
-  return reader.query(
-    `WITH RECURSIVE changes (id) AS (
-       ${selectNextId} ''
-       UNION ALL SELECT (${selectNextId} changes.id) FROM changes WHERE changes.id IS NOT NULL
-     )
-     SELECT id FROM changes WHERE id IS NOT NULL`,
-  );
-}
-
 /** Queues an entry for dirty records whose entry was lost in a crash after the SQLite commit. */
 export async function recoverChanges(
   reader: SqlReader,
@@ -62,8 +51,8 @@ export async function recoverChanges(
 ): Promise<void> {
   const queuedIds = new Set((await listQueuedChanges(storage)).map(entry => entry.id));
   for (const { entity, tableName } of tables) {
-    const changes = await listDirtyChanges(reader, tableName);
-    for (const { id } of changes.filter(change => !queuedIds.has(change.id))) {
+    const dirtyIds = await listDirtyChangeIds(reader, tableName);
+    for (const id of dirtyIds.filter(dirtyId => !queuedIds.has(dirtyId))) {
       const summaries = await reader.query<Omit<ChangeLogEntry, 'id' | 'entity' | 'syncStatus'>>(
         `SELECT iif(count(*) = 1, id, NULL) AS entityId, count(*) AS recordCount,
            CASE WHEN deleted THEN 'delete' WHEN version = 1 THEN 'create' ELSE 'update' END AS action,

@@ -36,16 +36,28 @@ export function markAllRecordsDirty(writer: SqlWriter, { tableName }: RecordTabl
   );
 }
 
+/** Seeks from one `change_id` to the next, where DISTINCT would read every row of an import. */
+export async function listDirtyChangeIds(reader: SqlReader, tableName: string): Promise<string[]> {
+  const selectNextId = `SELECT min(change_id) FROM ${tableName} WHERE is_dirty = 1 AND change_id >`;
+  const rows = await reader.query<{ id: string }>(
+    `WITH RECURSIVE changes (id) AS (
+       ${selectNextId} ''
+       UNION ALL SELECT (${selectNextId} changes.id) FROM changes WHERE changes.id IS NOT NULL
+     )
+     SELECT id FROM changes WHERE id IS NOT NULL`,
+  );
+  return rows.map(row => row.id);
+}
+
 /** Returns the `change_id` of every dirty record, and those of `recordIds` that are dirty. */
 export async function listDirtyKeys(
   reader: SqlReader,
   tableName: string,
   recordIds: readonly string[],
 ): Promise<string[]> {
-  const rows = await reader.query<{ key: string }>(
-    `SELECT DISTINCT change_id AS key FROM ${tableName} WHERE is_dirty = 1 AND change_id IS NOT NULL
-     UNION ALL SELECT id FROM ${tableName} WHERE id IN ${JSON_LIST} AND +is_dirty = 1`,
+  const rows = await reader.query<{ id: string }>(
+    `SELECT id FROM ${tableName} WHERE id IN ${JSON_LIST} AND +is_dirty = 1`,
     [JSON.stringify(recordIds)],
   );
-  return rows.map(row => row.key);
+  return [...(await listDirtyChangeIds(reader, tableName)), ...rows.map(row => row.id)];
 }
