@@ -8,6 +8,7 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
     padding: spacing.xl,
     gap: spacing.lg,
   },
+  action: { minWidth: '60%' },
   iconCircle: {
     padding: spacing.lg + spacing.xs,
     borderRadius: radius.full,

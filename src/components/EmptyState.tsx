@@ -36,7 +36,11 @@ export function EmptyState({
       <Text color="muted" align="center">
         {message}
       </Text>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </View>
   );

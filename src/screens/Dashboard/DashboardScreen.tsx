@@ -33,27 +33,34 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
       <QueryView query={cashFlowQuery} skeleton={<Skeleton hasHeadline />}>
         {cashFlow => <CashFlowSummary cashFlow={cashFlow} isCurrentMonth={period.isCurrent} />}
       </QueryView>
-      <ReviewRow />
-      {isEmpty && (
-        <EmptyState
-          icon="wallet-plus-outline"
-          message={t('transactions.empty')}
-          action={{
-            label: t('transactions.add'),
-            onPress: () => navigation.navigate('TransactionEditor'),
-          }}
-        />
-      )}
-      <BudgetSummaryCard month={period.month} />
-      <UpcomingBillsSection />
-      <PortfolioCard />
-      {hasExpenses && (
-        <Section
-          title={t('dashboard.spendingByCategory')}
-          action={{ label: t('dashboard.reports'), onPress: () => navigation.navigate('Reports') }}
-        >
-          <CategoryBreakdown range={period.range} />
-        </Section>
+      {!cashFlowQuery.isError && (
+        <>
+          <ReviewRow />
+          {isEmpty && cashFlowQuery.isSuccess && (
+            <EmptyState
+              icon="wallet-plus-outline"
+              message={t('transactions.empty')}
+              action={{
+                label: t('transactions.add'),
+                onPress: () => navigation.navigate('TransactionEditor'),
+              }}
+            />
+          )}
+          <BudgetSummaryCard month={period.month} />
+          <UpcomingBillsSection />
+          <PortfolioCard />
+          {hasExpenses && (
+            <Section
+              title={t('dashboard.spendingByCategory')}
+              action={{
+                label: t('dashboard.reports'),
+                onPress: () => navigation.navigate('Reports'),
+              }}
+            >
+              <CategoryBreakdown range={period.range} />
+            </Section>
+          )}
+        </>
       )}
     </Screen>
   );
