@@ -8,10 +8,17 @@ import { InAppAlertBanner } from '../screens/Budgets/components/InAppAlertBanner
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/useTheme';
 import { MODAL_SCREENS } from './screens';
-import { renderScreens, NativeStack } from './NativeStack';
+import { renderScreens, NativeStack, STACK_OPTIONS } from './NativeStack';
 import { TabNavigator } from './TabNavigator';
 import { useUsageStatistics } from '../hooks/useUsageStatistics';
 import { useNotificationNavigation } from './useNotificationNavigation';
+
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  // The back swipe would take a drag of the crop handles at the left edge.
+  gestureEnabled: false,
+} as const;
 
 export function AppNavigator() {
   const theme = useTheme();
@@ -27,12 +34,10 @@ export function AppNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <NativeStack.Navigator screenOptions={{ headerShown: false }}>
+      <NativeStack.Navigator screenOptions={STACK_OPTIONS}>
         <NativeStack.Screen name="Tabs" component={TabNavigator} />
         {/* Not native modals: on iOS those would cover sheets, dialogs and the app lock. */}
-        <NativeStack.Group
-          screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}
-        >
+        <NativeStack.Group screenOptions={MODAL_OPTIONS}>
           {renderScreens(MODAL_SCREENS)}
         </NativeStack.Group>
       </NativeStack.Navigator>

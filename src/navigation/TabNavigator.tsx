@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../components/Icon';
 import type { TabRoutes, TabStackRoutes } from './routes';
 import { TAB_STACK_SCREENS } from './screens';
-import { renderScreens, NativeStack } from './NativeStack';
+import { renderScreens, NativeStack, STACK_OPTIONS } from './NativeStack';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useStyles } from './TabNavigator.styles';
@@ -34,7 +34,7 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 
 function TabStack({ firstScreen }: { firstScreen: keyof TabStackRoutes }) {
   return (
-    <NativeStack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false }}>
+    <NativeStack.Navigator initialRouteName={firstScreen} screenOptions={STACK_OPTIONS}>
       {renderScreens(TAB_STACK_SCREENS)}
     </NativeStack.Navigator>
   );
