@@ -1,3 +1,4 @@
+import { runInThisContext } from 'node:vm';
 import { createFormatter } from './formatter';
 
 const english = createFormatter('en-SG', { decimalSeparator: '.', groupingSeparator: ',' });
@@ -36,4 +37,31 @@ test.each([
   const range = { startDate: '2024-01-01', endDate: '2024-01-31' };
 
   expect(formatter.formatDateRange(range, 'dayMonthYear')).toBe(expected);
+});
+
+describe('after a flight from London to Tokyo', () => {
+  // A test's own `process.env` is a copy, where `TZ` has no effect.
+  const { env } = runInThisContext('process') as NodeJS.Process;
+  const initialTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const noonUtc = Date.UTC(2024, 2, 1, 12);
+  const formatter = createFormatter('en-GB', { decimalSeparator: '.', groupingSeparator: ',' });
+
+  beforeAll(() => {
+    env.TZ = 'Europe/London';
+    formatter.formatDate('2024-03-01', 'dayMonth');
+    formatter.formatInstant(noonUtc, 'time');
+    env.TZ = 'Asia/Tokyo';
+  });
+
+  afterAll(() => {
+    env.TZ = initialTimeZone;
+  });
+
+  test('a date keeps its day', () => {
+    expect(formatter.formatDate('2024-03-01', 'dayMonth')).toBe('1 Mar');
+  });
+
+  test('a time shows in the new time zone', () => {
+    expect(formatter.formatInstant(noonUtc, 'time')).toBe('21:00');
+  });
 });

@@ -1,5 +1,5 @@
 /** Formats numbers and dates with the parts of `Intl` that Hermes has on both platforms. */
-import { type DateRange, toLocalMidnight } from '../domain/dates';
+import type { DateRange } from '../domain/dates';
 import { Decimal } from '../domain/decimal';
 import { getAmountSign } from '../domain/money';
 
@@ -49,16 +49,18 @@ export function createFormatter(locale: string, separators: NumberSeparators) {
     return prefix + integerDigits.replace(groupBoundary, groupingSeparator) + fraction;
   }
 
+  /** Caches nothing: a `DateTimeFormat` keeps the time zone in which it was created. */
   function formatInstant(instant: number | Date, style: DateStyle): string {
-    const dateFormat =
-      dateFormatByStyle.get(style) ?? new Intl.DateTimeFormat(locale, DATE_STYLES[style]);
-    dateFormatByStyle.set(style, dateFormat);
-    return dateFormat.format(instant);
+    return new Intl.DateTimeFormat(locale, DATE_STYLES[style]).format(instant);
   }
 
-  /** `date` is `YYYY-MM-DD`, or `YYYY-MM` with a month style. */
+  /** `date` is `YYYY-MM-DD`, or `YYYY-MM` with a month style. `Date` parses both as UTC. */
   function formatDate(date: string, style: DateStyle): string {
-    return formatInstant(toLocalMidnight(date), style);
+    const dateFormat =
+      dateFormatByStyle.get(style) ??
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    dateFormatByStyle.set(style, dateFormat);
+    return dateFormat.format(new Date(date));
   }
 
   /** Names the month once when both dates share it; Hermes has no `formatRange`. */
