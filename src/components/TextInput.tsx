@@ -1,5 +1,9 @@
 import type { Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 import { useTheme } from '../theme/useTheme';
 import { MAX_FONT_SCALE } from './Text';
 import { useStyles } from './TextInput.styles';
@@ -12,14 +16,14 @@ export interface TextInputProps extends NativeProps {
 /** A themed input without a frame; it fills the row that contains it. */
 export function TextInput({ label, style, ...props }: TextInputProps) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   return (
     <NativeTextInput
       aria-label={label}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.primary}
-      keyboardAppearance={isDark ? 'dark' : 'light'}
+      // Android would paint the selection opaque; its own theme has the same accent color.
+      selectionColor={Platform.select({ ios: colors.primary })}
       style={[styles.input, style]}
       {...props}
     />

@@ -10,7 +10,7 @@ import { useTheme } from '../theme/useTheme';
 /** The calendar also reports a change when its month or year wheel turns, so Done confirms. */
 export function InlineDatePicker({ date, locale, onSelect }: DatePickerProps) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [selectedDate, setSelectedDate] = useState(date);
   return (
     <>
@@ -19,7 +19,6 @@ export function InlineDatePicker({ date, locale, onSelect }: DatePickerProps) {
         display="inline"
         locale={locale}
         accentColor={colors.primary}
-        themeVariant={isDark ? 'dark' : 'light'}
         value={toLocalMidnight(selectedDate)}
         onValueChange={(_event, value) => setSelectedDate(toCalendarDate(value))}
       />

@@ -1,4 +1,4 @@
-import { AppState, Linking, Platform } from 'react-native';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
 import {
   getCountry,
   getCurrencies,
@@ -21,5 +21,7 @@ export const device: Device = {
     const subscription = AppState.addEventListener('change', listener);
     return () => subscription.remove();
   },
+  setNativeTheme: preference =>
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   openSettings: () => Linking.openSettings(),
 };

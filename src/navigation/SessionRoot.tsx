@@ -35,7 +35,12 @@ function ProfileGate() {
   const languageQuery = useStoredValue(LANGUAGE_SETTING);
   const translator = useDeviceTranslator(device, languageQuery.data ?? null);
   const profile = profileQuery.data;
+  const themePreference = profile?.theme ?? 'system';
   useSyncEngine({ isEnabled: profile !== undefined });
+  useEffect(() => {
+    device.setNativeTheme(themePreference);
+    return () => device.setNativeTheme('system');
+  }, [device, themePreference]);
 
   if (profile === undefined || lockQuery.data === undefined || languageQuery.isLoading) {
     const failedQuery = [profileQuery, lockQuery].find(query => query.error);
@@ -48,7 +53,7 @@ function ProfileGate() {
   return (
     <ProfileContext.Provider value={profile}>
       <TranslatorProvider translator={translator}>
-        <ThemeProvider preference={profile?.theme ?? 'system'}>
+        <ThemeProvider preference={themePreference}>
           <LockGate isEnabled={lockQuery.data}>
             <ToastProvider>
               <ConfirmProvider>

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../domain/emitter';
+import type { ThemePreference } from '../domain/records/profile';
 
 export interface DeviceLocale {
   /** BCP 47 tags, most preferred first. */
@@ -17,6 +18,8 @@ export interface Device {
   getLocale(): DeviceLocale;
   /** Calls `listener` when the result of `getLocale` may have changed. */
   onLocaleChange(listener: () => void): Unsubscribe;
+  /** Applies to what the system draws: dialogs, pickers, the share sheet and the keyboard. */
+  setNativeTheme(preference: ThemePreference): void;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

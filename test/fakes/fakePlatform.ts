@@ -56,6 +56,7 @@ export function createFakePlatform(today = '2024-07-10') {
       name: 'Test phone',
       getLocale: () => TEST_LOCALE,
       onLocaleChange: () => () => {},
+      setNativeTheme: () => {},
       openSettings: async () => {},
     },
     filePicker: createFakeFilePicker(),

@@ -27,6 +27,9 @@ export const device: Device = {
     ...getNumberFormatSettings(),
   }),
   onLocaleChange: systemLanguage.subscribe,
+  setNativeTheme(preference) {
+    document.documentElement.style.colorScheme = preference === 'system' ? '' : preference;
+  },
   openSettings: async () => settingsOpenCount.setValue(settingsOpenCount.getValue() + 1),
 };
 

@@ -5,12 +5,15 @@ import {
   renderApp,
   selectOption,
 } from '../../../test/support/renderApp';
+import { mockBackButton } from '../../../test/support/backButton';
 import { createTestSession } from '../../../test/support/sessions';
 import { DARK_THEME, LIGHT_THEME } from '../../theme/theme';
 
 async function openSettings() {
-  await renderApp(await createTestSession());
+  const session = await createTestSession();
+  await renderApp(session);
   await openFromMore('Settings');
+  return session;
 }
 
 test('choosing Deutsch shows the German text', async () => {
@@ -32,4 +35,25 @@ test('choosing Dark applies the dark theme', async () => {
   await waitFor(() =>
     expect(screen.getByText('Language')).toHaveStyle({ color: DARK_THEME.colors.text }),
   );
+});
+
+test('choosing Dark also applies to system dialogs', async () => {
+  const { platform } = await openSettings();
+  const setNativeTheme = jest.spyOn(platform.device, 'setNativeTheme');
+
+  await pressButton(/^Theme/);
+  await selectOption('Dark');
+
+  await waitFor(() => expect(setNativeTheme).toHaveBeenLastCalledWith('dark'));
+});
+
+test('the back button closes a sheet and stays on its screen', async () => {
+  const pressBackButton = mockBackButton();
+  await openSettings();
+  await pressButton(/^Theme/);
+  await screen.findByRole('radio', { name: 'Dark' });
+
+  await pressBackButton();
+
+  expect(await screen.findByRole('button', { name: /^Theme/ })).toBeOnTheScreen();
 });
