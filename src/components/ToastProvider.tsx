@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../i18n/messages';
 import { Text } from './Text';
@@ -58,6 +58,8 @@ export function ToastProvider({ children }: PropsWithChildren) {
     if (!toast) {
       return;
     }
+    // The keyboard would cover the toast and its action.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timerId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timerId);

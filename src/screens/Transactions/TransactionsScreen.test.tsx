@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { addAccount, addTransaction } from '../../../test/support/records';
 import {
   fillField,
@@ -69,4 +70,17 @@ test('a screen reader deletes a row with an accessibility action', async () => {
   });
 
   await waitForMerchants(['Cinema']);
+});
+
+test('deleting a search result closes the keyboard, which would cover Undo', async () => {
+  await openTransactions();
+  await fillField('Search merchant or note', 'Bakery');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  fireEvent(await screen.findByRole('button', { name: /^Bakery/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
