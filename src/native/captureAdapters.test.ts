@@ -79,6 +79,16 @@ test('a cancelled picker returns null', async () => {
   expect(await photoPicker.pickPhoto('library')).toBeNull();
 });
 
+test('a picked photo stays below twice the output size', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ didCancel: true });
+
+  await photoPicker.pickPhoto('camera');
+
+  expect(launchCamera).toHaveBeenCalledWith(
+    expect.objectContaining({ maxWidth: 3199, maxHeight: 3199 }),
+  );
+});
+
 test('a device without a camera rejects with cameraUnavailable', async () => {
   jest.mocked(launchCamera).mockResolvedValue({ errorCode: 'camera_unavailable' });
 

@@ -5,11 +5,16 @@ import { AppError } from '../domain/errors';
 import type { PhotoPicker } from '../platform/PhotoPicker';
 import { consumeTemporaryFile } from './mediaStore';
 
-/** Twice the output size bounds memory use and leaves a half-size crop its full resolution. */
+/**
+ * Bounds memory use and leaves a half-size crop its resolution. From twice the output size,
+ * image-editor subsamples on Android and can round the crop to outside the bitmap, which throws.
+ */
+const MAX_PICKED_EDGE_PX = 2 * MAX_PHOTO_EDGE_PX - 1;
+
 const PICKER_OPTIONS = {
   mediaType: 'photo',
-  maxWidth: 2 * MAX_PHOTO_EDGE_PX,
-  maxHeight: 2 * MAX_PHOTO_EDGE_PX,
+  maxWidth: MAX_PICKED_EDGE_PX,
+  maxHeight: MAX_PICKED_EDGE_PX,
   assetRepresentationMode: 'compatible',
 } as const;
 
