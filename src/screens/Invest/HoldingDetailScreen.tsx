@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
 import { HeadlineAmount } from '../../components/HeadlineAmount';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
-import { Columns } from './components/Columns';
 import { MetricStats } from './components/MetricStats';
 import { MarketFacts, MissingQuoteNotice, PositionFacts } from './components/PositionFacts';
 import { useHoldingDetailViewModel } from './viewmodel/useHoldingDetailViewModel';

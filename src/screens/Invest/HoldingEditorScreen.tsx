@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ACCOUNT_APPEARANCES } from '../../components/appearance';
+import { Columns } from '../../components/Columns';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
@@ -8,7 +9,6 @@ import { FormTextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from '../shared/AccountPicker';
 import { CurrencyField } from '../shared/CurrencyPicker';
-import { Columns } from './components/Columns';
 import { ExchangeField } from './components/ExchangeField';
 import { SymbolField } from './components/SymbolField';
 import {

@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -8,7 +9,6 @@ import { FormTextField } from '../../components/TextField';
 import type { HoldingFigures } from '../../domain/trades';
 import { useTranslator } from '../../i18n/TranslatorProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { Columns } from './components/Columns';
 import { formatPriceWithCurrency, formatQuantity } from './viewmodel/holdingLabels';
 import { useTradeViewModel } from './viewmodel/useTradeViewModel';
 

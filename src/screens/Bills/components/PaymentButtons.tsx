@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import { Stack } from '../../../components/Stack';
 import type { DueBill } from '../../../domain/billSchedule';
 import type { BillActions } from '../viewmodel/useBillActions';
@@ -20,22 +20,19 @@ export function PaymentButtons({ dueBill, actions }: { dueBill: DueBill; actions
         label={t(`bills.${dueBill.bill.type}.payLong`)}
         onPress={() => actions.payBill(dueBill)}
       />
-      <View style={styles.row}>
-        <View style={styles.cell}>
-          <Button
-            variant="outline"
-            label={t('bills.otherAmount')}
-            onPress={() => setSheetBill(dueBill)}
-          />
-        </View>
-        <View style={styles.cell}>
-          <Button
-            variant="outline"
-            label={t('bills.skip')}
-            onPress={() => actions.skipBill(dueBill)}
-          />
-        </View>
-      </View>
+      <Columns>
+        <Button
+          variant="outline"
+          label={t('bills.otherAmount')}
+          onPress={() => setSheetBill(dueBill)}
+        />
+
+        <Button
+          variant="outline"
+          label={t('bills.skip')}
+          onPress={() => actions.skipBill(dueBill)}
+        />
+      </Columns>
       {sheetBill && (
         <PaymentSheet
           bill={sheetBill.bill}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Columns } from '../../../components/Columns';
 import { ListRow } from '../../../components/ListRow';
 import { Section, SectionHeader } from '../../../components/Section';
 import { Stack } from '../../../components/Stack';
@@ -47,21 +47,18 @@ export function LedgerSummary(props: { overview: LedgerOverview; onInvite(): voi
   return (
     <Stack>
       <BalanceHeadline overview={overview} />
-      <View style={styles.actions}>
-        <View style={styles.action}>
-          <Button
-            label={t('ledgers.settle.title')}
-            onPress={() => navigation.navigate('SettleUp', { ledgerId: ledger.id })}
-          />
-        </View>
-        <View style={styles.action}>
-          <Button
-            variant="secondary"
-            label={t('ledgers.detail.addExpense')}
-            onPress={() => navigation.navigate('TransactionEditor', { draft })}
-          />
-        </View>
-      </View>
+      <Columns>
+        <Button
+          label={t('ledgers.settle.title')}
+          onPress={() => navigation.navigate('SettleUp', { ledgerId: ledger.id })}
+        />
+
+        <Button
+          variant="secondary"
+          label={t('ledgers.detail.addExpense')}
+          onPress={() => navigation.navigate('TransactionEditor', { draft })}
+        />
+      </Columns>
       <Section title={t('ledgers.detail.balances')}>
         <Card>
           {members.map(member => (

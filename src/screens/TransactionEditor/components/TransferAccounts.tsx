@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Columns } from '../../../components/Columns';
 import { getFieldErrorMessage } from '../../../i18n/messages';
 import { AccountField } from '../../shared/AccountPicker';
 import type { TransactionForm } from '../viewmodel/useTransactionForm';
@@ -10,22 +11,21 @@ export function TransferAccounts({ transactionForm }: { transactionForm: Transac
   const { t } = useTranslation();
   const { values, form } = transactionForm;
   return (
-    <View style={styles.line}>
-      <View style={styles.field}>
+    <View style={styles.container}>
+      <Columns>
         <AccountField
           label={t('editor.fromAccount')}
           accountId={values.accountId}
           onSelect={transactionForm.selectAccount}
         />
-      </View>
-      <View style={styles.field}>
+
         <AccountField
           label={t('editor.toAccount')}
           accountId={values.toAccountId}
           error={getFieldErrorMessage(t, form.formState.errors.toAccountId?.message)}
           onSelect={transactionForm.selectToAccount}
         />
-      </View>
+      </Columns>
     </View>
   );
 }

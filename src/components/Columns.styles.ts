@@ -1,6 +1,6 @@
-import { createStyles } from '../../../theme/createStyles';
+import { createStyles } from '../theme/createStyles';
 
 export const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1 },
+  column: { flex: 1 },
 }));
