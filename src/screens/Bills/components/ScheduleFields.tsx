@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import { Card } from '../../../components/Card';
+import { ChoiceField } from '../../../components/ChoiceField';
 import { FieldFrame } from '../../../components/FieldFrame';
-import { PickerSheet } from '../../../components/PickerSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { SelectField } from '../../../components/SelectField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { FormTextField } from '../../../components/TextField';
 import { getReminderTime } from '../../../domain/billReminders';
@@ -20,29 +18,19 @@ const DEFAULT_DURATION_MONTH_COUNT = 12;
 function ReminderField({ viewModel: { values, changeValue } }: { viewModel: BillEditorViewModel }) {
   const translator = useTranslator();
   const { t, formatter } = translator;
-  const [isOpen, setIsOpen] = useState(false);
+
   const time = formatter.formatInstant(getReminderTime(values.dueDate), 'time');
   return (
-    <>
-      <SelectField
-        label={t('bills.reminder.label')}
-        hint={values.remindDays === null ? undefined : t('bills.reminder.hint', { time })}
-        value={describeReminder(translator, values.remindDays)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PickerSheet
-          title={t('bills.reminder.label')}
-          options={REMIND_DAY_OPTIONS.map(value => ({
-            value,
-            title: describeReminder(translator, value),
-          }))}
-          selectedValue={values.remindDays}
-          onSelect={remindDays => changeValue('remindDays', remindDays)}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceField
+      label={t('bills.reminder.label')}
+      hint={values.remindDays === null ? undefined : t('bills.reminder.hint', { time })}
+      options={REMIND_DAY_OPTIONS.map(value => ({
+        value,
+        title: describeReminder(translator, value),
+      }))}
+      value={values.remindDays}
+      onSelect={remindDays => changeValue('remindDays', remindDays)}
+    />
   );
 }
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { ChoiceField } from '../../../components/ChoiceField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { DECIMAL_SEPARATORS } from '../../../domain/csv/amountCells';
 import { findExportKind } from '../../../domain/csv/exportFormat';
 import { getSeparatorLabel } from '../../../i18n/importMessages';
 import type { ImportChoices, ImportLayout, ImportPlan } from '../../../services/importPreview';
 import { CurrencyField } from '../../shared/CurrencyPicker';
-import { ChoiceField } from './ChoiceField';
 
 interface FormatFieldsProps {
   layout: ImportLayout;

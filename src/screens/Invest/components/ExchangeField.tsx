@@ -1,8 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet } from '../../../components/PickerSheet';
-import { SelectField } from '../../../components/SelectField';
-import { EXCHANGE_CURRENCIES, EXCHANGE_IDS, OTHER_EXCHANGE } from '../../../domain/exchanges';
+import { ChoiceField } from '../../../components/ChoiceField';
+import {
+  EXCHANGE_CURRENCIES,
+  EXCHANGE_IDS,
+  findExchange,
+  OTHER_EXCHANGE,
+} from '../../../domain/exchanges';
 import { getExchangeLabel } from '../viewmodel/holdingLabels';
 
 interface ExchangeFieldProps {
@@ -12,27 +15,17 @@ interface ExchangeFieldProps {
 
 export function ExchangeField({ exchange, onSelect }: ExchangeFieldProps) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+
   const options = [
     ...EXCHANGE_IDS.map(id => ({ value: id, subtitle: EXCHANGE_CURRENCIES[id] })),
     { value: OTHER_EXCHANGE, subtitle: t('invest.editor.otherExchangeHint') },
   ].map(option => ({ ...option, title: getExchangeLabel(t, option.value) }));
   return (
-    <>
-      <SelectField
-        label={t('invest.editor.exchange')}
-        value={getExchangeLabel(t, exchange)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PickerSheet
-          title={t('invest.editor.exchange')}
-          options={options}
-          selectedValue={exchange}
-          onSelect={onSelect}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceField
+      label={t('invest.editor.exchange')}
+      options={options}
+      value={findExchange(exchange) ?? OTHER_EXCHANGE}
+      onSelect={onSelect}
+    />
   );
 }

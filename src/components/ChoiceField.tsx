@@ -1,26 +1,32 @@
 import { useState } from 'react';
-import { type PickerOption, PickerSheet } from '../../../components/PickerSheet';
-import { SelectField } from '../../../components/SelectField';
+import type { FieldFrameProps } from './FieldFrame';
+import { type PickerOption, PickerSheet } from './PickerSheet';
+import { SelectField } from './SelectField';
 
-interface ChoiceFieldProps<Value> {
-  label: string;
+interface ChoiceFieldProps<Value> extends FieldFrameProps {
   options: readonly PickerOption<Value>[];
   value: Value | undefined;
   onSelect(value: Value): void;
 }
 
-export function ChoiceField<Value>({ label, options, value, onSelect }: ChoiceFieldProps<Value>) {
+/** A form field that shows the title of the option with `value` and opens a picker. */
+export function ChoiceField<Value>({
+  options,
+  value,
+  onSelect,
+  ...frame
+}: ChoiceFieldProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectField
-        label={label}
+        {...frame}
         value={options.find(option => option.value === value)?.title}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <PickerSheet
-          title={label}
+          title={frame.label}
           options={options}
           selectedValue={value}
           onSelect={onSelect}
