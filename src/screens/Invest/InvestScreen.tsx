@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
 import { Skeleton } from '../../components/Skeleton';
 import { PortfolioSummary } from './components/PortfolioSummary';
 import { PositionCard } from './components/PositionCard';
@@ -40,11 +40,9 @@ export function InvestScreen() {
       <QueryView query={viewModel.portfolio} skeleton={<Skeleton hasHeadline />}>
         {portfolio =>
           hasHoldings ? (
-            <FlashList
+            <ScreenList
               data={portfolio.positions}
               keyExtractor={({ holding }) => holding.id}
-              maintainVisibleContentPosition={{ disabled: true }}
-              contentContainerStyle={styles.listContent}
               refreshing={isRefreshing}
               onRefresh={refreshQuotes}
               ListHeaderComponent={<PortfolioSummary portfolio={portfolio} market={market} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardSegment } from '../../components/Card';
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { SYNC_STATUSES } from '../../domain/changeLog';
@@ -83,13 +83,11 @@ export function SyncHistoryScreen() {
         />
       }
     >
-      <FlashList
+      <ScreenList
         data={viewModel.items}
         renderItem={renderItem}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={styles.section}>

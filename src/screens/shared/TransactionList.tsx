@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
+import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/Section';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { indexById } from '../../domain/collections';
@@ -94,16 +94,13 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={query.error ? [] : items}
       renderItem={renderItem}
       keyExtractor={item => (item.kind === 'day' ? item.date : item.transaction.id)}
       getItemType={item => item.kind}
-      // A new first row must come into view instead of keeping the previous rows in position.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={styles.dayHeader}>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSegment } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
+import { ScreenList } from '../../../components/ScreenList';
 import type { LedgerWithMembers } from '../../../domain/ledgers/ledger';
 import { useSession } from '../../../hooks/appContext';
 import { useLedgerActivity } from '../../../hooks/ledgers';
@@ -41,7 +41,7 @@ export function ActivityList(props: { ledger: LedgerWithMembers; header: ReactEl
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={activities}
         keyExtractor={({ record }) => record.id}
         renderItem={({ item, index }) => (
@@ -49,8 +49,6 @@ export function ActivityList(props: { ledger: LedgerWithMembers; header: ReactEl
             <ListRow {...describeActivity(item)} onPress={() => openActivity(item)} />
           </CardSegment>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={props.header}
         ListEmptyComponent={
           <QueryView query={query}>
