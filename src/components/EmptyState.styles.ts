@@ -9,6 +9,7 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
     gap: spacing.lg,
   },
   action: { minWidth: '60%' },
+  progress: { alignSelf: 'stretch', marginTop: spacing.sm },
   iconCircle: {
     padding: spacing.lg + spacing.xs,
     borderRadius: radius.full,

@@ -5,12 +5,15 @@ import { getErrorMessage } from '../i18n/messages';
 import { Button, type ButtonProps } from './Button';
 import { useStyles } from './EmptyState.styles';
 import { Icon, type IconName } from './Icon';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
   title?: string;
   message: string;
+  /** Draws a progress bar, labelled with `title`, at this fraction. */
+  progress?: number;
   action?: ButtonProps;
 }
 
@@ -19,6 +22,7 @@ export function EmptyState({
   icon,
   title,
   message,
+  progress,
   action,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
@@ -36,6 +40,11 @@ export function EmptyState({
       <Text color="muted" align="center">
         {message}
       </Text>
+      {progress !== undefined && (
+        <View style={styles.progress}>
+          <ProgressBar label={title ?? message} fraction={progress} />
+        </View>
+      )}
       {action && (
         <View style={styles.action}>
           <Button {...action} />

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
 import { useRetrySync, useSyncState } from '../../hooks/sync';
-import { useFormatter } from '../../i18n/TranslatorProvider';
+import { useCountOptions } from '../shared/useCountOptions';
 import { GateLayout } from './components/GateLayout';
 import { useStyles } from './RestoreScreen.styles';
 import { useSyncSummary } from './viewmodel/useSyncSummary';
@@ -13,7 +11,7 @@ import { useSyncSummary } from './viewmodel/useSyncSummary';
 export function RestoreScreen({ onSkip }: { onSkip(): void }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatCount } = useFormatter();
+  const getCountOptions = useCountOptions();
   const { restoreProgress } = useSyncState();
   const { kind, icon, title, message, action } = useSyncSummary();
   const retry = useRetrySync();
@@ -49,18 +47,15 @@ export function RestoreScreen({ onSkip }: { onSkip(): void }) {
       </GateLayout>
     );
   }
-  const { recordCount: count, fraction } = restoreProgress;
+  const { recordCount, fraction } = restoreProgress;
   return (
     <GateLayout footer={skipButton}>
       <EmptyState
         icon="cloud-download-outline"
         title={t('sync.restore.title')}
-        message={t('sync.restore.message', { count, formattedCount: formatCount(count) })}
-      >
-        <View style={styles.progress}>
-          <ProgressBar fraction={fraction} label={t('sync.restore.title')} />
-        </View>
-      </EmptyState>
+        message={t('sync.restore.message', getCountOptions(recordCount))}
+        progress={fraction}
+      />
     </GateLayout>
   );
 }

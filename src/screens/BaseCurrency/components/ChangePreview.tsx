@@ -10,6 +10,7 @@ import { useIsOnline } from '../../../hooks/appContext';
 import { useBaseCurrencyPreview } from '../../../hooks/baseCurrency';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { PREVIEW_DAY_COUNT } from '../../../services/baseCurrency';
+import { useCountOptions } from '../../shared/useCountOptions';
 
 interface ChangePreviewProps {
   baseCurrency: string;
@@ -20,7 +21,8 @@ const RATE_DIGIT_COUNT = 5;
 
 export function ChangePreview({ baseCurrency, newCurrency }: ChangePreviewProps) {
   const { t, formatter } = useTranslator();
-  const { formatMoney, formatCount } = formatter;
+  const { formatMoney } = formatter;
+  const getCountOptions = useCountOptions();
   const isOnline = useIsOnline();
   const preview = useBaseCurrencyPreview(newCurrency);
   return (
@@ -61,10 +63,7 @@ export function ChangePreview({ baseCurrency, newCurrency }: ChangePreviewProps)
             </Text>
           )}
           <Text variant="detail" color="muted">
-            {t('baseCurrency.transactionCount', {
-              count: transactionCount,
-              formattedCount: formatCount(transactionCount),
-            })}
+            {t('baseCurrency.transactionCount', getCountOptions(transactionCount))}
           </Text>
           {rate === null && (
             <Notice

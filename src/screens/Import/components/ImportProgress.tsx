@@ -1,6 +1,4 @@
-import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { useStyles } from './ImportProgress.styles';
@@ -13,16 +11,14 @@ interface ImportProgressProps {
 export function ImportProgress({ task, fraction }: ImportProgressProps) {
   const styles = useStyles();
   const { t, formatter } = useTranslator();
-  const title = t(`dataTransfer.import.${task}`);
+
   return (
     <EmptyState
       icon={task === 'importing' ? 'tray-arrow-down' : 'undo'}
-      title={title}
+      title={t(`dataTransfer.import.${task}`)}
       message={t('dataTransfer.import.keepOpen')}
+      progress={fraction}
     >
-      <View style={styles.bar}>
-        <ProgressBar label={title} fraction={fraction} />
-      </View>
       <Text variant="label" color="muted">
         {formatter.formatPercent(fraction * 100)}
       </Text>

@@ -5,6 +5,7 @@ import { toCalendarDate } from '../../../domain/dates';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { HistoryRow } from '../../../services/syncHistory';
 import type { ColorName } from '../../../theme/theme';
+import { useCountOptions } from '../../shared/useCountOptions';
 import { ENTITY_APPEARANCES, getRecordLabel, isUnsent } from '../viewmodel/historyItems';
 
 const STATUS_COLORS: Record<SyncStatus, ColorName> = {
@@ -25,11 +26,12 @@ interface ChangeRowProps {
 export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: ChangeRowProps) {
   const translator = useTranslator();
   const { t, formatter } = translator;
-  const { syncStatus, recordCount: count } = row;
+  const getCountOptions = useCountOptions();
+  const { syncStatus, recordCount } = row;
   const entityLabel = t(`sync.entities.${row.entity}`);
   const recordLabel =
-    count > 1
-      ? t('sync.itemCount', { count, formattedCount: formatter.formatCount(count) })
+    recordCount > 1
+      ? t('sync.itemCount', getCountOptions(recordCount))
       : row.record && getRecordLabel(translator, row.record);
   const title = recordLabel ?? entityLabel;
   const statusLabel = t(`sync.statuses.${syncStatus}`);
