@@ -79,7 +79,10 @@ export async function findRecord<Fields>(
   return record ?? null;
 }
 
-export function createNotFoundError({ tableName }: RecordTable, id: string): AppError {
+export function createNotFoundError(
+  { tableName }: Pick<RecordTable, 'tableName'>,
+  id: string,
+): AppError {
   return new AppError('recordNotFound', `${tableName} has no record with id ${id}`);
 }
 
