@@ -51,3 +51,9 @@ export function ErrorNotice({ error, action }: { error: unknown } & Pick<NoticeP
     />
   ) : null;
 }
+
+/** An `ErrorNotice` with a Retry action. */
+export function RetryNotice({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t } = useTranslation();
+  return <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: onRetry }} />;
+}

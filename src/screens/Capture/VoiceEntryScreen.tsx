@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { ErrorNotice, Notice, RetryNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { MAX_RECORDING_MS } from '../../domain/ai/limits';
@@ -47,10 +47,7 @@ export function VoiceEntryScreen() {
       {recorderState.status === 'failed' && (
         <ErrorNotice error={recorderState.error} action={manualEntryAction} />
       )}
-      <ErrorNotice
-        error={viewModel.saveError}
-        action={{ label: t('common.retry'), onPress: viewModel.retrySave }}
-      />
+      <RetryNotice error={viewModel.saveError} onRetry={viewModel.retrySave} />
       {!isOnline && (
         <Notice
           icon="cloud-off-outline"

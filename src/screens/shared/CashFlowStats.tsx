@@ -1,7 +1,7 @@
-import { Notice } from '../../components/Notice';
 import { type Stat, StatRow } from '../../components/StatRow';
 import type { CashFlow } from '../../domain/totals';
 import { useTranslator } from '../../i18n/TranslatorProvider';
+import { UnconvertedNotice } from './UnconvertedNotice';
 
 interface CashFlowStatsProps {
   cashFlow: CashFlow;
@@ -25,13 +25,7 @@ export function CashFlowStats({ cashFlow, middleStat }: CashFlowStatsProps) {
           },
         ]}
       />
-      {unconvertedCount > 0 && (
-        <Notice
-          icon="swap-horizontal"
-          tone="warning"
-          message={t('common.unconvertedCount', { count: unconvertedCount })}
-        />
-      )}
+      <UnconvertedNotice count={unconvertedCount} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AreaChart } from '../../../components/charts/AreaChart';
-import { ErrorNotice } from '../../../components/Notice';
+import { RetryNotice } from '../../../components/Notice';
 import type { QueryState } from '../../../components/QueryView';
 import { Text } from '../../../components/Text';
 import { getAmountSign, subtractAmounts } from '../../../domain/money';
@@ -29,12 +29,7 @@ export function BalanceChart({ label, currency, query, actions }: BalanceChartPr
   const selectedPoint = points[selectedIndex];
 
   if (query.error) {
-    return (
-      <ErrorNotice
-        error={query.error}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
-      />
-    );
+    return <RetryNotice error={query.error} onRetry={query.refetch} />;
   }
   if (!firstPoint || !selectedPoint) {
     return <View role="progressbar" aria-label={t('common.loading')} style={styles.skeleton} />;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
+import { UnconvertedNotice } from '../../shared/UnconvertedNotice';
 
 interface OmissionNoticeProps {
   unconvertedCount: number;
@@ -11,9 +12,7 @@ export function OmissionNotice({ unconvertedCount, omittedCurrencies }: Omission
   const { t } = useTranslation();
   return (
     <>
-      {unconvertedCount > 0 && (
-        <Notice message={t('common.unconvertedCount', { count: unconvertedCount })} />
-      )}
+      <UnconvertedNotice count={unconvertedCount} />
       {omittedCurrencies.length > 0 && (
         <Notice
           message={t('accounts.missingRates', { currencies: omittedCurrencies.join(', ') })}

@@ -1,5 +1,4 @@
 import { HeadlineAmount } from '../../../components/HeadlineAmount';
-import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Skeleton } from '../../../components/Skeleton';
 import { Stack } from '../../../components/Stack';
@@ -11,6 +10,7 @@ import { getAmountSign } from '../../../domain/money';
 import { useProfile } from '../../../hooks/appContext';
 import { useRateLookup } from '../../../hooks/rates';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
+import { UnconvertedNotice } from '../../shared/UnconvertedNotice';
 
 export function BillForecastHeadline({ dueBills, today }: { dueBills: DueBill[]; today: string }) {
   const { t, formatter } = useTranslator();
@@ -39,9 +39,7 @@ export function BillForecastHeadline({ dueBills, today }: { dueBills: DueBill[];
                 ]}
               />
             )}
-            {unconvertedCount > 0 && (
-              <Notice message={t('common.unconvertedCount', { count: unconvertedCount })} />
-            )}
+            <UnconvertedNotice count={unconvertedCount} />
           </Stack>
         );
       }}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { ErrorNotice } from '../../../components/Notice';
+import { RetryNotice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { groupBills } from '../../../domain/billSchedule';
 import { useScheduledBills } from '../../../hooks/bills';
@@ -20,7 +20,7 @@ export function UpcomingBillsSection() {
   const { payBill } = useBillActions();
   const { data: scheduledBills = [], error, refetch } = useScheduledBills();
   if (error) {
-    return <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
+    return <RetryNotice error={error} onRetry={refetch} />;
   }
 
   const { overdue, nextWeek, later } = groupBills(scheduledBills, today);

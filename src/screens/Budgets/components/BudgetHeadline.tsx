@@ -9,6 +9,7 @@ import { type BudgetProgress, type BudgetUsage, isOverspent } from '../../../dom
 import { getAbsoluteAmount } from '../../../domain/money';
 import { useProfile } from '../../../hooks/appContext';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
+import { UnconvertedNotice } from '../../shared/UnconvertedNotice';
 import { describeUsage } from '../describeBudget';
 import { useBudgetPace } from '../viewmodel/useBudgetPace';
 import { useStyles } from './BudgetHeadline.styles';
@@ -66,9 +67,7 @@ export function BudgetHeadline({ budget, action }: { budget: BudgetProgress; act
           })}
         />
       )}
-      {unconvertedCount > 0 && (
-        <Notice message={t('common.unconvertedCount', { count: unconvertedCount })} />
-      )}
+      <UnconvertedNotice count={unconvertedCount} />
     </Stack>
   );
 }

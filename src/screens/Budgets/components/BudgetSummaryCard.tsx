@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { ErrorNotice } from '../../../components/Notice';
+import { RetryNotice } from '../../../components/Notice';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -103,7 +103,7 @@ export function BudgetSummaryCard({ month }: { month: string }) {
   const { t } = useTranslator();
   const { data: overview, error, refetch } = useBudgetOverview(month);
   if (error) {
-    return <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
+    return <RetryNotice error={error} onRetry={refetch} />;
   }
   if (!overview) {
     return <Skeleton rowCount={1} />;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ACCOUNT_APPEARANCES } from '../../../components/appearance';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { ErrorNotice } from '../../../components/Notice';
+import { RetryNotice } from '../../../components/Notice';
 import { getGainColor, Text } from '../../../components/Text';
 import { usePortfolio } from '../../../hooks/portfolio';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
@@ -13,7 +13,7 @@ export function PortfolioCard() {
   const { t, formatter } = useTranslator();
   const { data: portfolio, error, refetch } = usePortfolio();
   if (error) {
-    return <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: refetch }} />;
+    return <RetryNotice error={error} onRetry={refetch} />;
   }
   if (!portfolio?.positions.length) {
     return null;

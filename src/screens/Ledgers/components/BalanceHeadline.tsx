@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { HeadlineAmount } from '../../../components/HeadlineAmount';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/appContext';
 import { useSyncState } from '../../../hooks/sync';
 import type { LedgerOverview } from '../../../services/ledgerOverview';
+import { UnconvertedNotice } from '../../shared/UnconvertedNotice';
 import { useOwnBalance } from '../viewmodel/useOwnBalance';
 
 const STATUS_COLORS = { live: 'positive', connecting: 'warning', offline: 'muted' } as const;
@@ -25,7 +25,7 @@ function ConnectionStatus() {
 export function BalanceHeadline({ overview }: { overview: LedgerOverview }) {
   const { t } = useTranslation();
   const { direction, amount } = useOwnBalance(overview);
-  const { unconvertedCount: count, isFinal } = overview.balances;
+  const { unconvertedCount, isFinal } = overview.balances;
   return (
     <>
       <HeadlineAmount
@@ -34,7 +34,7 @@ export function BalanceHeadline({ overview }: { overview: LedgerOverview }) {
         amount={amount}
         currency={overview.ledger.baseCurrency}
       />
-      {count > 0 && <Notice tone="warning" message={t('common.unconvertedCount', { count })} />}
+      <UnconvertedNotice count={unconvertedCount} />
       {!isFinal && (
         <Text variant="caption" color="muted">
           {t('ledgers.detail.estimated')}
