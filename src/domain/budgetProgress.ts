@@ -1,13 +1,14 @@
 import { getPeriodOfMonth } from './budgetPeriod';
+import { getSubtreeIds } from './categoryTree';
 import { groupItems } from './collections';
 import { addMonthsToMonth, type DateRange } from './dates';
-import { Decimal } from './decimal';
+import { Decimal, sumDecimals } from './decimal';
 import { createDeterministicId } from './ids';
 import { getAmountSign, type Money, roundAmount, subtractAmounts, sumAmounts } from './money';
 import { convertMoney, type RateLookup } from './rates';
 import type { BudgetFields } from './records/budget';
 import type { Category } from './records/category';
-import type { CategoryTotal } from './totals';
+import { mergeTotals, type CategoryTotal } from './totals';
 
 /** Identifies one budget in one period. A null `categoryId` is the monthly total. */
 export type BudgetKey = Pick<BudgetFields, 'categoryId' | 'month'>;
@@ -107,18 +108,12 @@ function sumSpending(
   categoryId: string | null,
   { categories, baseCurrency }: BudgetContext,
 ) {
-  const childIds = categories.filter(child => child.parentId === categoryId).map(child => child.id);
-  const includedIds = new Set([categoryId, ...childIds]);
+  const includedIds = getSubtreeIds(categories, categoryId);
   const expenses = totals.filter(
     total => total.type === 'expense' && (categoryId === null || includedIds.has(total.categoryId)),
   );
-  return {
-    spent: sumAmounts(
-      expenses.map(total => total.amount),
-      baseCurrency,
-    ),
-    unconvertedCount: expenses.reduce((count, total) => count + total.unconvertedCount, 0),
-  };
+  const { amount: spent, unconvertedCount } = mergeTotals(expenses, baseCurrency);
+  return { spent, unconvertedCount };
 }
 
 function computePercentage(spent: string, available: string): number {
@@ -190,7 +185,7 @@ export function computeAverageSpending(
   budgets: readonly BudgetProgress[],
   currency: string,
 ): string | null {
-  const total = Decimal.sum(0, ...budgets.map(budget => budget.spent));
+  const total = sumDecimals(budgets.map(budget => budget.spent));
   const average = roundAmount(total.dividedBy(budgets.length), currency);
   return getAmountSign(average) > 0 ? average : null;
 }

@@ -31,3 +31,12 @@ export function listSelectableCategories(
     ...children,
   ]);
 }
+
+/** Returns `categoryId` and the ids of its children, archived ones included. */
+export function getSubtreeIds(
+  categories: readonly Category[],
+  categoryId: string | null,
+): Set<string | null> {
+  const children = categories.filter(category => category.parentId === categoryId);
+  return new Set([categoryId, ...children.map(child => child.id)]);
+}

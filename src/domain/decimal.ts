@@ -13,3 +13,8 @@ export const Decimal = DecimalJs.clone({
 
 export type Decimal = DecimalJs;
 export type DecimalValue = DecimalJs | string | number;
+
+/** Unlike `Decimal.sum`, accepts an empty list and one of any length. */
+export function sumDecimals(values: readonly DecimalValue[]): Decimal {
+  return values.reduce<Decimal>((sum, value) => sum.plus(value), new Decimal(0));
+}

@@ -1,5 +1,5 @@
 import { getMinorUnits } from './currencies';
-import { Decimal, type DecimalValue } from './decimal';
+import { Decimal, sumDecimals, type DecimalValue } from './decimal';
 import { MAX_AMOUNT_DIGIT_COUNT } from './limits';
 
 export interface Money {
@@ -25,8 +25,7 @@ export function convertAmount(conversion: {
 }
 
 export function sumAmounts(amounts: readonly string[], currency: string): string {
-  const total = amounts.reduce((sum, amount) => sum.plus(amount), new Decimal(0));
-  return roundAmount(total, currency);
+  return roundAmount(sumDecimals(amounts), currency);
 }
 
 export function subtractAmounts(minuend: string, subtrahend: string, currency: string): string {

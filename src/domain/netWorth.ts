@@ -1,7 +1,7 @@
 import { removeDuplicates } from './collections';
 import { addDaysToDate, addMonthsToDate } from './dates';
 import { getAmountSign, type Money, sumAmounts } from './money';
-import { convertMoney, type RateLookup } from './rates';
+import { convertMoney, type ValuationContext } from './rates';
 import type { Account } from './records/account';
 
 /** The opening balance plus the transactions, in the account's currency. */
@@ -33,11 +33,7 @@ export interface AccountValue {
   baseTotal: ConvertedSum;
 }
 
-/** What values an account besides its balance. Rates are those of `today`. */
-export interface Valuation {
-  baseCurrency: string;
-  today: string;
-  findRate: RateLookup;
+export interface AccountValuationContext extends ValuationContext {
   holdingValuesByAccountId: ReadonlyMap<string, readonly Money[]>;
 }
 
@@ -55,7 +51,7 @@ function mergeSums(sums: readonly ConvertedSum[], currency: string): ConvertedSu
 function sumConverted(
   values: readonly Money[],
   currency: string,
-  { today, findRate }: Valuation,
+  { today, findRate }: ValuationContext,
 ): ConvertedSum {
   const sums = values
     .filter(value => getAmountSign(value.amount) !== 0)
@@ -71,16 +67,16 @@ function sumConverted(
 export function computeAccountValue(
   account: Account,
   balance: AccountBalance,
-  valuation: Valuation,
+  context: AccountValuationContext,
 ): AccountValue {
-  const holdingValues = valuation.holdingValuesByAccountId.get(account.id);
+  const holdingValues = context.holdingValuesByAccountId.get(account.id);
   const values = [balance, ...(holdingValues ?? [])];
   return {
     account,
     balance,
-    holdings: holdingValues ? sumConverted(holdingValues, account.currency, valuation) : null,
-    total: sumConverted(values, account.currency, valuation),
-    baseTotal: sumConverted(values, valuation.baseCurrency, valuation),
+    holdings: holdingValues ? sumConverted(holdingValues, account.currency, context) : null,
+    total: sumConverted(values, account.currency, context),
+    baseTotal: sumConverted(values, context.baseCurrency, context),
   };
 }
 

@@ -30,6 +30,13 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+export const NO_ENTITLEMENT: Entitlement = {
+  active: false,
+  expiresAt: null,
+  willRenew: false,
+  verifiedAt: 0,
+};
+
 export const verifyPurchasesContract = defineFunctionContract({
   name: 'verifyPurchases',
   requestSchema: z.object({ purchases: z.array(storePurchaseSchema).max(MAX_PURCHASE_COUNT) }),

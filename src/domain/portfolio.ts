@@ -2,7 +2,7 @@ import { groupItems } from './collections';
 import { Decimal } from './decimal';
 import { roundAmount, subtractAmounts, sumAmounts } from './money';
 import { getListingKey, type Quote, type QuoteError, type QuoteResult } from './quotes';
-import { convertMoney, type RateLookup } from './rates';
+import { convertMoney, type ValuationContext } from './rates';
 import type { WithId } from './records/fields';
 import type { HoldingFields } from './records/holding';
 
@@ -45,13 +45,6 @@ export interface Portfolio {
   unconvertedCount: number;
   /** The latest `fetchedAt` of the quotes in use. */
   refreshedAt: number | null;
-}
-
-/** Everything converts at the rate of `today`. */
-interface ValuationContext {
-  baseCurrency: string;
-  today: string;
-  findRate: RateLookup;
 }
 
 /** The return is the difference of the rounded value and cost basis, so the figures add up. */

@@ -25,6 +25,13 @@ export type DailyRate = RateKey & Rate;
 /** Returns null when no rate of `currency` is cached. */
 export type RateLookup = (currency: string, date: string) => Rate | null;
 
+/** Every amount converts at the rate of `today`. */
+export interface ValuationContext {
+  baseCurrency: string;
+  today: string;
+  findRate: RateLookup;
+}
+
 export interface Conversion {
   amount: string;
   /** Units of the target currency per unit of the source currency; for display only. */

@@ -1,6 +1,7 @@
+import { getSubtreeIds } from './categoryTree';
 import { groupItems, indexById } from './collections';
 import type { DateRange } from './dates';
-import { Decimal } from './decimal';
+import { Decimal, sumDecimals } from './decimal';
 import { computeSavingsRate, getAmountSign, subtractAmounts, sumAmounts } from './money';
 import type { Category, CategoryKind } from './records/category';
 
@@ -98,10 +99,7 @@ export function listSubcategoryTotals(
   categories: readonly Category[],
   parentId: string,
 ): CategoryTotal[] {
-  const categoryIds = new Set<string | null>([
-    parentId,
-    ...categories.filter(category => category.parentId === parentId).map(({ id }) => id),
-  ]);
+  const categoryIds = getSubtreeIds(categories, parentId);
   return totals
     .filter(total => total.type === type && categoryIds.has(total.categoryId))
     .sort(compareByAmountDescending);
@@ -111,7 +109,7 @@ export function listSubcategoryTotals(
 export function addShares<Item extends Total>(
   totals: readonly Item[],
 ): (Item & { sharePercentage: number })[] {
-  const positiveSum = Decimal.sum(0, ...totals.map(({ amount }) => Decimal.max(amount, 0)));
+  const positiveSum = sumDecimals(totals.map(({ amount }) => Decimal.max(amount, 0)));
   return totals.map(total => ({
     ...total,
     sharePercentage:

@@ -4,7 +4,7 @@ import {
   type BalancePoint,
   computeAccountValue,
   sumAccountValues,
-  type Valuation,
+  type AccountValuationContext,
 } from '../domain/netWorth';
 import { listAccounts } from '../repositories/accountRepository';
 import { getAccountBalances } from '../repositories/balanceRepository';
@@ -22,13 +22,18 @@ async function createAccountValuer(session: Session) {
   const holdingValues = [...holdingValuesByAccountId.values()].flat();
   const currencies = [baseCurrency, ...[...accounts, ...holdingValues].map(item => item.currency)];
   const findRate = await loadRateLookup(database, currencies, [today]);
-  const valuation: Valuation = { baseCurrency, today, findRate, holdingValuesByAccountId };
+  const context: AccountValuationContext = {
+    baseCurrency,
+    today,
+    findRate,
+    holdingValuesByAccountId,
+  };
   const accountById = indexById(accounts);
 
   async function getValues(date: string): Promise<AccountValue[]> {
     return (await getAccountBalances(database, date)).flatMap(balance => {
       const account = accountById.get(balance.accountId);
-      return account ? [computeAccountValue(account, balance, valuation)] : [];
+      return account ? [computeAccountValue(account, balance, context)] : [];
     });
   }
 

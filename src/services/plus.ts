@@ -2,13 +2,14 @@ import { callFunction } from '../cloud/callFunction';
 import { AppError, type ErrorCode, getErrorCode } from '../domain/errors';
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
 import {
-  type Entitlement,
   entitlementSchema,
   getAccountToken,
   isVerificationDue,
+  NO_ENTITLEMENT,
   PLUS_PRODUCT_ID,
-  type StorePurchase,
   verifyPurchasesContract,
+  type Entitlement,
+  type StorePurchase,
 } from '../domain/plus';
 import { waitWithTimeout } from '../platform/timeout';
 import type { StorageEntry } from '../repositories/userStorage';
@@ -32,7 +33,7 @@ const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
 export const ENTITLEMENT_ENTRY: StorageEntry<Entitlement> = {
   key: 'plus/entitlement',
   schema: entitlementSchema,
-  defaultValue: { active: false, expiresAt: null, willRenew: false, verifiedAt: 0 },
+  defaultValue: NO_ENTITLEMENT,
 };
 
 export type PlusOutcome = 'active' | 'pending' | 'cancelled' | 'nothingToRestore';

@@ -1,4 +1,4 @@
-import type { ParsedFields } from '../../src/domain/ai/parsing';
+import { EMPTY_FIELDS, type ParsedFields } from '../../src/domain/ai/parsing';
 import type { PendingJob } from '../../src/domain/ai/pendingJob';
 import { FULL_CROP_AREA } from '../../src/domain/ai/crop';
 import { updateJob } from '../../src/repositories/pendingJobRepository';
@@ -7,15 +7,7 @@ import type { Session } from '../../src/services/session';
 
 /** Returns a result in which only `fields` were read. */
 export function createResult(fields: Partial<ParsedFields>, transcript: string | null = null) {
-  const unreadFields = {
-    type: null,
-    amount: null,
-    currency: null,
-    date: null,
-    categoryId: null,
-    merchant: null,
-  };
-  return { fields: { ...unreadFields, ...fields }, transcript };
+  return { fields: { ...EMPTY_FIELDS, ...fields }, transcript };
 }
 
 /** Stores a receipt job with its photo, in the state that `changes` gives. */

@@ -1,7 +1,12 @@
 import { toFile } from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionUserMessageParam } from 'openai/resources/chat/completions';
-import type { ParsedFields, ParseRequest, ParseResponse } from '../../../src/domain/ai/parsing';
+import {
+  EMPTY_FIELDS,
+  type ParsedFields,
+  type ParseRequest,
+  type ParseResponse,
+} from '../../../src/domain/ai/parsing';
 import { AppError } from '../../../src/domain/errors';
 import { MAX_NOTE_LENGTH } from '../../../src/domain/limits';
 import { type Extraction, extractionSchema, toParsedFields } from './parsedFields';
@@ -10,15 +15,6 @@ import { assertCompleted, type Provider } from './provider';
 
 /** Includes reasoning tokens. */
 const MAX_COMPLETION_TOKEN_COUNT = 2000;
-
-const EMPTY_FIELDS: ParsedFields = {
-  type: null,
-  amount: null,
-  currency: null,
-  date: null,
-  categoryId: null,
-  merchant: null,
-};
 
 function parseExtraction(content: string): Extraction {
   try {

@@ -1,11 +1,12 @@
 import * as logger from 'firebase-functions/logger';
 import { getErrorCode } from '../../../src/domain/errors';
 import {
-  type Entitlement,
   isEntitled,
   isVerificationDue,
-  type StorePurchase,
+  NO_ENTITLEMENT,
   verifyPurchasesContract,
+  type Entitlement,
+  type StorePurchase,
 } from '../../../src/domain/plus';
 import { defineCallable } from '../shared/callable';
 import { appStorePrivateKey, findAppStoreSubscription } from './appStore';
@@ -72,9 +73,7 @@ async function getEntitlement(userId: string): Promise<Entitlement> {
         Number(right.active) - Number(left.active) ||
         Number(right.expiresAt) - Number(left.expiresAt),
     );
-  return (
-    entitlement ?? { active: false, expiresAt: null, willRenew: false, verifiedAt: Date.now() }
-  );
+  return entitlement ?? { ...NO_ENTITLEMENT, verifiedAt: Date.now() };
 }
 
 /** Rejects with `storeUnavailable` when a renewal is due and the store cannot confirm it. */

@@ -24,6 +24,15 @@ const parsedFieldsSchema = z.object({
 });
 export type ParsedFields = z.infer<typeof parsedFieldsSchema>;
 
+export const EMPTY_FIELDS: ParsedFields = {
+  type: null,
+  amount: null,
+  currency: null,
+  date: null,
+  categoryId: null,
+  merchant: null,
+};
+
 export const parseResponseSchema = z.object({
   fields: parsedFieldsSchema,
   /** Null for a receipt and for a recording without speech. */

@@ -1,6 +1,6 @@
 import { groupItems } from '../collections';
 import { getMinorUnits } from '../currencies';
-import { Decimal } from '../decimal';
+import { Decimal, sumDecimals } from '../decimal';
 import { roundAmount } from '../money';
 import type { SplitWeights } from '../records/transaction';
 import { compareStrings } from '../text';
@@ -16,10 +16,6 @@ export interface SplitAmount {
  * that error, so equal remainders tie whatever the order of summation.
  */
 const EXACT_DECIMAL_COUNT = 16;
-
-function sumDecimals(values: readonly (Decimal | string)[]): Decimal {
-  return values.reduce<Decimal>((sum, value) => sum.plus(value), new Decimal(0));
-}
 
 function sumExactShares(splitAmounts: readonly SplitAmount[]): Map<string, Decimal> {
   const shareByUserId = new Map<string, Decimal>();

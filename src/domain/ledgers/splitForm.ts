@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Decimal } from '../decimal';
+import { Decimal, sumDecimals } from '../decimal';
 import {
   parseTypedAmount,
   parseTypedDecimal,
@@ -21,7 +21,7 @@ const valuesSchema = z.object({
 export type SplitFormValues = z.infer<typeof valuesSchema>;
 
 function isSumOf(splitWeights: SplitWeights, { amount }: Money): boolean {
-  return Decimal.sum(0, ...Object.values(splitWeights)).equals(amount);
+  return sumDecimals(Object.values(splitWeights)).equals(amount);
 }
 
 /** Weights do not store their mode: amounts are the weights that sum to the expense. */
