@@ -1,6 +1,12 @@
 /** `quotes/{exchange}:{symbol}` holds the last quote of a listing, shared by all users. */
 import { getFirestore } from 'firebase-admin/firestore';
-import { getListingKey, type Listing, type QuoteResult } from '../../../src/domain/quotes';
+import {
+  getListingKey,
+  type Listing,
+  type Quote,
+  type QuoteResult,
+} from '../../../src/domain/quotes';
+import { toCamelCaseKeys, toSnakeCaseKeys } from '../../../src/domain/records/fieldNames';
 
 export interface CachedQuote extends QuoteResult {
   /** When the provider last answered for the listing; 0 if it never has. */
@@ -10,14 +16,8 @@ export interface CachedQuote extends QuoteResult {
 interface QuoteDocument {
   checked_at: number;
   error: QuoteResult['error'];
-  quote?: {
-    price: string;
-    prev_close: string;
-    currency: string;
-    quoted_at: number;
-    is_market_open: boolean;
-    fetched_at: number;
-  };
+  /** A `Quote` with snake_case keys. */
+  quote?: object;
 }
 
 function getQuoteReference(listing: Listing) {
@@ -26,38 +26,11 @@ function getQuoteReference(listing: Listing) {
 
 function decodeDocument(listing: Listing, document: QuoteDocument | undefined): CachedQuote {
   const { quote, error = null, checked_at: checkedAt = 0 } = document ?? {};
-  return {
-    ...listing,
-    error,
-    checkedAt,
-    quote: quote
-      ? {
-          price: quote.price,
-          prevClose: quote.prev_close,
-          currency: quote.currency,
-          quotedAt: quote.quoted_at,
-          isMarketOpen: quote.is_market_open,
-          fetchedAt: quote.fetched_at,
-        }
-      : null,
-  };
+  return { ...listing, error, checkedAt, quote: quote ? (toCamelCaseKeys(quote) as Quote) : null };
 }
 
 function encodeDocument({ quote, error }: QuoteResult, checkedAt: number): QuoteDocument {
-  return {
-    checked_at: checkedAt,
-    error,
-    ...(quote && {
-      quote: {
-        price: quote.price,
-        prev_close: quote.prevClose,
-        currency: quote.currency,
-        quoted_at: quote.quotedAt,
-        is_market_open: quote.isMarketOpen,
-        fetched_at: quote.fetchedAt,
-      },
-    }),
-  };
+  return { checked_at: checkedAt, error, ...(quote && { quote: toSnakeCaseKeys(quote) }) };
 }
 
 /** Returns one entry for each of `listings`. */

@@ -2,6 +2,7 @@
 import { type DocumentSnapshot, getFirestore } from 'firebase-admin/firestore';
 import { groupItems, removeDuplicates } from '../../../src/domain/collections';
 import type { DailyRate } from '../../../src/domain/rates';
+import { toSnakeCaseKeys } from '../../../src/domain/records/fieldNames';
 
 export interface MonthlyRates {
   month: string;
@@ -35,12 +36,7 @@ function decodeField(snapshot: DocumentSnapshot, currency: string): MonthlyRates
 function encodeField({ fetchedAt, rates }: MonthlyRates) {
   return {
     fetched_at: fetchedAt,
-    rates: rates.map(({ date, rate, rateDate, isFinal }) => ({
-      date,
-      rate,
-      rate_date: rateDate,
-      is_final: isFinal,
-    })),
+    rates: rates.map(({ currency, ...rate }) => toSnakeCaseKeys(rate)),
   };
 }
 
