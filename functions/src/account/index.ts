@@ -1,16 +1,12 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { type CallableRequest, HttpsError, onCall } from 'firebase-functions/https';
 import { accountStatusContract, deleteAccountContract } from '../../../src/domain/accountContracts';
 import { type CallContext, defineCallable } from '../shared/callable';
+import { isUserDeleted, markUserDeleted } from '../shared/deletedUsers';
 import { DELETION_STEPS } from './deletionSteps';
 
 /** A large account outlasts the client's timeout; the function then finishes on its own. */
 const DELETION_TIMEOUT_SECONDS = 540;
-
-function getDeletionMarker(userId: string) {
-  return getFirestore().doc(`deleted_users/${userId}`);
-}
 
 async function deleteAuthUser(userId: string): Promise<void> {
   try {
@@ -27,7 +23,7 @@ async function deleteAuthUser(userId: string): Promise<void> {
  * that the user can sign in and repeat a deletion that failed.
  */
 async function deleteUserData(_request: object, { userId }: CallContext) {
-  await getDeletionMarker(userId).set({ deleted_at: FieldValue.serverTimestamp() });
+  await markUserDeleted(userId);
   for (const runStep of DELETION_STEPS) {
     await runStep(userId);
   }
@@ -40,7 +36,7 @@ async function getAccountStatus({ data }: CallableRequest) {
   if (!request.success) {
     throw new HttpsError('invalid-argument', 'userId must be a user id', { code: 'invalidInput' });
   }
-  return { isDeleted: (await getDeletionMarker(request.data.userId).get()).exists };
+  return { isDeleted: await isUserDeleted(request.data.userId) };
 }
 
 export const deleteAccount = defineCallable(deleteAccountContract, deleteUserData, {

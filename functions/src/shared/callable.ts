@@ -1,4 +1,3 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import {
   type CallableOptions,
   type CallableRequest,
@@ -10,6 +9,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 import { AppError, type ErrorCode } from '../../../src/domain/errors';
 import type { FunctionContract } from '../../../src/domain/functionContract';
+import { isUserDeleted } from './deletedUsers';
 
 export interface CallContext {
   userId: string;
@@ -54,7 +54,7 @@ async function authorizeCaller(
     throw new AppError('signInRequired', 'The request has no ID token');
   }
   // A deleted user's ID token stays valid for up to an hour.
-  if (!allowsDeletedUser && (await getFirestore().doc(`deleted_users/${auth.uid}`).get()).exists) {
+  if (!allowsDeletedUser && (await isUserDeleted(auth.uid))) {
     throw new AppError('accountDeleted', 'The caller is listed in deleted_users');
   }
   return auth.uid;
