@@ -9,12 +9,8 @@ import {
   type UserCredential,
 } from 'firebase/auth';
 import { AppError, type ErrorCode } from '../domain/errors';
+import type { User } from '../domain/user';
 import type { Cloud } from './Cloud';
-
-export interface AuthenticatedUser {
-  userId: string;
-  email: string;
-}
 
 export interface Credentials {
   email: string;
@@ -39,7 +35,7 @@ function toAppError(error: unknown): AppError {
   return new AppError(code ?? 'unknown', `Authentication failed: ${error}`, error);
 }
 
-async function resolveUser(request: Promise<UserCredential>): Promise<AuthenticatedUser> {
+async function resolveUser(request: Promise<UserCredential>): Promise<User> {
   try {
     const { user } = await request;
     return { userId: user.uid, email: user.email ?? '' };

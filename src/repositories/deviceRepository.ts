@@ -1,13 +1,10 @@
 /** The AsyncStorage values that belong to the installation and to no user. */
-import { z } from 'zod';
 import { createRandomId } from '../domain/ids';
+import { userSchema, type User } from '../domain/user';
 import type { KeyValueStorage } from '../platform/KeyValueStorage';
 
 const DEVICE_ID_KEY = 'device/id';
 const SIGNED_IN_USER_KEY = 'device/signed-in-user';
-
-const userSchema = z.object({ userId: z.string(), email: z.string() });
-export type User = z.infer<typeof userSchema>;
 
 /** Creates the id on first use. */
 export async function loadDeviceId(storage: KeyValueStorage): Promise<string> {

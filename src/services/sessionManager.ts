@@ -1,6 +1,7 @@
 import { signOutOfCloud } from '../cloud/authentication';
 import { createObservable, type Observable } from '../domain/emitter';
-import { findSignedInUser, storeSignedInUser, type User } from '../repositories/deviceRepository';
+import type { User } from '../domain/user';
+import { findSignedInUser, storeSignedInUser } from '../repositories/deviceRepository';
 import { deleteCloudAccount } from './accountDeletion';
 import { wipeLocalData } from './localWipe';
 import { type AppDependencies, closeSession, openSession, type Session } from './session';

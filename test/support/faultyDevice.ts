@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Cloud } from '../../src/cloud/Cloud';
 import type { CloudStore } from '../../src/cloud/CloudStore';
 import { AppError } from '../../src/domain/errors';
-import type { User } from '../../src/repositories/deviceRepository';
+import type { User } from '../../src/domain/user';
 import { openSession, type Session } from '../../src/services/session';
 import type { FakePlatform } from '../fakes/fakePlatform';
 import { connectSession } from './syncPhones';
