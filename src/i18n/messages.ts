@@ -40,7 +40,9 @@ export function getDayLabel({ t, formatter }: Translator, date: string, today: s
 
 /** Returns the name of the `YYYY-MM` `month`, with its year when that differs from today's. */
 export function getMonthLabel({ formatter }: Translator, month: string, today: string): string {
-  return formatter.formatDate(month, isSameYear(month, today) ? 'month' : 'monthYear');
+  const label = formatter.formatDate(month, isSameYear(month, today) ? 'month' : 'monthYear');
+  // `Intl` returns Spanish month names in lowercase, and this label is a title.
+  return label.charAt(0).toUpperCase() + label.slice(1);
 }
 
 export function isSameYear(leftDate: string, rightDate: string): boolean {

@@ -3,6 +3,7 @@ import { en } from './en';
 import { es } from './es';
 import { ja } from './ja';
 import type { Language } from './languages';
+import { getMonthLabel } from './messages';
 import type { Texts } from './pluralForms';
 import { createTranslator } from './translator';
 import { zh } from './zh';
@@ -78,4 +79,8 @@ test.each<[Language, string, string]>([
   const { formatter } = createTestTranslator(language, region);
 
   expect(formatter.formatDate('2024-03-01', 'weekdayDayMonth')).toBe(expected);
+});
+
+test('a Spanish month title is capitalized', () => {
+  expect(getMonthLabel(createTestTranslator('es'), '2024-01', '2024-03-01')).toBe('Enero');
 });

@@ -16,7 +16,7 @@ export const ledgers: Translation['ledgers'] = {
     join: 'Mit Code beitreten',
     memberCount_one: '{{count}} Mitglied',
     memberCount_other: '{{count}} Mitglieder',
-    pending: 'Vorerst nur auf diesem Gerät',
+    pending: 'Noch lokal',
     owed: 'du bekommst',
     owing: 'du schuldest',
     settled: 'ausgeglichen',

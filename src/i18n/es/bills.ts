@@ -15,7 +15,7 @@ export const bills: Translation['bills'] = {
   later: 'Más adelante',
   paused: 'En pausa',
   ended: 'Finalizadas',
-  upcoming: 'Facturas a 7 días',
+  upcoming: 'Próximas facturas',
   seeAll: 'Ver todas las facturas',
   nothingUpcoming: 'Nada por pagar',
   nextBill: 'Próxima: {{name}}, {{date}}',

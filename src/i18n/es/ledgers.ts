@@ -16,7 +16,7 @@ export const ledgers: Translation['ledgers'] = {
     join: 'Unirse con un código',
     memberCount_one: '{{count}} miembro',
     memberCount_other: '{{count}} miembros',
-    pending: 'Por ahora solo en este teléfono',
+    pending: 'Sin sincronizar',
     owed: 'te deben',
     owing: 'debes',
     settled: 'saldado',
