@@ -21,6 +21,11 @@ export function getFieldErrorMessage(
   return t(`fieldErrors.${code ?? 'required'}`);
 }
 
+/** Prefixes `amountText` with `≈` unless its rate is final. */
+export function markEstimate(amountText: string, isFinal: boolean): string {
+  return isFinal ? amountText : `≈\u00a0${amountText}`;
+}
+
 /** Returns "Today", "Yesterday", "Tomorrow" or the date, with its year when that differs. */
 export function getDayLabel({ t, formatter }: Translator, date: string, today: string): string {
   switch (countDaysBetween(today, date)) {

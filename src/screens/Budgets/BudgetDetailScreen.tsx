@@ -5,8 +5,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
-import { StatRow } from '../../components/StatRow';
-import { getGainColor } from '../../components/Text';
+import { createGainStat, StatRow } from '../../components/StatRow';
 import type { BudgetKey, BudgetUsage } from '../../domain/budgetProgress';
 import { useBudgetHistory } from '../../hooks/budgets';
 import { useTranslator } from '../../i18n/TranslatorProvider';
@@ -22,11 +21,7 @@ function RolloverStats({ usage }: { usage: BudgetUsage }) {
     <StatRow
       stats={[
         { label: t('budgets.limit'), value: formatter.formatAmount(usage.limit) },
-        {
-          label: t('budgets.rolledOver'),
-          value: formatter.formatAmount(usage.rollover, { isSigned: true }),
-          color: getGainColor(usage.rollover),
-        },
+        createGainStat(formatter, t('budgets.rolledOver'), usage.rollover),
         { label: t('budgets.available'), value: formatter.formatAmount(usage.available) },
       ]}
     />

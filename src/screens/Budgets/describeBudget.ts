@@ -7,6 +7,7 @@ import {
   WARNING_PERCENTAGE,
 } from '../../domain/budgetProgress';
 import { getAbsoluteAmount } from '../../domain/money';
+import { markEstimate } from '../../i18n/messages';
 import type { Translator } from '../../i18n/translator';
 import type { ColorName } from '../../theme/theme';
 
@@ -28,7 +29,7 @@ function getAlertColor(usage: BudgetUsage): ColorName | undefined {
 
 export function describeUsage({ t, formatter }: Translator, spent: string, usage: BudgetUsage) {
   const percentageText = formatter.formatPercent(usage.percentage);
-  const availableText = (usage.isFinal ? '' : '≈\u00a0') + formatter.formatAmount(usage.available);
+  const availableText = markEstimate(formatter.formatAmount(usage.available), usage.isFinal);
   const amount = formatter.formatAmount(getAbsoluteAmount(usage.remaining));
   const color = getAlertColor(usage);
   return {

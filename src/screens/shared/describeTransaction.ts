@@ -5,6 +5,7 @@ import { negateAmount } from '../../domain/money';
 import type { Account } from '../../domain/records/account';
 import type { Category } from '../../domain/records/category';
 import type { TransactionSummary } from '../../domain/transactionList';
+import { markEstimate } from '../../i18n/messages';
 import type { Translator } from '../../i18n/translator';
 
 export interface RowContext {
@@ -56,9 +57,9 @@ function describeAmount(
     };
   }
   const isForeign = currency !== baseCurrency;
-  const prefix = isForeign && transaction.rateStatus === 'pending' ? '≈ ' : '';
+  const isFinal = !isForeign || transaction.rateStatus !== 'pending';
   return {
-    value: prefix + formatter.formatAmount(applySign(baseAmount), { isSigned: true }),
+    value: markEstimate(formatter.formatAmount(applySign(baseAmount), { isSigned: true }), isFinal),
     valueColor,
     valueDetail: isForeign ? formatter.formatMoney(amount, currency) : undefined,
   };

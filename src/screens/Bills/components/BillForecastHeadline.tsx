@@ -2,8 +2,7 @@ import { HeadlineAmount } from '../../../components/HeadlineAmount';
 import { QueryView } from '../../../components/QueryView';
 import { Skeleton } from '../../../components/Skeleton';
 import { Stack } from '../../../components/Stack';
-import { StatRow } from '../../../components/StatRow';
-import { getGainColor } from '../../../components/Text';
+import { createGainStat, StatRow } from '../../../components/StatRow';
 import { computeBillForecast } from '../../../domain/billForecast';
 import type { DueBill } from '../../../domain/billSchedule';
 import { getAmountSign } from '../../../domain/money';
@@ -31,11 +30,7 @@ export function BillForecastHeadline({ dueBills, today }: { dueBills: DueBill[];
               <StatRow
                 stats={[
                   { label: t('bills.expectedIncome'), value: formatter.formatAmount(income) },
-                  {
-                    label: t('bills.afterBills'),
-                    value: formatter.formatAmount(balance, { isSigned: true }),
-                    color: getGainColor(balance),
-                  },
+                  createGainStat(formatter, t('bills.afterBills'), balance),
                 ]}
               />
             )}

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { type Appearance, IconBadge } from '../../../components/IconBadge';
-import { getGainColor, Text } from '../../../components/Text';
+import { createGainStat } from '../../../components/StatRow';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Position } from '../../../domain/portfolio';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
@@ -32,10 +33,10 @@ export function PositionCard({ position, appearance, market, onPress }: Position
   const quantity = formatQuantity(formatter, holding.quantity);
   const valueDetail = `${quantity} × ${formatPrice(formatter, price, holding.currency)}`;
   const gains = [
-    { label: t('invest.today'), amount: metrics.dailyProfitLoss },
-    { label: t('invest.return'), amount: metrics.totalReturn },
-  ].map(gain => ({ ...gain, text: formatter.formatAmount(gain.amount, { isSigned: true }) }));
-  const gainLabels = gains.map(({ label, text }) => `${label} ${text}`);
+    createGainStat(formatter, t('invest.today'), metrics.dailyProfitLoss),
+    createGainStat(formatter, t('invest.return'), metrics.totalReturn),
+  ];
+  const gainLabels = gains.map(gain => `${gain.label} ${gain.value}`);
   return (
     <Touchable
       aria-label={[holding.symbol, subtitle, value, valueDetail, ...gainLabels].join(', ')}
@@ -58,11 +59,11 @@ export function PositionCard({ position, appearance, market, onPress }: Position
               </Text>
             </View>
             <View style={[styles.line, styles.gains]}>
-              {gains.map(({ label, amount, text }) => (
-                <Text key={label} variant="caption" color="muted">
-                  {`${label} `}
-                  <Text variant="label" color={getGainColor(amount)}>
-                    {text}
+              {gains.map(gain => (
+                <Text key={gain.label} variant="caption" color="muted">
+                  {`${gain.label} `}
+                  <Text variant="label" color={gain.color}>
+                    {gain.value}
                   </Text>
                 </Text>
               ))}

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getMinorUnits } from '../../../domain/currencies';
+import { DAY_MS } from '../../../domain/dates';
 import { Decimal } from '../../../domain/decimal';
 import { findExchange } from '../../../domain/exchanges';
 import type { Position } from '../../../domain/portfolio';
@@ -12,7 +13,6 @@ const SMALL_PRICE_DIGIT_COUNT = 4;
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 export interface MarketContext {
   nowMs: number;

@@ -1,5 +1,6 @@
 import { ListRow } from '../../../components/ListRow';
 import { isPendingCreation, listActiveMembers } from '../../../domain/ledgers/ledger';
+import { markEstimate } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { LedgerOverview } from '../../../services/ledgerOverview';
 import { LEDGER_APPEARANCE } from '../../shared/LedgerPicker';
@@ -9,7 +10,7 @@ export function LedgerRow({ overview, onPress }: { overview: LedgerOverview; onP
   const { t, formatter } = useTranslator();
   const { ledger, balances } = overview;
   const { direction, amount } = useOwnBalance(overview);
-  const prefix = balances.isFinal && balances.unconvertedCount === 0 ? '' : '≈ ';
+  const isFinal = balances.isFinal && balances.unconvertedCount === 0;
   return (
     <ListRow
       appearance={LEDGER_APPEARANCE}
@@ -19,7 +20,7 @@ export function LedgerRow({ overview, onPress }: { overview: LedgerOverview; onP
           ? t('ledgers.list.pending')
           : t('ledgers.list.memberCount', { count: listActiveMembers(ledger).length })
       }
-      value={prefix + formatter.formatMoney(amount, ledger.baseCurrency)}
+      value={markEstimate(formatter.formatMoney(amount, ledger.baseCurrency), isFinal)}
       valueColor={direction === 'owed' ? 'positive' : 'text'}
       valueDetail={t(`ledgers.list.${direction}`)}
       onPress={onPress}

@@ -11,7 +11,7 @@ import type {
 import type { Transfer } from '../../../domain/settleUp';
 import { useSession } from '../../../hooks/appContext';
 import { useToday } from '../../../hooks/useToday';
-import { isSameYear } from '../../../i18n/messages';
+import { isSameYear, markEstimate } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { Activity, EntryActivity } from '../../../services/ledgerOverview';
 import { useMemberLabels } from '../../shared/useMemberLabels';
@@ -64,10 +64,10 @@ export function useLedgerTexts(ledger: LedgerWithMembers) {
     if (!conversion) {
       return { ...row, value: original, valueDetail: t('common.notConverted') };
     }
-    const prefix = conversion.isFinal ? '' : '≈ ';
+    const amountText = formatter.formatAmount(conversion.amount, { isSigned: isRefund });
     return {
       ...row,
-      value: prefix + formatter.formatAmount(conversion.amount, { isSigned: isRefund }),
+      value: markEstimate(amountText, conversion.isFinal),
       valueDetail: record.currency === ledger.baseCurrency ? undefined : original,
     };
   }

@@ -4,6 +4,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Conversion } from '../../../domain/rates';
 import { useProfile } from '../../../hooks/appContext';
+import { markEstimate } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { TransactionForm } from '../viewmodel/useTransactionForm';
 import { useStyles } from './ConversionLine.styles';
@@ -22,8 +23,10 @@ export function ConversionLine({ transactionForm }: { transactionForm: Transacti
     if (conversion === null) {
       return t('common.notConverted');
     }
-    const money =
-      (conversion.isFinal ? '' : '≈ ') + formatter.formatMoney(conversion.amount, currency);
+    const money = markEstimate(
+      formatter.formatMoney(conversion.amount, currency),
+      conversion.isFinal,
+    );
     if (conversion.rateDate !== null) {
       return t('editor.conversion.marketRate', {
         money,
