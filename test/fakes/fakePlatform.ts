@@ -33,6 +33,7 @@ export function createFakePlatform(today = '2024-07-10') {
   const reportedErrors: unknown[] = [];
   const areReportsEnabled = createObservable(false);
   const isContentHidden = createObservable(false);
+  const locale = createObservable(TEST_LOCALE);
   const platform = {
     appStatus: createObservable<AppStatus>('active'),
     appSwitcher: { isContentHidden, setContentHidden: isContentHidden.setValue },
@@ -54,8 +55,9 @@ export function createFakePlatform(today = '2024-07-10') {
     },
     device: {
       name: 'Test phone',
-      getLocale: () => TEST_LOCALE,
-      onLocaleChange: () => () => {},
+      locale,
+      getLocale: locale.getValue,
+      onLocaleChange: locale.subscribe,
       setNativeTheme: () => {},
       openSettings: async () => {},
     },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addTransaction } from '../../../test/support/records';
 import { pressButton, renderApp } from '../../../test/support/renderApp';
 import { createTestSession } from '../../../test/support/sessions';
@@ -50,4 +50,14 @@ test('the month selector shows the totals of another month', async () => {
   await pressButton('March 2024');
 
   expect(await screen.findByLabelText('Expenses, 42.00')).toBeOnTheScreen();
+});
+
+test('a failed read of the totals shows one error and no cards', async () => {
+  const session = await createTestSession();
+  session.platform.databaseFiles.failStatements(/FROM \w*(transactions|totals)/, 'disk I/O error');
+
+  await renderApp(session);
+
+  await waitFor(() => expect(screen.getAllByText(/phone’s storage/)).toHaveLength(1));
+  expect(screen.queryByText('Set a monthly budget')).not.toBeOnTheScreen();
 });

@@ -33,10 +33,10 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>) {
       <QueryView query={cashFlowQuery} skeleton={<Skeleton hasHeadline />}>
         {cashFlow => <CashFlowSummary cashFlow={cashFlow} isCurrentMonth={period.isCurrent} />}
       </QueryView>
-      {!cashFlowQuery.isError && (
+      {!cashFlowQuery.error && (
         <>
           <ReviewRow />
-          {isEmpty && cashFlowQuery.isSuccess && (
+          {isEmpty && cashFlowQuery.data && (
             <EmptyState
               icon="wallet-plus-outline"
               message={t('transactions.empty')}

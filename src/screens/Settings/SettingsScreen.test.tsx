@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   openFromMore,
   pressButton,
@@ -21,6 +21,14 @@ test('choosing Deutsch shows the German text', async () => {
 
   await pressButton(/^Language/);
   await selectOption('Deutsch');
+
+  expect(await screen.findByText('Sprache')).toBeOnTheScreen();
+});
+
+test('a change of the system language applies without a restart', async () => {
+  const { locale } = (await openSettings()).platform.device;
+
+  act(() => locale.setValue({ ...locale.getValue(), languageTags: ['de-DE'] }));
 
   expect(await screen.findByText('Sprache')).toBeOnTheScreen();
 });
