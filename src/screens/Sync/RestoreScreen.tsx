@@ -4,12 +4,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { useRetrySync, useSyncState } from '../../hooks/sync';
 import { useCountOptions } from '../shared/useCountOptions';
 import { GateLayout } from './components/GateLayout';
-import { useStyles } from './RestoreScreen.styles';
 import { useSyncSummary } from './viewmodel/useSyncSummary';
 
 /** Shows the first pull on a phone. Skipping is safe: the pull continues and loses no local edit. */
 export function RestoreScreen({ onSkip }: { onSkip(): void }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   const getCountOptions = useCountOptions();
   const { restoreProgress } = useSyncState();

@@ -5,12 +5,10 @@ import { Columns } from '../../../components/Columns';
 import { Stack } from '../../../components/Stack';
 import type { DueBill } from '../../../domain/billSchedule';
 import type { BillActions } from '../viewmodel/useBillActions';
-import { useStyles } from './PaymentButtons.styles';
 import { PaymentSheet } from './PaymentSheet';
 
 /** The three ways to settle the next occurrence of a bill. */
 export function PaymentButtons({ dueBill, actions }: { dueBill: DueBill; actions: BillActions }) {
-  const styles = useStyles();
   const { t } = useTranslation();
   // The sheet keeps its occurrence if another device settles it in the meantime.
   const [sheetBill, setSheetBill] = useState<DueBill | null>(null);

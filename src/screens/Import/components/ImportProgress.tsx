@@ -1,7 +1,6 @@
 import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { useStyles } from './ImportProgress.styles';
 
 interface ImportProgressProps {
   task: 'importing' | 'undoing';
@@ -9,7 +8,6 @@ interface ImportProgressProps {
 }
 
 export function ImportProgress({ task, fraction }: ImportProgressProps) {
-  const styles = useStyles();
   const { t, formatter } = useTranslator();
 
   return (

@@ -11,14 +11,12 @@ import { useSession } from '../../../hooks/appContext';
 import { useLedgerActivity } from '../../../hooks/ledgers';
 import type { Activity } from '../../../services/ledgerOverview';
 import { useLedgerTexts } from '../viewmodel/useLedgerTexts';
-import { useStyles } from './ActivityList.styles';
 import { EntrySheet } from './EntrySheet';
 
 const PAGE_SIZE = 50;
 
 export function ActivityList(props: { ledger: LedgerWithMembers; header: ReactElement }) {
   const { ledger } = props;
-  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();

@@ -14,7 +14,6 @@ import type { LedgerOverview } from '../../../services/ledgerOverview';
 import { MemberAvatar } from '../../shared/MemberAvatar';
 import { useMemberLabels } from '../../shared/useMemberLabels';
 import { BalanceHeadline } from './BalanceHeadline';
-import { useStyles } from './LedgerSummary.styles';
 
 function BalanceRow({ overview, member }: { overview: LedgerOverview; member: LedgerMember }) {
   const { t, formatter } = useTranslator();
@@ -37,7 +36,6 @@ function BalanceRow({ overview, member }: { overview: LedgerOverview; member: Le
 export function LedgerSummary(props: { overview: LedgerOverview; onInvite(): void }) {
   const { overview } = props;
   const { ledger } = overview;
-  const styles = useStyles();
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { userId } = useSession();
