@@ -48,7 +48,8 @@ export interface StreamClient extends DocumentReader {
 export interface CloudStore extends StreamClient {
   /** Waits until Authentication has restored its session. */
   getUserId(): Promise<string | null>;
-  isAccountDeleted(userId: string): Promise<boolean>;
+  /** `epoch` is that of the user's personal stream; null if this device has never synced. */
+  isAccountDeleted(userId: string, epoch: string | null): Promise<boolean>;
   /** `path` is a document or a collection. */
   watchPath(path: string, listener: PathListener): Unsubscribe;
   /** Replaces the connection of the listeners, which can die without an error. */

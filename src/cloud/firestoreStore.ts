@@ -11,8 +11,8 @@ export function createFirestoreStore(cloud: Cloud): CloudStore {
   return {
     ...createStreamClient(cloud),
     getUserId: () => getAuthUserId(cloud),
-    isAccountDeleted: async userId =>
-      (await callFunction(cloud, accountStatusContract, { userId })).isDeleted,
+    isAccountDeleted: async (userId, epoch) =>
+      (await callFunction(cloud, accountStatusContract, { userId, epoch })).isDeleted,
     watchPath: (path, listener) => watchPath(cloud, path, listener),
     reconnectListeners: () => reconnectListeners(cloud),
   };

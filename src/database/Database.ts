@@ -1,5 +1,5 @@
 import { createEmitter, type Unsubscribe } from '../domain/emitter';
-import { AppError } from '../domain/errors';
+import { toStorageError } from '../domain/errors';
 import type { SqlDatabase, SqlRow, SqlValue } from '../platform/SqlDatabase';
 
 export interface SqlReader {
@@ -22,12 +22,6 @@ export interface Database extends SqlReader {
 
 const WRITTEN_TABLE_PATTERN = /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM)\s+(\w+)/;
 
-function toStorageError(error: unknown): AppError {
-  const message = String(error);
-  const code = /disk is full|SQLITE_FULL/.test(message) ? 'storageFull' : 'storageFailed';
-  return new AppError(code, `SQLite statement failed: ${message}`, error);
-}
-
 export function createDatabase(connection: SqlDatabase): Database {
   const commits = createEmitter<ReadonlySet<string>>();
   let lastOperation: Promise<unknown> = Promise.resolve();
@@ -42,7 +36,7 @@ export function createDatabase(connection: SqlDatabase): Database {
     try {
       return (await connection.execute(sql, parameters)) as Row[];
     } catch (error) {
-      throw toStorageError(error);
+      throw toStorageError('SQLite statement', error);
     }
   }
 

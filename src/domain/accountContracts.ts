@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { defineFunctionContract } from './functionContract';
-import { userIdSchema } from './records/fields';
+import { idSchema, userIdSchema } from './records/fields';
 
-const emptySchema = z.object({});
+const emptySchema = z.strictObject({});
 
 export const deleteAccountContract = defineFunctionContract({
   name: 'deleteAccount',
@@ -10,9 +10,12 @@ export const deleteAccountContract = defineFunctionContract({
   responseSchema: emptySchema,
 });
 
-/** Needs no ID token, because a deleted user's other devices cannot obtain one. */
+/**
+ * A deleted user's other devices cannot obtain an ID token. They prove who they are with the
+ * random `epoch` of the personal stream, which only that user could read.
+ */
 export const accountStatusContract = defineFunctionContract({
   name: 'accountStatus',
-  requestSchema: z.object({ userId: userIdSchema }),
+  requestSchema: z.object({ userId: userIdSchema, epoch: idSchema.nullable() }),
   responseSchema: z.object({ isDeleted: z.boolean() }),
 });

@@ -62,3 +62,13 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'unknown';
 }
+
+/** Converts a failure of SQLite, AsyncStorage or the file system. `operation` names what failed. */
+export function toStorageError(operation: string, error: unknown): AppError {
+  const isFull = /disk is full|SQLITE_FULL|ENOSPC|No space left/.test(String(error));
+  return new AppError(
+    isFull ? 'storageFull' : 'storageFailed',
+    `${operation} failed: ${error}`,
+    error,
+  );
+}

@@ -3,6 +3,7 @@ import type { Ledger } from '../domain/ledgers/ledger';
 import { listLedgerNotices, listLedgers } from '../repositories/ledgerRepository';
 import { findLedgerOverview, listActivity, listLedgerOverviews } from '../services/ledgerOverview';
 import {
+  changeDisplayName,
   createLedger,
   dismissLedgerNotice,
   exitLedger,
@@ -65,6 +66,10 @@ export function useCreateLedger() {
 
 export function useJoinLedger() {
   return useSessionMutation(joinLedger);
+}
+
+export function useChangeDisplayName() {
+  return useSessionMutation(changeDisplayName);
 }
 
 export function useShareInvitation() {

@@ -2,6 +2,7 @@
 import { createRandomId } from '../domain/ids';
 import { userSchema, type User } from '../domain/user';
 import type { KeyValueStorage } from '../platform/KeyValueStorage';
+import { storeItem } from './userStorage';
 
 const DEVICE_ID_KEY = 'device/id';
 const SIGNED_IN_USER_KEY = 'device/signed-in-user';
@@ -13,7 +14,7 @@ export async function loadDeviceId(storage: KeyValueStorage): Promise<string> {
     return storedId;
   }
   const deviceId = createRandomId();
-  await storage.setItem(DEVICE_ID_KEY, deviceId);
+  await storeItem(storage, DEVICE_ID_KEY, deviceId);
   return deviceId;
 }
 
@@ -24,6 +25,6 @@ export async function findSignedInUser(storage: KeyValueStorage): Promise<User |
 
 export function storeSignedInUser(storage: KeyValueStorage, user: User | null): Promise<void> {
   return user
-    ? storage.setItem(SIGNED_IN_USER_KEY, JSON.stringify(user))
+    ? storeItem(storage, SIGNED_IN_USER_KEY, JSON.stringify(user))
     : storage.removeMany([SIGNED_IN_USER_KEY]);
 }

@@ -40,6 +40,8 @@ const CONVERTIBLE_COLUMNS = listColumns({
 });
 const CONVERTIBLE_COLUMN_LIST = CONVERTIBLE_COLUMNS.map(column => column.columnName).join(',');
 const NEEDS_NO_CONVERSION = '(currency = ? AND charged_amount IS NULL AND manual_rate IS NULL)';
+/** This many amounts at the amount limit fit in a 64-bit sum; one that overflows fails the query. */
+const MAX_SUMMED_ROW_COUNT = 9000;
 
 /**
  * Returns entries with the same balances as those of `ledger`. Entries that need no conversion are
@@ -52,7 +54,7 @@ export async function listEntryTotals(
   const summedRows = await reader.query(
     `SELECT ${CONVERTIBLE_COLUMN_LIST}, CAST(sum(amount_minor) AS TEXT) AS total_minor
      FROM ledger_entries WHERE ledger_id = ? AND deleted = 0 AND ${NEEDS_NO_CONVERSION}
-     GROUP BY author_id, is_refund, split_weights`,
+     GROUP BY author_id, is_refund, split_weights, rowid / ${MAX_SUMMED_ROW_COUNT}`,
     [id, baseCurrency],
   );
   const separateRows = await reader.query(

@@ -49,3 +49,15 @@ export async function deleteStreamRecords(writer: SqlWriter, { ledgerId, authorI
     await writer.execute(`DELETE FROM ${tableName} WHERE ${IN_STREAM}`, [ledgerId, authorId]);
   }
 }
+
+export async function deleteRecordsById(
+  writer: SqlWriter,
+  key: StreamKey,
+  recordIds: readonly string[],
+) {
+  for (const recordId of recordIds) {
+    for (const { tableName } of LEDGER_STREAM_TABLES) {
+      await writer.execute(`DELETE FROM ${tableName} WHERE id = ?`, [toLocalId(key, recordId)]);
+    }
+  }
+}

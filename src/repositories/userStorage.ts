@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { createEmitter, type Unsubscribe } from '../domain/emitter';
+import { toStorageError } from '../domain/errors';
 import type { KeyValueStorage } from '../platform/KeyValueStorage';
 
 /** One JSON value in AsyncStorage. */
@@ -24,7 +25,24 @@ export interface UserStorage {
 
 /** Returns undefined for a missing or invalid value. */
 function parseValue<Value>(text: string | null, schema: z.ZodType<Value>): Value | undefined {
-  return text === null ? undefined : schema.safeParse(JSON.parse(text)).data;
+  try {
+    return text === null ? undefined : schema.safeParse(JSON.parse(text)).data;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Rejects with `storageFull` or `storageFailed`. */
+export async function storeItem(
+  storage: KeyValueStorage,
+  key: string,
+  text: string,
+): Promise<void> {
+  try {
+    await storage.setItem(key, text);
+  } catch (error) {
+    throw toStorageError('AsyncStorage write', error);
+  }
 }
 
 export function createUserStorage(storage: KeyValueStorage, userId: string): UserStorage {
@@ -42,7 +60,7 @@ export function createUserStorage(storage: KeyValueStorage, userId: string): Use
       return value === undefined ? defaultValue : value;
     },
     async write({ key }, value) {
-      await storage.setItem(userPrefix + key, JSON.stringify(value));
+      await storeItem(storage, userPrefix + key, JSON.stringify(value));
       changes.emit([key]);
     },
     async readAll(keyPrefix, schema) {

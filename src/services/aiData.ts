@@ -1,6 +1,6 @@
 /** The AI data that is kept outside the database, per user: media files and the user's own key. */
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { AppError } from '../domain/errors';
+import { toStorageError } from '../domain/errors';
 import type { Session } from './session';
 
 /** `receiptFile` can come from another ledger member, so a name must not hold a directory. */
@@ -29,7 +29,7 @@ export async function storeMedia(
   try {
     await platform.mediaStore.put(`${userId}/${fileName}`, bytes);
   } catch (error) {
-    throw new AppError('storageFailed', `MediaStore could not write ${fileName}`, error);
+    throw toStorageError(`MediaStore write of ${fileName}`, error);
   }
 }
 

@@ -5,8 +5,9 @@ import {
   USD_100_IN_JANUARY,
   YEAR_2024,
 } from '../../test/support/conversions';
-import { addTransaction } from '../../test/support/records';
+import { addRates, addTransaction } from '../../test/support/records';
 import { restartSession } from '../../test/support/sessions';
+import { createSyncedPhones, syncInOrder } from '../../test/support/syncPhones';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createRandomId } from '../domain/ids';
 import { PROFILE_ID } from '../domain/records/profile';
@@ -18,6 +19,8 @@ import { previewBaseCurrency } from './baseCurrency';
 import { CONVERSION_CHUNK_ROW_COUNT, convertPendingTransactions } from './conversion';
 import { startRateTasks } from './rates';
 import type { Session } from './session';
+
+jest.mock('./marketData', () => ({ fetchMarketData: async () => null }));
 
 function setBaseCurrency({ records }: Session, baseCurrency: string) {
   return records.write(batch => batch.update(profileTable, PROFILE_ID, { baseCurrency }));
@@ -52,6 +55,20 @@ describe('a change of base currency', () => {
       base_amount: '59.08',
       account_amount: '86.28',
     });
+  });
+
+  test('on another phone converts this phone’s entries when it arrives by sync', async () => {
+    const { phoneA, phoneB } = await createSyncedPhones();
+    await addRates(phoneB, '2024-07-10', { SGD: '1.4605' });
+    const transaction = await addTransaction(phoneB, { amount: '1000.00' });
+    const stopRateTasks = startRateTasks(phoneB);
+
+    await setBaseCurrency(phoneA, 'EUR');
+    await syncInOrder(phoneA, phoneB);
+
+    await waitUntil(async () =>
+      expect((await getConversion(phoneB, transaction))?.base_amount).toBe('684.70'),
+    ).finally(stopRateTasks);
   });
 
   test('is previewed without changing anything', async () => {

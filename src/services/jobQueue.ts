@@ -36,13 +36,20 @@ async function parseMedia(session: Session, job: PendingJob): Promise<ParseRespo
 
 /** Makes one attempt and returns the job's new state. */
 async function runJob(session: Session, job: PendingJob): Promise<PendingJob> {
-  await session.database.transact(writer => updateJob(writer, { ...job, status: 'running' }));
-  const updatedJob = await parseMedia(session, job).then(
-    (result): PendingJob => ({ ...job, status: 'done', errorCode: null, result }),
-    error => applyFailure(job, getErrorCode(error)),
-  );
-  await session.database.transact(writer => updateJob(writer, updatedJob));
-  return updatedJob;
+  async function saveJob(updatedJob: PendingJob): Promise<PendingJob> {
+    await session.database.transact(writer => updateJob(writer, updatedJob));
+    return updatedJob;
+  }
+  // Each commit triggers the queue, so this one would repeat a job whose outcome cannot be stored.
+  if (job.status !== 'running') {
+    await saveJob({ ...job, status: 'running' });
+  }
+  try {
+    const result = await parseMedia(session, job);
+    return await saveJob({ ...job, status: 'done', errorCode: null, result });
+  } catch (error) {
+    return saveJob(applyFailure(job, getErrorCode(error)));
+  }
 }
 
 /** Resolves after `delayMs`, or earlier when `signal` aborts. */

@@ -8,6 +8,7 @@ import {
   deleteLedgerContract,
   joinLedgerContract,
   leaveLedgerContract,
+  setDisplayNameContract,
 } from '../domain/ledgers/contracts';
 import { createMember, type Ledger } from '../domain/ledgers/ledger';
 import { PROFILE_ID } from '../domain/records/profile';
@@ -82,6 +83,12 @@ export async function joinLedger(
   const { ledgerId } = await runLedgerCommand(session, joinLedgerContract, request);
   await rememberDisplayName(session, request.displayName);
   return ledgerId;
+}
+
+/** Renames the user in all of their ledgers, and in those that they create or join later. */
+export async function changeDisplayName(session: Session, displayName: string): Promise<void> {
+  await runLedgerCommand(session, setDisplayNameContract, { displayName });
+  await rememberDisplayName(session, displayName);
 }
 
 export function dismissLedgerNotice({ database }: Session, ledgerId: string): Promise<void> {

@@ -45,7 +45,7 @@ test('no job is queued when its media cannot be stored', async () => {
   const session = await createTestSession();
   session.platform.mediaStore.failOperations(new Error('ENOSPC'));
 
-  await expect(enqueueRecording(session, AUDIO)).rejects.toMatchObject({ code: 'storageFailed' });
+  await expect(enqueueRecording(session, AUDIO)).rejects.toMatchObject({ code: 'storageFull' });
   expect(await listUnfinishedJobs(session.database)).toEqual([]);
 });
 

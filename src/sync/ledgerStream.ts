@@ -2,6 +2,7 @@
 import type { SqlWriter } from '../database/Database';
 import { indexById } from '../domain/collections';
 import {
+  deleteRecordsById,
   deleteStreamRecords,
   LEDGER_STREAM_TABLES,
   listDirtyStreamRecords,
@@ -76,6 +77,7 @@ export function createLedgerStream(key: StreamKey, userId: string): SyncStream {
     path: getStreamPath(key),
     schemaByEntity: indexSchemas(LEDGER_STREAM_TABLES),
     mergeRecords: (writer, records) => mergeRecords(writer, key, records),
+    removeRecords: isOwn ? undefined : (writer, ids) => deleteRecordsById(writer, key, ids),
     resetRecords: writer => (isOwn ? markStreamUnsent : deleteStreamRecords)(writer, key),
     outbox: isOwn ? createOutbox(key) : undefined,
   };

@@ -19,15 +19,20 @@ async function mergePage(
   if (documents.some(hasNewerSchema)) {
     throw new AppError('appOutdated', 'A pulled record has a newer schema_version');
   }
+  const invalidIds: string[] = [];
   const records = documents.flatMap(cloudDocument => {
     try {
       return decodeDocument(cloudDocument, stream.schemaByEntity);
     } catch (error) {
       session.platform.crashReporter.reportError(error);
+      invalidIds.push(cloudDocument.id);
       return [];
     }
   });
-  await session.database.transact(writer => stream.mergeRecords(writer, records));
+  await session.database.transact(async writer => {
+    await stream.mergeRecords(writer, records);
+    await stream.removeRecords?.(writer, invalidIds);
+  });
 }
 
 /** Merges every record after `startCursor` and returns the cursor at the head. */

@@ -1,24 +1,11 @@
 /** The Firestore form of a record. firestore.rules validates the same fields. */
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { CloudDocument } from '../cloud/CloudStore';
 import { AppError } from '../domain/errors';
-import { deviceNameSchema } from '../domain/records/conflict';
+import { envelopeSchema } from '../domain/records/envelope';
 import { toCamelCaseKeys, toSnakeCaseKeys } from '../domain/records/fieldNames';
-import { idSchema, SCHEMA_VERSION, timestampSchema } from '../domain/records/fields';
+import { SCHEMA_VERSION } from '../domain/records/fields';
 import type { PulledRecord, SyncStream } from './syncSource';
-
-const envelopeSchema = z.object({
-  id: idSchema,
-  entity: z.string(),
-  version: z.int(),
-  updatedAt: timestampSchema,
-  deviceId: idSchema,
-  deviceName: deviceNameSchema,
-  changeId: idSchema.nullable(),
-  deleted: z.boolean(),
-  sequence: z.int(),
-  fields: z.record(z.string(), z.unknown()),
-});
 
 export function encodeDocument({ id, fields, ...envelope }: PulledRecord): CloudDocument {
   return {

@@ -45,9 +45,11 @@ export async function runCycle(options: CycleOptions): Promise<void> {
   const { session, store, sources, signal, mayHaveChanged } = options;
   const send = <Result>(sendRequest: () => Promise<Result>) =>
     sendWithTimeout(session.platform.clock, signal, sendRequest);
+  const personalCursorEntry = getCursorEntry(getPersonalStreamPath(session.userId));
 
   async function throwIfAccountDeleted(): Promise<void> {
-    if (await send(() => store.isAccountDeleted(session.userId))) {
+    const { epoch } = await session.storage.read(personalCursorEntry);
+    if (await send(() => store.isAccountDeleted(session.userId, epoch))) {
       await session.storage.write(ACCOUNT_DELETED_ENTRY, true);
       throw new AppError('accountDeleted', 'The user is listed in deleted_users');
     }
@@ -55,8 +57,7 @@ export async function runCycle(options: CycleOptions): Promise<void> {
 
   if ((await send(() => store.getUserId())) !== session.userId) {
     // Deleting the account on another device also ends the Auth session of one that has synced.
-    const cursorEntry = getCursorEntry(getPersonalStreamPath(session.userId));
-    if ((await session.storage.read(cursorEntry)).epoch !== null) {
+    if ((await session.storage.read(personalCursorEntry)).epoch !== null) {
       await throwIfAccountDeleted();
     }
     throw new AppError('signInRequired', 'The Auth user is not the user of the open database');

@@ -39,6 +39,7 @@ const EXPECTED_ERROR_CODES: readonly ErrorCode[] = [
   'signInRequired',
   'accountDeleted',
   'appOutdated',
+  'storageFull',
 ];
 
 async function loadFirestoreStore({ cloud }: SyncSession): Promise<CloudStore> {

@@ -51,6 +51,8 @@ export interface SyncStream {
   schemaByEntity: Record<string, z.ZodType<object>>;
   /** Stores one page. A page can be delivered again after a crash; see `resolveVersion`. */
   mergeRecords(writer: SqlWriter, records: readonly PulledRecord[]): Promise<void>;
+  /** Removes the earlier versions of invalid records, which a device that pulls later never sees. */
+  removeRecords?(writer: SqlWriter, recordIds: readonly string[]): Promise<void>;
   /**
    * Runs when the cloud has lost the stream's data, before the stream is pulled from its start.
    * The writer marks every row dirty with `sequence` 0; a reader deletes its rows.

@@ -2,7 +2,8 @@ import { collection, doc, getDoc, getDocs, setDoc } from 'firebase/firestore/lit
 import { TEST_PASSWORD } from '../../dev/logins';
 import { signInWithPassword, signOutOfCloud } from '../../src/cloud/authentication';
 import { callFunction } from '../../src/cloud/callFunction';
-import { deleteAccountContract } from '../../src/domain/accountContracts';
+import { accountStatusContract, deleteAccountContract } from '../../src/domain/accountContracts';
+import { createRandomId } from '../../src/domain/ids';
 import { storeSignedInUser } from '../../src/repositories/deviceRepository';
 import { findProfile } from '../../src/repositories/profileRepository';
 import { deleteCloudAccount } from '../../src/services/accountDeletion';
@@ -12,7 +13,7 @@ import { createSessionManager } from '../../src/services/sessionManager';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import { addTransaction } from '../support/records';
 import { serverFirestore } from '../support/serverFirestore';
-import type { TestSession } from '../support/sessions';
+import { createTestCloud, type TestSession } from '../support/sessions';
 import { countTransactions } from '../support/syncPhones';
 
 afterAll(deleteFirebaseApps);
@@ -104,11 +105,12 @@ test('a second phone learns of the deletion and uploads nothing', async () => {
   expect(await countCloudDocuments(phoneB)).toBe(0);
 });
 
-test('a second phone whose Auth session has ended learns of the deletion', async () => {
+test('a second phone whose Auth session has ended learns of a repeated deletion', async () => {
   const phoneA = await createSyncedUser();
   const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
   await phoneB.sync.syncNow();
   await deleteCloudAccount(phoneA);
+  await callFunction(phoneA.cloud, deleteAccountContract, {});
   await signOutOfCloud(phoneB.cloud);
 
   await expect(phoneB.sync.syncNow()).rejects.toMatchObject({ code: 'accountDeleted' });
@@ -119,4 +121,15 @@ test('an Auth session that ends for another reason is not taken for a deletion',
   await signOutOfCloud(session.cloud);
 
   await expect(session.sync.syncNow()).rejects.toMatchObject({ code: 'signInRequired' });
+});
+
+test('a signed-out caller who knows only the user id does not learn of the deletion', async () => {
+  const session = await createSyncedUser();
+  await deleteCloudAccount(session);
+
+  const request = { userId: session.userId, epoch: createRandomId() };
+
+  expect(await callFunction(createTestCloud(), accountStatusContract, request)).toEqual({
+    isDeleted: false,
+  });
 });

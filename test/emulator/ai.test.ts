@@ -19,7 +19,6 @@ import { advisorContract, type AdvisorRequest } from '../../src/domain/ai/adviso
 import { parseReceiptContract, type ParseRequest } from '../../src/domain/ai/parsing';
 import { createCapturedDraft, type PendingJob } from '../../src/domain/ai/pendingJob';
 import { ALL_DATES, EXPORT_KINDS } from '../../src/domain/csv/exportFormat';
-import { toUtcDate } from '../../src/domain/dates';
 import { getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import type { Unsubscribe } from '../../src/domain/emitter';
 import { getErrorCode } from '../../src/domain/errors';
@@ -31,6 +30,7 @@ import { startJobQueue } from '../../src/services/jobQueue';
 import { enqueueRecording } from '../../src/services/pendingJobs';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import { grantPlus } from '../support/plus';
+import { setQuotaCount } from '../support/quotas';
 import { addTransaction } from '../support/records';
 import { serverFirestore } from '../support/serverFirestore';
 import { createTestSession, restartSession, type TestSession } from '../support/sessions';
@@ -71,15 +71,14 @@ function getOutcome(call: Promise<unknown>): Promise<string> {
   return call.then(() => 'accepted', getErrorCode);
 }
 
-async function createSessionWithUsage(usage: object) {
+async function createSessionWithUsage(quotaName: 'aiCalls' | 'freeAiEntries', count: number) {
   const session = await createOnlineSession();
-  await setDoc(doc(serverFirestore, 'ai_usage', session.userId), {
-    date: toUtcDate(Date.now()),
-    daily_call_count: 0,
-    monthly_entry_count: 0,
-    ...usage,
-  });
+  await setQuotaCount(session, quotaName, count);
   return session;
+}
+
+async function listCounters({ userId }: TestSession) {
+  return (await getDocs(collection(serverFirestore, 'quotas', userId, 'counters'))).docs;
 }
 
 /** Advances the session's clock past each retry delay. */
@@ -110,7 +109,7 @@ describe('limits', () => {
   });
 
   test('concurrent calls cannot exceed the free allowance', async () => {
-    const session = await createSessionWithUsage({ monthly_entry_count: 19 });
+    const session = await createSessionWithUsage('freeAiEntries', 19);
 
     const outcomes = await Promise.all(
       [1, 2, 3].map(() => getOutcome(parseReceipt(session, 'faded'))),
@@ -120,7 +119,7 @@ describe('limits', () => {
   });
 
   test('concurrent calls cannot exceed the daily limit, with an own key either', async () => {
-    const session = await createSessionWithUsage({ daily_call_count: 199 });
+    const session = await createSessionWithUsage('aiCalls', 199);
 
     const outcomes = await Promise.all(
       [1, 2, 3].map(() => getOutcome(parseReceipt(session, 'faded', { ownKey: OWN_KEY }))),
@@ -130,48 +129,61 @@ describe('limits', () => {
   });
 
   test('a failed call does not use a free entry', async () => {
-    const session = await createSessionWithUsage({ monthly_entry_count: 19 });
+    const session = await createSessionWithUsage('freeAiEntries', 19);
     expect(await getOutcome(parseReceipt(session, 'error'))).toBe('providerUnavailable');
 
     expect(await getOutcome(parseReceipt(session, 'faded'))).toBe('accepted');
   });
 
   test('the counts of an earlier month do not apply', async () => {
-    const session = await createSessionWithUsage({
-      date: '2020-01-31',
-      daily_call_count: 200,
-      monthly_entry_count: 20,
-    });
+    const session = await createOnlineSession();
+    await setQuotaCount(session, 'aiCalls', 200, Date.now() - 1);
+    await setQuotaCount(session, 'freeAiEntries', 20, Date.now() - 1);
 
     expect(await getOutcome(parseReceipt(session, 'faded'))).toBe('accepted');
   });
 
+  test('the free allowance ends with the UTC month, and the daily limit with the UTC day', async () => {
+    const session = await createOnlineSession();
+
+    await parseReceipt(session, 'faded');
+
+    const resetTimes = (await listCounters(session)).map(counter => [
+      counter.id,
+      new Date(counter.get('resets_at')).toISOString(),
+    ]);
+    expect(Object.fromEntries(resetTimes)).toEqual({
+      aiCalls: expect.stringMatching(/T00:00:00.000Z$/),
+      freeAiEntries: expect.stringMatching(/-01T00:00:00.000Z$/),
+    });
+  });
+
   test('an own key lifts the free allowance', async () => {
-    const session = await createSessionWithUsage({ monthly_entry_count: 20 });
+    const session = await createSessionWithUsage('freeAiEntries', 20);
 
     expect(await getOutcome(parseReceipt(session, 'faded', { ownKey: OWN_KEY }))).toBe('accepted');
   });
 
   test('Plus lifts the free allowance', async () => {
-    const session = await createSessionWithUsage({ monthly_entry_count: 20 });
+    const session = await createSessionWithUsage('freeAiEntries', 20);
     await grantPlus(session);
 
     expect(await getOutcome(parseReceipt(session, 'faded'))).toBe('accepted');
   });
 
   test('deleting the account deletes its usage', async () => {
-    const session = await createSessionWithUsage({ monthly_entry_count: 3 });
+    const session = await createSessionWithUsage('freeAiEntries', 3);
 
     await deleteCloudAccount(session);
 
-    expect((await getDoc(doc(serverFirestore, 'ai_usage', session.userId))).exists()).toBe(false);
+    expect(await listCounters(session)).toEqual([]);
   });
 
   test('a client cannot reset its own usage', async () => {
     const { cloud, userId } = await createOnlineSession();
 
-    const write = setDoc(doc(getFirestore(cloud.app), 'ai_usage', userId), {
-      monthly_entry_count: 0,
+    const write = setDoc(doc(getFirestore(cloud.app), 'quotas', userId, 'counters', 'aiCalls'), {
+      count: 0,
     });
 
     await expect(write).rejects.toMatchObject({ code: 'permission-denied' });
@@ -264,9 +276,10 @@ async function readLocalData({ database, platform }: TestSession) {
   };
 }
 
-async function readCloudData({ userId }: TestSession) {
+async function readCloudData(session: TestSession) {
+  const { userId } = session;
   const snapshots = [
-    await getDoc(doc(serverFirestore, 'ai_usage', userId)),
+    ...(await listCounters(session)),
     await getDoc(doc(serverFirestore, 'users', userId)),
     ...(await getDocs(collection(serverFirestore, 'users', userId, 'records'))).docs,
   ];

@@ -10,6 +10,7 @@ import { listLedgerNotices, listLedgers } from '../../src/repositories/ledgerRep
 import { findRecord } from '../../src/repositories/recordTable';
 import { transactionTable } from '../../src/repositories/transactionRepository';
 import {
+  changeDisplayName,
   createLedger,
   exitLedger,
   joinLedger,
@@ -175,6 +176,31 @@ test('a malformed entry is skipped by the other member and by settleUp', async (
   expect(await requestTransfers(member, ledgerId)).toMatchObject([{ amount: '45.00' }]);
 });
 
+test('an entry with an invalid edit stamp is skipped by settleUp too', async () => {
+  const { owner, member, ledgerId } = await createFamily();
+  const entry = buildEntry(await getLedger(owner, ledgerId));
+  await addEntryRows(owner, [entry], { isDirty: true, deviceId: owner.deviceId, updatedAt: -1 });
+
+  await owner.sync.syncNow();
+
+  expect(await countUnsentRecords(owner.database, ledgerId)).toBe(0);
+  expect(await requestTransfers(member, ledgerId)).toEqual([]);
+});
+
+test('an entry that becomes malformed stops counting for a member who had it', async () => {
+  const { owner, member, ledgerId, getMemberNet } = await createFamily();
+  const entry = buildEntry(await getLedger(owner, ledgerId));
+  const metadata = { isDirty: true, deviceId: owner.deviceId };
+  await addEntryRows(owner, [entry], metadata);
+  await syncInOrder(owner, member);
+  expect(await getMemberNet(member)).toBe('-5.00');
+
+  await addEntryRows(owner, [{ ...entry, date: '2024-13-45' }], metadata);
+  await syncInOrder(owner, member);
+
+  expect(await getMemberNet(member)).toBe('0.00');
+});
+
 test('a new name reaches the other member', async () => {
   const { owner, member, ledgerId } = await createFamily();
 
@@ -182,6 +208,16 @@ test('a new name reaches the other member', async () => {
   await member.sync.syncNow();
 
   expect((await getLedger(member, ledgerId)).name).toBe('Flat');
+});
+
+test('a new display name reaches the other member', async () => {
+  const { owner, member, ledgerId } = await createFamily();
+
+  await changeDisplayName(member, 'Benjamin');
+  await owner.sync.syncNow();
+
+  const { members } = await getLedger(owner, ledgerId);
+  expect(members).toMatchObject([{ displayName: 'Owner' }, { displayName: 'Benjamin' }]);
 });
 
 describe('a ledger created offline', () => {

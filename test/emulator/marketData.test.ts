@@ -15,6 +15,7 @@ import { refreshQuotes, searchSymbols } from '../../src/services/quotes';
 import { ensureRates, refreshRates } from '../../src/services/rates';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import { addHolding } from '../support/holdings';
+import { setQuotaCount } from '../support/quotas';
 import { addTransaction } from '../support/records';
 import { serverFirestore } from '../support/serverFirestore';
 import type { TestSession } from '../support/sessions';
@@ -29,6 +30,12 @@ afterAll(deleteFirebaseApps);
 
 function mergeCacheDocument(path: string, fields: object) {
   return setDoc(doc(serverFirestore, path), fields, { merge: true });
+}
+
+async function createUserAtLimit(quotaName: string) {
+  const limitedSession = await createOnlineSession({ baseCurrency: null });
+  await setQuotaCount(limitedSession, quotaName, Number.MAX_SAFE_INTEGER);
+  return limitedSession;
 }
 
 describe('fxRates', () => {
@@ -87,6 +94,16 @@ describe('fxRates', () => {
     await expect(getRates(['USD'], `${UNAVAILABLE_RATE_YEAR}-06-02`)).rejects.toMatchObject({
       code: 'providerUnavailable',
     });
+  });
+
+  test('a user over the quota gets cached rates and causes no provider request', async () => {
+    const { cloud } = await createUserAtLimit('rateRequests');
+    const requestDate = (date: string) =>
+      callFunction(cloud, fxRatesContract, { currencies: ['USD'], startDate: date, endDate: date });
+    await cacheUsdRate('1981-05-04', false);
+
+    expect(await requestDate('1981-05-04')).toMatchObject({ rates: [{ rate: '9' }] });
+    await expect(requestDate('1982-05-04')).rejects.toMatchObject({ code: 'tooManyAttempts' });
   });
 
   test('a range of more than 366 days is refused', async () => {
@@ -193,6 +210,16 @@ describe('quotes', () => {
     ]);
   });
 
+  test('a user over the quota gets cached quotes and causes no provider request', async () => {
+    const listings = [createSingleUseListing(), createSingleUseListing()];
+    await getQuotes(listings.slice(0, 1));
+
+    expect(await getQuotes(listings, await createUserAtLimit('quotedSymbols'))).toMatchObject([
+      { quote: { price: '42' }, error: null },
+      { quote: null, error: 'rateLimited' },
+    ]);
+  });
+
   test('a request with too many listings is refused', async () => {
     const listings = Array.from({ length: MAX_LISTINGS_PER_REQUEST + 1 }, createSingleUseListing);
 
@@ -222,6 +249,12 @@ describe('symbolSearch', () => {
       { symbol: 'SHEL', exchange: 'US', currency: 'USD' },
       { symbol: 'SHEL', exchange: 'XLON', currency: 'GBP' },
     ]);
+  });
+
+  test('refuses a user over the quota', async () => {
+    await expect(
+      searchSymbols(await createUserAtLimit('symbolSearches'), 'shell'),
+    ).rejects.toMatchObject({ code: 'tooManyAttempts' });
   });
 
   test('reports an error that arrives inside HTTP 200', async () => {

@@ -142,7 +142,7 @@ describe('memberships', () => {
   });
 });
 
-describe.each(['deleted_users', 'entitlements', 'ai_usage', 'fx_rates', 'quotes', 'unlisted'])(
+describe.each(['deleted_users', 'entitlements', 'quotas', 'fx_rates', 'quotes', 'unlisted'])(
   'the server-only collection %s',
   collectionName => {
     test('is not readable', async () => {

@@ -33,6 +33,7 @@ import {
   startEntitlementRefresh,
 } from '../../src/services/plus';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import { setQuotaCount } from '../support/quotas';
 import { serverFirestore } from '../support/serverFirestore';
 import type { TestSession } from '../support/sessions';
 import { waitUntil } from '../support/waitUntil';
@@ -157,6 +158,15 @@ test('a client can neither create nor change an entitlement', async () => {
     const reference = doc(getFirestore(session.cloud.app), 'entitlements', documentId);
     await expect(setDoc(reference, fields)).rejects.toMatchObject({ code: 'permission-denied' });
   }
+});
+
+test('a user over the quota cannot try another purchase token', async () => {
+  const { session, purchase } = await createSubscriber('appStore');
+  await setQuotaCount(session, 'purchaseVerifications', 100);
+
+  await expect(verifyPurchases(session, purchase)).rejects.toMatchObject({
+    code: 'tooManyAttempts',
+  });
 });
 
 test('a refund takes effect at the daily verification and not before', async () => {

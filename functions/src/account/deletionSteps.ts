@@ -15,8 +15,7 @@ function deleteUserDocument(collectionName: string): DeletionStep {
 
 export const DELETION_STEPS: readonly DeletionStep[] = [
   deleteLedgerData,
-  deleteUserDocument('invite_attempts'),
   deleteUserDocument('users'),
-  deleteUserDocument('ai_usage'),
+  deleteUserDocument('quotas'),
   deleteUserPurchases,
 ];

@@ -2,7 +2,7 @@ import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { type CallableRequest, HttpsError, onCall } from 'firebase-functions/https';
 import { accountStatusContract, deleteAccountContract } from '../../../src/domain/accountContracts';
 import { type CallContext, defineCallable } from '../shared/callable';
-import { isUserDeleted, markUserDeleted } from '../shared/deletedUsers';
+import { findDeletedEpoch, isUserDeleted, markUserDeleted } from '../shared/deletedUsers';
 import { DELETION_STEPS } from './deletionSteps';
 
 /** A large account outlasts the client's timeout; the function then finishes on its own. */
@@ -31,12 +31,16 @@ async function deleteUserData(_request: object, { userId }: CallContext) {
   return {};
 }
 
-async function getAccountStatus({ data }: CallableRequest) {
+async function getAccountStatus({ auth, data }: CallableRequest) {
   const request = accountStatusContract.requestSchema.safeParse(data);
   if (!request.success) {
-    throw new HttpsError('invalid-argument', 'userId must be a user id', { code: 'invalidInput' });
+    throw new HttpsError('invalid-argument', 'Invalid userId or epoch', { code: 'invalidInput' });
   }
-  return { isDeleted: await isUserDeleted(request.data.userId) };
+  const { userId, epoch } = request.data;
+  if (auth?.uid === userId) {
+    return { isDeleted: await isUserDeleted(userId) };
+  }
+  return { isDeleted: epoch !== null && epoch === (await findDeletedEpoch(userId)) };
 }
 
 export const deleteAccount = defineCallable(deleteAccountContract, deleteUserData, {

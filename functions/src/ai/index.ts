@@ -8,10 +8,10 @@ import {
 import { AppError } from '../../../src/domain/errors';
 import { hasPlus, PLUS_SECRETS } from '../plus';
 import { type CallContext, defineCallable } from '../shared/callable';
+import { requireQuota, reserveQuota } from '../shared/quotas';
 import { streamAdvice } from './advice';
 import { extractFromReceipt, extractFromRecording } from './extraction';
 import { aiApiKey, callProvider, type Provider } from './provider';
-import { recordCall, releaseFreeEntry, reserveFreeEntry } from './usage';
 
 /** A request holds several copies of up to 4 MB of media, so concurrency is bounded by memory. */
 const OPTIONS = {
@@ -26,28 +26,27 @@ async function requirePlus(userId: string): Promise<void> {
   }
 }
 
+/** A call counts toward the daily limit whether or not it then succeeds. */
+async function countCall(userId: string): Promise<void> {
+  await requireQuota(userId, 'aiCalls', { errorCode: 'aiDailyLimit' });
+}
+
 function createParseHandler(
   extract: (provider: Provider, request: ParseRequest) => Promise<ParseResponse>,
 ) {
   return async (request: ParseRequest, { userId, response }: CallContext) => {
     const { ownKey } = request;
-    const parseMedia = () =>
-      callProvider({ ownKey, callerSignal: response?.signal }, provider =>
-        extract(provider, request),
-      );
-    if (ownKey !== null) {
-      await recordCall(userId);
-      return parseMedia();
-    }
-    const reservedMonth = await reserveFreeEntry(userId);
-    if (reservedMonth === null) {
+    await countCall(userId);
+    const freeEntry = ownKey === null ? await reserveQuota(userId, 'freeAiEntries') : null;
+    if (ownKey === null && freeEntry === null) {
       await requirePlus(userId);
-      return parseMedia();
     }
     try {
-      return await parseMedia();
+      return await callProvider({ ownKey, callerSignal: response?.signal }, provider =>
+        extract(provider, request),
+      );
     } catch (error) {
-      await releaseFreeEntry(userId, reservedMonth);
+      await freeEntry?.release();
       throw error;
     }
   };
@@ -58,7 +57,7 @@ async function answerQuestion(request: AdvisorRequest, { userId, response }: Cal
   if (ownKey === null) {
     await requirePlus(userId);
   }
-  await recordCall(userId);
+  await countCall(userId);
   const answer = await callProvider({ ownKey, callerSignal: response?.signal }, provider =>
     streamAdvice(provider, request, text => response?.sendChunk(text)),
   );

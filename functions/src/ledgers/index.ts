@@ -1,4 +1,9 @@
 export { joinLedger } from './joining';
 export { createLedger, deleteLedger, renameLedger, rotateInviteCode } from './lifecycle';
-export { leaveLedger, removeLedgerMember, transferLedgerOwnership } from './membership';
+export {
+  leaveLedger,
+  removeLedgerMember,
+  setDisplayName,
+  transferLedgerOwnership,
+} from './membership';
 export { settleUp } from './settleUp';

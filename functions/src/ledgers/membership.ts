@@ -3,17 +3,21 @@ import { AppError } from '../../../src/domain/errors';
 import {
   leaveLedgerContract,
   removeMemberContract,
+  setDisplayNameContract,
   transferOwnershipContract,
 } from '../../../src/domain/ledgers/contracts';
 import {
   findMember,
   findSuccessor,
+  parseLedgerIds,
   type LedgerMember,
   type LedgerWithMembers,
 } from '../../../src/domain/ledgers/ledger';
 import { PLUS_SECRETS } from '../plus';
 import { defineCallable } from '../shared/callable';
 import {
+  getMemberReference,
+  getMembershipsReference,
   readLedger,
   replaceInviteCode,
   requireMember,
@@ -91,4 +95,17 @@ export const transferLedgerOwnership = defineCallable(
       assignOwner(transaction, ledgerId, member);
     }),
   { secrets: [...PLUS_SECRETS] },
+);
+
+/** Renames the caller in every ledger of which they are an active member. */
+export const setDisplayName = defineCallable(setDisplayNameContract, (request, { userId }) =>
+  getFirestore().runTransaction(async transaction => {
+    const memberships = await transaction.get(getMembershipsReference(userId));
+    for (const ledgerId of parseLedgerIds(memberships.data())) {
+      transaction.update(getMemberReference(ledgerId, userId), {
+        display_name: request.displayName,
+      });
+    }
+    return null;
+  }),
 );

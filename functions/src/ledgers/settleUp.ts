@@ -7,6 +7,7 @@ import {
 } from '../../../src/domain/ledgers/balances';
 import { settleUpContract } from '../../../src/domain/ledgers/contracts';
 import { type LedgerWithMembers, listAuthorIds } from '../../../src/domain/ledgers/ledger';
+import { envelopeSchema } from '../../../src/domain/records/envelope';
 import { toCamelCaseKeys } from '../../../src/domain/records/fieldNames';
 import { ledgerEntrySchema, settlementSchema } from '../../../src/domain/records/ledgerEntry';
 import { suggestTransfers } from '../../../src/domain/settleUp';
@@ -16,20 +17,21 @@ import { getStreamReference, readLedger, requireMember } from './ledgerStore';
 
 /** Reads the records of every stream and their rates. As in the app, invalid ones are skipped. */
 export async function loadBalanceInputs(ledger: LedgerWithMembers) {
+  // firestore.indexes.json indexes only `sequence`, so the query cannot filter on `deleted`.
   const streams = await Promise.all(
     listAuthorIds(ledger).map(authorId =>
-      getStreamReference(ledger.id, authorId)
-        .collection('records')
-        .where('deleted', '==', false)
-        .get(),
+      getStreamReference(ledger.id, authorId).collection('records').get(),
     ),
   );
-  const documents = streams.flatMap(stream => stream.docs.map(document => document.data()));
+  const envelopes = streams
+    .flatMap(stream => stream.docs)
+    .map(document => toCamelCaseKeys({ ...document.data(), id: document.id }))
+    .flatMap(document => envelopeSchema.safeParse(document).data ?? []);
 
   function parseRecords<Fields>(entity: string, schema: z.ZodType<Fields>): Fields[] {
-    return documents
-      .filter(document => document.entity === entity)
-      .flatMap(document => schema.safeParse(toCamelCaseKeys(document.fields)).data ?? []);
+    return envelopes
+      .filter(envelope => envelope.entity === entity && !envelope.deleted)
+      .flatMap(envelope => schema.safeParse(toCamelCaseKeys(envelope.fields)).data ?? []);
   }
 
   const records: LedgerRecords = {

@@ -9,6 +9,7 @@ import {
   type StorePurchase,
 } from '../../../src/domain/plus';
 import { defineCallable } from '../shared/callable';
+import { requireQuota } from '../shared/quotas';
 import { appStorePrivateKey, findAppStoreSubscription } from './appStore';
 import {
   claimSubscription,
@@ -84,6 +85,10 @@ export async function hasPlus(userId: string): Promise<boolean> {
 export const verifyPurchases = defineCallable(
   verifyPurchasesContract,
   async ({ purchases }, { userId }) => {
+    // App Store transaction ids are integers, so a caller could try them in turn.
+    if (purchases.length > 0) {
+      await requireQuota(userId, 'purchaseVerifications', { unitCount: purchases.length });
+    }
     const results = await Promise.all(purchases.map(purchase => verifyPurchase(userId, purchase)));
     return {
       entitlement: await getEntitlement(userId),

@@ -1,6 +1,7 @@
 import { groupItems } from '../../../src/domain/collections';
 import { type ExchangeId, findExchange } from '../../../src/domain/exchanges';
 import {
+  getListingKey,
   isTransientQuoteError,
   type Listing,
   QUOTE_REFRESH_INTERVAL_MS,
@@ -10,52 +11,68 @@ import {
   SYMBOL_PATTERN,
   symbolSearchContract,
 } from '../../../src/domain/quotes';
-import { defineCallable } from '../shared/callable';
+import { type CallContext, defineCallable } from '../shared/callable';
+import { requireQuota, reserveQuota } from '../shared/quotas';
 import { readCachedQuotes, storeQuotes } from './quoteCache';
 import { fetchQuotes, fetchSymbolMatches, quotesApiKey } from './quoteProvider';
 
-/** Returns null for a listing that cannot be sent to the provider. */
-function findQuotableExchange({ symbol, exchange }: Listing): ExchangeId | null {
-  return SYMBOL_PATTERN.test(symbol) && findExchange(exchange) === exchange
-    ? findExchange(exchange)
-    : null;
+type QuotableListing = Listing & { exchange: ExchangeId };
+
+/** Is false for a listing that cannot be sent to the provider. */
+function isQuotable(listing: Listing): listing is QuotableListing {
+  return SYMBOL_PATTERN.test(listing.symbol) && findExchange(listing.exchange) === listing.exchange;
+}
+
+/** Makes one request for each exchange, and caches the results that are not transient errors. */
+async function refreshQuotes(listings: QuotableListing[], userId: string): Promise<QuoteResult[]> {
+  if (listings.length === 0) {
+    return [];
+  }
+  if (!(await reserveQuota(userId, 'quotedSymbols', listings.length))) {
+    return listings.map(listing => ({ ...listing, quote: null, error: 'rateLimited' }));
+  }
+  const checkedAt = Date.now();
+  const resultLists = await Promise.all(
+    [...groupItems(listings, listing => listing.exchange)].map(([exchange, group]) =>
+      fetchQuotes(
+        exchange,
+        group.map(listing => listing.symbol),
+      ),
+    ),
+  );
+  const results = resultLists.flat();
+  await storeQuotes(
+    results.filter(({ error }) => !isTransientQuoteError(error)),
+    checkedAt,
+  );
+  return results;
+}
+
+function indexByListing<Item extends Listing>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map(item => [getListingKey(item), item]));
 }
 
 /** Fetches the listings whose cache entry has expired; a failure falls back to the cached quote. */
-async function getExchangeQuotes(
-  exchange: ExchangeId,
-  listings: Listing[],
-): Promise<QuoteResult[]> {
-  const nowMs = Date.now();
-  const cachedQuotes = await readCachedQuotes(listings);
-  const expiredSymbols = cachedQuotes
-    .filter(({ checkedAt }) => nowMs - checkedAt >= QUOTE_REFRESH_INTERVAL_MS)
-    .map(({ symbol }) => symbol);
-  const fetchedResults =
-    expiredSymbols.length > 0 ? await fetchQuotes(exchange, expiredSymbols) : [];
-  const definiteResults = fetchedResults.filter(({ error }) => !isTransientQuoteError(error));
-  if (definiteResults.length > 0) {
-    await storeQuotes(definiteResults, nowMs);
-  }
-  return cachedQuotes.map(({ checkedAt, ...cached }) => {
-    const fetched = fetchedResults.find(({ symbol }) => symbol === cached.symbol);
-    return fetched ? { ...fetched, quote: fetched.quote ?? cached.quote } : cached;
+async function getQuotes(request: { listings: Listing[] }, { userId }: CallContext) {
+  const listings = removeDuplicateListings(request.listings);
+  const quotableListings = listings.filter(isQuotable);
+  const cachedByKey = indexByListing(await readCachedQuotes(quotableListings));
+  const expiredListings = quotableListings.filter(listing => {
+    const checkedAt = cachedByKey.get(getListingKey(listing))?.checkedAt ?? 0;
+    return Date.now() - checkedAt >= QUOTE_REFRESH_INTERVAL_MS;
   });
+  const fetchedByKey = indexByListing(await refreshQuotes(expiredListings, userId));
+  const results = listings.map((listing): QuoteResult => {
+    const cached = cachedByKey.get(getListingKey(listing));
+    const latest = fetchedByKey.get(getListingKey(listing)) ?? cached;
+    const quote = latest?.quote ?? cached?.quote ?? null;
+    return { ...listing, quote, error: latest ? latest.error : 'notFound' };
+  });
+  return { results };
 }
 
-async function getQuotes(request: { listings: Listing[] }): Promise<{ results: QuoteResult[] }> {
-  const groups = groupItems(removeDuplicateListings(request.listings), findQuotableExchange);
-  const groupResults = await Promise.all(
-    [...groups].map(([exchange, listings]) =>
-      exchange
-        ? getExchangeQuotes(exchange, listings)
-        : listings.map((listing): QuoteResult => ({ ...listing, quote: null, error: 'notFound' })),
-    ),
-  );
-  return { results: groupResults.flat() };
-}
-
-async function searchSymbols({ query }: { query: string }) {
+async function searchSymbols({ query }: { query: string }, { userId }: CallContext) {
+  await requireQuota(userId, 'symbolSearches');
   return { matches: await fetchSymbolMatches(query) };
 }
 

@@ -35,6 +35,9 @@ function encodeDocument({ quote, error }: QuoteResult, checkedAt: number): Quote
 
 /** Returns one entry for each of `listings`. */
 export async function readCachedQuotes(listings: readonly Listing[]): Promise<CachedQuote[]> {
+  if (listings.length === 0) {
+    return [];
+  }
   const snapshots = await getFirestore().getAll(...listings.map(getQuoteReference));
   return listings.map((listing, index) =>
     decodeDocument(listing, snapshots[index]?.data() as QuoteDocument | undefined),

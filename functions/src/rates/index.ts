@@ -23,6 +23,7 @@ import {
 import { fillDailyRates, MAX_CARRY_FORWARD_DAY_COUNT } from '../../../src/domain/rateSeries';
 import { compareStrings } from '../../../src/domain/text';
 import { defineCallable } from '../shared/callable';
+import { requireQuota } from '../shared/quotas';
 import { type MonthlyRates, readMonthlyRates, storeMonthlyRates } from './rateCache';
 import { fetchObservations } from './rateProvider';
 
@@ -62,12 +63,19 @@ async function fetchMonthlyRates(entries: MonthlyRates[], nowMs: number): Promis
   }));
 }
 
-/** On a provider failure the cached rates are returned, unless an entry was never fetched. */
-async function refreshEntries(entries: MonthlyRates[], nowMs: number): Promise<MonthlyRates[]> {
+/** On a failure the cached rates are returned, unless an entry was never fetched. */
+async function refreshEntries(
+  entries: MonthlyRates[],
+  nowMs: number,
+  userId: string | null,
+): Promise<MonthlyRates[]> {
   if (entries.length === 0) {
     return [];
   }
   try {
+    if (userId !== null) {
+      await requireQuota(userId, 'rateRequests');
+    }
     return await storeMonthlyRates(await fetchMonthlyRates(entries, nowMs));
   } catch (error) {
     if (entries.some(entry => entry.fetchedAt === null)) {
@@ -77,7 +85,11 @@ async function refreshEntries(entries: MonthlyRates[], nowMs: number): Promise<M
   }
 }
 
-async function getFxRates(request: RateRequest): Promise<{ rates: DailyRate[] }> {
+/** A provider request counts toward the quota of `userId`; the server's own requests have none. */
+async function getFxRates(
+  request: RateRequest,
+  userId: string | null,
+): Promise<{ rates: DailyRate[] }> {
   const nowMs = Date.now();
   const { startDate } = request;
   const endDate = clampToPresent(request.endDate, nowMs);
@@ -88,7 +100,7 @@ async function getFxRates(request: RateRequest): Promise<{ rates: DailyRate[] }>
   const dates = listDates({ startDate, endDate });
   const cachedEntries = await readMonthlyRates(removeDuplicates(dates.map(getMonth)), currencies);
   const entriesByNeed = groupItems(cachedEntries, entry => needsFetch(entry, dates, nowMs));
-  const refreshedEntries = await refreshEntries(entriesByNeed.get(true) ?? [], nowMs);
+  const refreshedEntries = await refreshEntries(entriesByNeed.get(true) ?? [], nowMs, userId);
   const rates = [...(entriesByNeed.get(false) ?? []), ...refreshedEntries]
     .flatMap(entry => entry.rates)
     .filter(({ date }) => date >= startDate && date <= endDate);
@@ -103,7 +115,7 @@ export async function getRateLookup(
   const nowMs = Date.now();
   const rateDates = [...dates.map(date => clampToPresent(date, nowMs)), toUtcDate(nowMs)];
   const responses = await Promise.all(
-    planRateRequests(listRateKeys(currencies, rateDates)).map(getFxRates),
+    planRateRequests(listRateKeys(currencies, rateDates)).map(request => getFxRates(request, null)),
   );
   const oldestFirst = responses
     .flatMap(response => response.rates)
@@ -112,4 +124,6 @@ export async function getRateLookup(
   return createRateLookup(oldestFirst, oldestFirst);
 }
 
-export const fxRates = defineCallable(fxRatesContract, getFxRates);
+export const fxRates = defineCallable(fxRatesContract, (request, { userId }) =>
+  getFxRates(request, userId),
+);

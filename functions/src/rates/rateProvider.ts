@@ -5,6 +5,7 @@ import { Decimal } from '../../../src/domain/decimal';
 import type { RateRequest } from '../../../src/domain/rateRequests';
 import { PIVOT_CURRENCY } from '../../../src/domain/rates';
 import type { RateObservation } from '../../../src/domain/rateSeries';
+import { positiveDecimalSchema } from '../../../src/domain/records/fields';
 import { requestMarketData } from '../shared/marketDataRequest';
 
 const ratesUrl = defineString('RATES_URL', {
@@ -13,7 +14,7 @@ const ratesUrl = defineString('RATES_URL', {
 
 const currencyListSchema = z.array(z.object({ iso_code: z.string() }));
 const rateListSchema = z.array(
-  z.object({ date: z.iso.date(), quote: z.string(), rate: z.number() }),
+  z.object({ date: z.iso.date(), base: z.string(), quote: z.string(), rate: z.number() }),
 );
 
 /** The provider refuses a request that names an unknown currency, so those are left out. */
@@ -38,11 +39,13 @@ export async function fetchObservations(request: RateRequest): Promise<RateObser
     },
     rateListSchema,
   );
+  // A final rate is never replaced, so an invalid one must not reach the cache.
   return rows
-    .filter(({ rate }) => rate > 0)
+    .filter(({ base }) => base === PIVOT_CURRENCY)
     .map(({ quote, date, rate }) => ({
       currency: quote,
       date,
       rate: new Decimal(rate).toString(),
-    }));
+    }))
+    .filter(({ rate }) => positiveDecimalSchema.safeParse(rate).success);
 }

@@ -46,6 +46,11 @@ export const transferOwnershipContract = defineCommand(
   memberRequestSchema,
 );
 
+export const setDisplayNameContract = defineCommand(
+  'setDisplayName',
+  z.object({ displayName: nameSchema }),
+);
+
 export const joinLedgerContract = defineFunctionContract({
   name: 'joinLedger',
   requestSchema: z.object({ inviteCode: typedCodeSchema, displayName: nameSchema }),

@@ -89,7 +89,7 @@ describe('voice entry', () => {
     session.platform.mediaStore.failOperations(new Error('ENOSPC'));
     await holdRecordButton(session, 2000);
     releaseRecordButton();
-    await screen.findByText(/could not use your phone’s storage/);
+    await screen.findByText(/Your phone is out of storage/);
     session.platform.mediaStore.failOperations(null);
 
     await pressButton('Retry');

@@ -7,16 +7,18 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import {
+  findMember,
   type LedgerMember,
   type LedgerWithMembers,
   listActiveMembers,
 } from '../../domain/ledgers/ledger';
+import { useSession } from '../../hooks/appContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { LEDGER_APPEARANCE } from '../shared/LedgerPicker';
 import { MemberAvatar } from '../shared/MemberAvatar';
 import { useMemberLabels } from '../shared/useMemberLabels';
 import { LedgerGate } from './components/LedgerGate';
-import { RenameSheet } from './components/RenameSheet';
+import { DisplayNameSheet, RenameSheet } from './components/RenameSheet';
 import { useLedgerSettingsViewModel } from './viewmodel/useLedgerSettingsViewModel';
 
 function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
@@ -24,7 +26,9 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
   const viewModel = useLedgerSettingsViewModel(ledger);
   const { isOwner, isDisabled } = viewModel;
   const getLabel = useMemberLabels(ledger);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { userId } = useSession();
+  const ownName = findMember(ledger, userId)?.displayName ?? '';
+  const [openSheet, setOpenSheet] = useState<'ledgerName' | 'displayName' | null>(null);
   const [openMember, setOpenMember] = useState<LedgerMember | null>(null);
 
   function changeMember(action: 'makeOwner' | 'remove', member: LedgerMember): void {
@@ -47,7 +51,15 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
           subtitle={t('ledgers.settings.currency', { currency: ledger.baseCurrency })}
           hasChevron={isOwner}
           isDisabled={isDisabled}
-          onPress={isOwner ? () => setIsRenaming(true) : undefined}
+          onPress={isOwner ? () => setOpenSheet('ledgerName') : undefined}
+        />
+        <ListRow
+          appearance={{ icon: 'account-edit-outline', accent: 'slate' }}
+          title={ownName}
+          subtitle={t('ledgers.form.displayName')}
+          hasChevron
+          isDisabled={isDisabled}
+          onPress={() => setOpenSheet('displayName')}
         />
       </Card>
       <Section title={t('ledgers.settings.members')}>
@@ -89,7 +101,12 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
           />
         )}
       </Card>
-      {isRenaming && <RenameSheet ledger={ledger} onDismiss={() => setIsRenaming(false)} />}
+      {openSheet === 'ledgerName' && (
+        <RenameSheet ledger={ledger} onDismiss={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'displayName' && (
+        <DisplayNameSheet name={ownName} onDismiss={() => setOpenSheet(null)} />
+      )}
       {openMember && (
         <BottomSheet
           title={getLabel(openMember.userId).name}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, renderApp, selectOption } from '../../../test/support/renderApp';
 import { createTestSession } from '../../../test/support/sessions';
+import { createSyncedPhones } from '../../../test/support/syncPhones';
 import { listAccounts } from '../../repositories/accountRepository';
 
 async function openOnboarding() {
@@ -47,4 +48,13 @@ test('the amount owed on a first credit card is a negative opening balance', asy
   await finishOnboarding();
 
   expect(await listAccounts(session.database)).toMatchObject([{ openingBalance: '-800.00' }]);
+});
+
+test('a second phone skips Onboarding once it has pulled the profile', async () => {
+  const { phoneB } = await createSyncedPhones();
+  phoneB.platform.isOnline.setValue(false);
+
+  await renderApp(phoneB);
+
+  expect(await screen.findByLabelText('Dashboard')).toBeOnTheScreen();
 });

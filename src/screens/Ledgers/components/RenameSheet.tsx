@@ -8,40 +8,62 @@ import { FormTextField } from '../../../components/TextField';
 import { renameLedgerContract } from '../../../domain/ledgers/contracts';
 import { renameFormSchema } from '../../../domain/ledgers/forms';
 import type { Ledger } from '../../../domain/ledgers/ledger';
-import { useLedgerCommand } from '../../../hooks/ledgers';
+import { useChangeDisplayName, useLedgerCommand } from '../../../hooks/ledgers';
 
-interface RenameSheetProps {
-  ledger: Ledger;
-  onDismiss(): void;
+interface NameFormProps {
+  label: string;
+  hint?: string;
+  name: string;
+  renaming: { error: unknown; isPending: boolean };
+  onSubmit(name: string): void;
 }
 
-function RenameForm({ ledger, onDismiss }: RenameSheetProps) {
+function NameForm({ label, hint, name, renaming, onSubmit }: NameFormProps) {
   const { t } = useTranslation();
-  const renaming = useLedgerCommand(renameLedgerContract);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(renameFormSchema),
-    defaultValues: { name: ledger.name },
+    defaultValues: { name },
   });
   return (
     <>
-      <FormTextField control={control} name="name" label={t('ledgers.form.name')} />
+      <FormTextField control={control} name="name" label={label} hint={hint} />
       <ErrorNotice error={renaming.error} />
       <Button
         label={t('common.save')}
         isLoading={renaming.isPending}
-        onPress={handleSubmit(({ name }) =>
-          renaming.mutate({ ledgerId: ledger.id, name }, { onSuccess: onDismiss }),
-        )}
+        onPress={handleSubmit(values => onSubmit(values.name))}
       />
     </>
   );
 }
 
-export function RenameSheet(props: RenameSheetProps) {
+export function RenameSheet({ ledger, onDismiss }: { ledger: Ledger; onDismiss(): void }) {
   const { t } = useTranslation();
+  const renaming = useLedgerCommand(renameLedgerContract);
   return (
-    <BottomSheet title={t('ledgers.settings.rename')} onDismiss={props.onDismiss}>
-      <RenameForm {...props} />
+    <BottomSheet title={t('ledgers.settings.rename')} onDismiss={onDismiss}>
+      <NameForm
+        label={t('ledgers.form.name')}
+        name={ledger.name}
+        renaming={renaming}
+        onSubmit={name => renaming.mutate({ ledgerId: ledger.id, name }, { onSuccess: onDismiss })}
+      />
+    </BottomSheet>
+  );
+}
+
+export function DisplayNameSheet({ name, onDismiss }: { name: string; onDismiss(): void }) {
+  const { t } = useTranslation();
+  const renaming = useChangeDisplayName();
+  return (
+    <BottomSheet title={t('ledgers.you')} onDismiss={onDismiss}>
+      <NameForm
+        label={t('ledgers.form.displayName')}
+        hint={t('ledgers.form.displayNameHint')}
+        name={name}
+        renaming={renaming}
+        onSubmit={displayName => renaming.mutate(displayName, { onSuccess: onDismiss })}
+      />
     </BottomSheet>
   );
 }

@@ -50,7 +50,10 @@ export function useSyncSummary() {
     kind,
     ...APPEARANCE_BY_KIND[kind],
     title: t(`sync.summaries.${kind}.title`),
-    message: t(`sync.summaries.${kind}.message`),
+    message:
+      kind === 'unreachable' && status === 'storageFull'
+        ? t('errors.storageFull')
+        : t(`sync.summaries.${kind}.message`),
     // Signing out keeps the local data and opens Sign-in.
     action:
       kind === 'signInRequired'
