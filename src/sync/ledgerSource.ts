@@ -77,7 +77,7 @@ async function dropLedger(
   });
 }
 
-async function createOnServer(cycle: SyncCycle, ledger: LedgerWithMembers): Promise<void> {
+async function createLedgerOnServer(cycle: SyncCycle, ledger: LedgerWithMembers): Promise<void> {
   const { session } = cycle;
   try {
     await callFunction(session.cloud, createLedgerContract, {
@@ -185,7 +185,7 @@ export const ledgerSource: SyncSource = {
       .sort((left, right) => left.createdAt - right.createdAt);
     try {
       for (const ledger of pendingLedgers) {
-        await createOnServer(cycle, ledger);
+        await createLedgerOnServer(cycle, ledger);
       }
     } finally {
       // A creation that fails does not hold back the existing ledgers.

@@ -43,19 +43,19 @@ async function syncStream(
 /** Runs every source once, and then rejects with the first failure, if there was one. */
 export async function runCycle(options: CycleOptions): Promise<void> {
   const { session, store, sources, signal, mayHaveChanged } = options;
-  const send = <Result>(sendRequest: () => Promise<Result>) =>
+  const sendCycleRequest = <Result>(sendRequest: () => Promise<Result>) =>
     sendWithTimeout(session.platform.clock, signal, sendRequest);
   const personalCursorEntry = getCursorEntry(getPersonalStreamPath(session.userId));
 
   async function throwIfAccountDeleted(): Promise<void> {
     const { epoch } = await session.storage.read(personalCursorEntry);
-    if (await send(() => store.isAccountDeleted(session.userId, epoch))) {
+    if (await sendCycleRequest(() => store.isAccountDeleted(session.userId, epoch))) {
       await session.storage.write(ACCOUNT_DELETED_ENTRY, true);
       throw new AppError('accountDeleted', 'The user is listed in deleted_users');
     }
   }
 
-  if ((await send(() => store.getUserId())) !== session.userId) {
+  if ((await sendCycleRequest(() => store.getUserId())) !== session.userId) {
     // Deleting the account on another device also ends the Auth session of one that has synced.
     if ((await session.storage.read(personalCursorEntry)).epoch !== null) {
       await throwIfAccountDeleted();
@@ -64,10 +64,10 @@ export async function runCycle(options: CycleOptions): Promise<void> {
   }
 
   const client: StreamClient = {
-    readDocument: path => send(() => store.readDocument(path)),
-    listDocuments: path => send(() => store.listDocuments(path)),
-    readRecords: (...parameters) => send(() => store.readRecords(...parameters)),
-    commitRecords: (...parameters) => send(() => store.commitRecords(...parameters)),
+    readDocument: path => sendCycleRequest(() => store.readDocument(path)),
+    listDocuments: path => sendCycleRequest(() => store.listDocuments(path)),
+    readRecords: (...parameters) => sendCycleRequest(() => store.readRecords(...parameters)),
+    commitRecords: (...parameters) => sendCycleRequest(() => store.commitRecords(...parameters)),
   };
   const context: StreamContext = { ...options, client };
   const cycle: SyncCycle = {
