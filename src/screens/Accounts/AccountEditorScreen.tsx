@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { DeleteRow } from '../../components/DeleteRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
@@ -35,10 +36,8 @@ function AccountForm({ title, account }: { title: string; account?: Account }) {
               onPress={() => viewModel.archiveAccount(account)}
             />
           )}
-          <ListRow
+          <DeleteRow
             title={t('accounts.form.delete')}
-            titleColor="negative"
-            appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
             onPress={() => viewModel.deleteAccount(account)}
           />
         </Card>

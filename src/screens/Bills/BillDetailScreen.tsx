@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
+import { DeleteRow } from '../../components/DeleteRow';
 import { EmptyState } from '../../components/EmptyState';
 import { HeadlineAmount } from '../../components/HeadlineAmount';
 import { IconButton } from '../../components/IconButton';
@@ -55,12 +56,9 @@ function BillDetail({ scheduledBill }: { scheduledBill: ScheduledBill }) {
             onPress={() => actions.pauseBill(bill.id)}
           />
         )}
-        <ListRow
+        <DeleteRow
           title={t('bills.delete')}
-          titleColor="negative"
           subtitle={t('bills.deleteHint')}
-          appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
-          isMultiline
           onPress={() => actions.deleteBill(bill.id, navigation.goBack)}
         />
       </Card>

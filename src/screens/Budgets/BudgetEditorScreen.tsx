@@ -1,5 +1,6 @@
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { DeleteRow } from '../../components/DeleteRow';
 import { EditorGate } from '../../components/EditorGate';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
@@ -76,10 +77,8 @@ function BudgetForm({ budget }: { budget: BudgetProgress }) {
       </Card>
       {budget.plan && (
         <Card>
-          <ListRow
+          <DeleteRow
             title={t('budgets.editor.remove')}
-            titleColor="negative"
-            appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
             isDisabled={viewModel.isSaving}
             onPress={viewModel.removeBudget}
           />

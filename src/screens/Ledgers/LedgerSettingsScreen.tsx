@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Card } from '../../components/Card';
+import { DeleteRow } from '../../components/DeleteRow';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -92,10 +93,8 @@ function LedgerSettings({ ledger }: { ledger: LedgerWithMembers }) {
           />
         )}
         {isOwner && (
-          <ListRow
+          <DeleteRow
             title={t('ledgers.settings.delete')}
-            appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
-            titleColor="negative"
             isDisabled={isDisabled}
             onPress={() => viewModel.exitLedger('delete')}
           />

@@ -8,6 +8,7 @@ import { moveToFront } from '../../domain/collections';
 import type { Account } from '../../domain/records/account';
 import { useAccounts } from '../../hooks/accounts';
 import { useRecentChoices } from '../../hooks/recentChoices';
+import { describeAccount } from './describeAccount';
 
 interface AccountPickerProps {
   accountId: string | null;
@@ -37,12 +38,7 @@ export function AccountPickerSheet(props: AccountPickerSheetProps) {
     offeredAccounts,
     recentChoices,
     account => account.id,
-  ).map(account => ({
-    value: account.id,
-    title: account.name,
-    subtitle: `${t(`common.accountKinds.${account.kind}`)} · ${account.currency}`,
-    appearance: ACCOUNT_APPEARANCES[account.kind],
-  }));
+  ).map(account => ({ value: account.id, ...describeAccount(t, account) }));
   if (emptyOption) {
     options.unshift({
       value: null,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACCOUNT_APPEARANCES } from '../../../components/appearance';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
@@ -11,6 +10,7 @@ import {
   toLayoutItems,
 } from '../../../domain/accountLayout';
 import { useSaveAccountPositions } from '../../../hooks/accounts';
+import { describeAccount } from '../../shared/describeAccount';
 import { useStyles } from './AccountOrderList.styles';
 import { ReorderableList } from './ReorderableList';
 
@@ -39,12 +39,7 @@ export function AccountOrderList({ sections }: { sections: readonly AccountSecti
           <GroupHeading name={group.name} />
         ) : (
           <Card>
-            <ListRow
-              title={account.name}
-              subtitle={`${t(`common.accountKinds.${account.kind}`)} · ${account.currency}`}
-              appearance={ACCOUNT_APPEARANCES[account.kind]}
-              trailing={handle}
-            />
+            <ListRow {...describeAccount(t, account)} trailing={handle} />
           </Card>
         )
       }

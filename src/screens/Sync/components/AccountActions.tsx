@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { DeleteRow } from '../../../components/DeleteRow';
 import { ListRow } from '../../../components/ListRow';
 import { ErrorNotice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
@@ -22,10 +23,8 @@ export function AccountActions() {
           isDisabled={isDeleting}
           onPress={confirmSignOut}
         />
-        <ListRow
+        <DeleteRow
           title={isDeleting ? t('sync.deletingAccount') : t('sync.deleteAccount')}
-          titleColor="negative"
-          appearance={{ icon: 'trash-can-outline', accent: 'rose' }}
           isDisabled={isDeleting}
           onPress={confirmDeletion}
         />
