@@ -35,7 +35,7 @@ export function createFakeBilling({
 }: FakeBillingOptions = {}): FakeBilling {
   const changes = createEmitter<StorePurchase>();
 
-  async function contactStore(): Promise<void> {
+  async function applyStoreFault(): Promise<void> {
     if (behavior.getValue() === 'fail') {
       throw new AppError('storeUnavailable', 'The fake store is set to fail');
     }
@@ -68,12 +68,12 @@ export function createFakeBilling({
     store,
     behavior,
     async getPrice() {
-      await contactStore();
+      await applyStoreFault();
       return '$3.99';
     },
     getEntitlements,
     async purchase(productId, accountToken) {
-      await contactStore();
+      await applyStoreFault();
       switch (behavior.getValue()) {
         case 'cancel':
           return { status: 'cancelled' };
@@ -84,7 +84,7 @@ export function createFakeBilling({
       }
     },
     async restore() {
-      await contactStore();
+      await applyStoreFault();
       return getEntitlements();
     },
     finishPurchase: async () => {},

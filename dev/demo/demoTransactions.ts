@@ -11,7 +11,7 @@ type Entry = Pick<TransactionFields, 'amount' | 'currency' | 'accountId'> &
   Partial<TransactionFields>;
 
 /** `percentOfDays` is how often it occurs; `minorRange` bounds its amount in minor units. */
-type Habit = [
+type ExpensePattern = [
   categoryId: string,
   percentOfDays: number,
   minorRange: [number, number],
@@ -21,7 +21,7 @@ type Habit = [
 const { everyday, card, yen, euro, broker } = DEMO_ACCOUNTS;
 const category = (key: DefaultCategoryKey) => getDefaultCategoryId(key);
 
-const HOME_HABITS: Habit[] = [
+const HOME_PATTERNS: ExpensePattern[] = [
   [DEMO_COFFEE_CATEGORY.id, 45, [380, 780], ['Kopi corner', 'Café Lumière']],
   [category('food'), 70, [650, 3800], ['Hawker centre', 'Noodle bar', 'Curry house']],
   [category('groceries'), 28, [2400, 11800], ['Corner market', 'Fresh grocer']],
@@ -32,13 +32,13 @@ const HOME_HABITS: Habit[] = [
   [category('gifts'), 2, [3000, 12000], ['Florist']],
 ];
 
-const TOKYO_HABITS: Habit[] = [
+const TOKYO_PATTERNS: ExpensePattern[] = [
   [category('food'), 100, [980, 4200], ['Ramen lunch', 'Sushi counter', 'Izakaya']],
   [category('transport'), 85, [420, 3070], ['Airport express', 'Subway']],
   [category('shopping'), 45, [1800, 9800], ['Stationery shop', 'Department store']],
 ];
 
-const LISBON_HABITS: Habit[] = [
+const LISBON_PATTERNS: ExpensePattern[] = [
   [category('food'), 100, [1100, 4800], ['Tasca do Rio', 'Pastelaria']],
   [category('travel'), 100, [8500, 9900], ['Guest house']],
   [category('transport'), 70, [300, 1800], ['Tram', 'Ferry']],
@@ -48,17 +48,17 @@ function getLocation(date: string) {
   const monthDay = date.slice(5);
   const isBetween = (start: string, end: string) => monthDay >= start && monthDay <= end;
   if (isBetween('01-06', '01-10') || isBetween('04-02', '04-11') || isBetween('10-16', '10-22')) {
-    return { habits: TOKYO_HABITS, currency: 'JPY', accounts: [yen, card] };
+    return { patterns: TOKYO_PATTERNS, currency: 'JPY', accounts: [yen, card] };
   }
   return isBetween('07-08', '07-21')
-    ? { habits: LISBON_HABITS, currency: 'EUR', accounts: [euro, euro] }
-    : { habits: HOME_HABITS, currency: 'SGD', accounts: [everyday, card] };
+    ? { patterns: LISBON_PATTERNS, currency: 'EUR', accounts: [euro, euro] }
+    : { patterns: HOME_PATTERNS, currency: 'SGD', accounts: [everyday, card] };
 }
 
-function listHabitEntries(date: string): Entry[] {
+function listRandomEntries(date: string): Entry[] {
   const getRandom = createSeededRandom(Number(date.replaceAll('-', '')));
-  const { habits, currency, accounts } = getLocation(date);
-  return habits
+  const { patterns, currency, accounts } = getLocation(date);
+  return patterns
     .filter(([, percentOfDays]) => getRandom(100) < percentOfDays)
     .map(([categoryId, , [minimum, maximum], merchants]) => ({
       categoryId,
@@ -141,7 +141,7 @@ function listScheduledEntries(date: string): Entry[] {
 /** A date's transactions depend only on that date. */
 export function createDemoTransactions(today: string): WithId<TransactionFields>[] {
   return listDates({ startDate: addDaysToDate(today, -365), endDate: today }).flatMap(date =>
-    [...listScheduledEntries(date), ...listHabitEntries(date)].map((entry, index) => ({
+    [...listScheduledEntries(date), ...listRandomEntries(date)].map((entry, index) => ({
       ...TRANSACTION_DEFAULTS,
       id: getDemoId('transaction', date, index),
       type: 'expense' as const,

@@ -58,7 +58,7 @@ function getSearchBody(text: string): object {
   return { data, status: 'ok' };
 }
 
-export function handleQuotesCall({ path, query, request, response }: ProviderCall): void {
+export function handleQuotesRequest({ path, query, request, response }: ProviderCall): void {
   const symbolText = query.get('symbol') ?? '';
   const symbols = symbolText.split(',');
   if (!request.headers.authorization?.startsWith('apikey ')) {

@@ -82,7 +82,7 @@ function sendRates(call: ProviderCall): void {
   sendJson(call.response, 200, rows);
 }
 
-export function handleRatesCall(call: ProviderCall): void {
+export function handleRatesRequest(call: ProviderCall): void {
   switch (call.path) {
     case '/rates':
       return sendRates(call);

@@ -3,16 +3,16 @@ import { once } from 'node:events';
 import { HOST, PORTS, PROVIDERS_URL } from '../settings';
 import { handleAiRequest } from './ai/aiProvider';
 import { type ProviderHandler, sendJson } from './http';
-import { handleQuotesCall } from './quotes';
-import { handleRatesCall } from './rates';
-import { handleStoreRequest } from './stores';
+import { handleQuotesRequest } from './quotes';
+import { handleRatesRequest } from './rates';
+import { handleStoresRequest } from './stores';
 
 /** The handler of each provider, by the first segment of the request path. */
 const HANDLERS: Record<string, ProviderHandler> = {
-  quotes: handleQuotesCall,
-  rates: handleRatesCall,
+  quotes: handleQuotesRequest,
+  rates: handleRatesRequest,
   ai: handleAiRequest,
-  stores: handleStoreRequest,
+  stores: handleStoresRequest,
 };
 
 async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {

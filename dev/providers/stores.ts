@@ -126,7 +126,7 @@ function handlePlayPurchase({ request, response }: ProviderCall, resourceName: s
   });
 }
 
-export function handleStoreRequest(call: ProviderCall): void | Promise<void> {
+export function handleStoresRequest(call: ProviderCall): void | Promise<void> {
   const { path, response } = call;
   const lastSegment = path.slice(path.lastIndexOf('/') + 1);
   if (path.startsWith('/control/')) {
