@@ -44,7 +44,7 @@ export function createFakeBilling({
     }
   }
 
-  async function subscribe(productId: string, accountToken: string | null) {
+  async function createSubscription(productId: string, accountToken: string | null) {
     const token = createRandomId();
     const expiresAt = Date.now() + SUBSCRIPTION_DURATION_MS;
     await saveLocalSubscription(token, {
@@ -80,7 +80,10 @@ export function createFakeBilling({
         case 'pend':
           return { status: 'pending' };
         default:
-          return { status: 'purchased', purchase: await subscribe(productId, accountToken) };
+          return {
+            status: 'purchased',
+            purchase: await createSubscription(productId, accountToken),
+          };
       }
     },
     async restore() {
@@ -91,7 +94,7 @@ export function createFakeBilling({
     onChange: changes.subscribe,
     openSubscriptionSettings: async () => console.info(`The ${store} subscriptions page opens`),
     openTerms: async () => console.info(`The ${store} terms of use open`),
-    grant: async () => changes.emit(await subscribe(PLUS_PRODUCT_ID, null)),
+    grant: async () => changes.emit(await createSubscription(PLUS_PRODUCT_ID, null)),
     async revoke() {
       for (const purchase of await getEntitlements()) {
         await saveLocalSubscription(purchase.token, { state: 'revoked' });

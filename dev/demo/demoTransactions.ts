@@ -1,6 +1,6 @@
 /** A year in the life of someone who lives in Singapore and visits Tokyo and Lisbon. */
 import { addDaysToDate, listDates, toLocalMidnight } from '../../src/domain/dates';
-import { type DefaultCategoryKey, getDefaultCategoryId } from '../../src/domain/defaultRecords';
+import { getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import { fromMinorUnits } from '../../src/domain/money';
 import type { WithId } from '../../src/domain/records/fields';
 import { TRANSACTION_DEFAULTS, type TransactionFields } from '../../src/domain/records/transaction';
@@ -19,29 +19,28 @@ type ExpensePattern = [
 ];
 
 const { everyday, card, yen, euro, broker } = DEMO_ACCOUNTS;
-const category = (key: DefaultCategoryKey) => getDefaultCategoryId(key);
 
 const HOME_PATTERNS: ExpensePattern[] = [
   [DEMO_COFFEE_CATEGORY.id, 45, [380, 780], ['Kopi corner', 'Café Lumière']],
-  [category('food'), 70, [650, 3800], ['Hawker centre', 'Noodle bar', 'Curry house']],
-  [category('groceries'), 28, [2400, 11800], ['Corner market', 'Fresh grocer']],
-  [category('transport'), 50, [180, 1900], ['Metro', 'Taxi']],
-  [category('shopping'), 12, [1900, 14500], ['Bookshop', 'Home store', 'Outfitters']],
-  [category('fun'), 10, [1400, 5200], ['Cinema', 'Climbing gym']],
-  [category('health'), 4, [1200, 8500], ['Pharmacy', 'Dental clinic']],
-  [category('gifts'), 2, [3000, 12000], ['Florist']],
+  [getDefaultCategoryId('food'), 70, [650, 3800], ['Hawker centre', 'Noodle bar', 'Curry house']],
+  [getDefaultCategoryId('groceries'), 28, [2400, 11800], ['Corner market', 'Fresh grocer']],
+  [getDefaultCategoryId('transport'), 50, [180, 1900], ['Metro', 'Taxi']],
+  [getDefaultCategoryId('shopping'), 12, [1900, 14500], ['Bookshop', 'Home store', 'Outfitters']],
+  [getDefaultCategoryId('fun'), 10, [1400, 5200], ['Cinema', 'Climbing gym']],
+  [getDefaultCategoryId('health'), 4, [1200, 8500], ['Pharmacy', 'Dental clinic']],
+  [getDefaultCategoryId('gifts'), 2, [3000, 12000], ['Florist']],
 ];
 
 const TOKYO_PATTERNS: ExpensePattern[] = [
-  [category('food'), 100, [980, 4200], ['Ramen lunch', 'Sushi counter', 'Izakaya']],
-  [category('transport'), 85, [420, 3070], ['Airport express', 'Subway']],
-  [category('shopping'), 45, [1800, 9800], ['Stationery shop', 'Department store']],
+  [getDefaultCategoryId('food'), 100, [980, 4200], ['Ramen lunch', 'Sushi counter', 'Izakaya']],
+  [getDefaultCategoryId('transport'), 85, [420, 3070], ['Airport express', 'Subway']],
+  [getDefaultCategoryId('shopping'), 45, [1800, 9800], ['Stationery shop', 'Department store']],
 ];
 
 const LISBON_PATTERNS: ExpensePattern[] = [
-  [category('food'), 100, [1100, 4800], ['Tasca do Rio', 'Pastelaria']],
-  [category('travel'), 100, [8500, 9900], ['Guest house']],
-  [category('transport'), 70, [300, 1800], ['Tram', 'Ferry']],
+  [getDefaultCategoryId('food'), 100, [1100, 4800], ['Tasca do Rio', 'Pastelaria']],
+  [getDefaultCategoryId('travel'), 100, [8500, 9900], ['Guest house']],
+  [getDefaultCategoryId('transport'), 70, [300, 1800], ['Tram', 'Ferry']],
 ];
 
 function getLocation(date: string) {
@@ -85,11 +84,16 @@ function listScheduledEntries(date: string): Entry[] {
         type: 'income',
         amount: '6200.00',
         merchant: 'Salary',
-        categoryId: category('salary'),
+        categoryId: getDefaultCategoryId('salary'),
       },
     ],
     '02': [
-      { ...fromEveryday, amount: '1850.00', merchant: 'Rent', categoryId: category('housing') },
+      {
+        ...fromEveryday,
+        amount: '1850.00',
+        merchant: 'Rent',
+        categoryId: getDefaultCategoryId('housing'),
+      },
     ],
     '05': [
       {
@@ -97,7 +101,7 @@ function listScheduledEntries(date: string): Entry[] {
         currency: 'USD',
         amount: '9.99',
         merchant: 'Cloud storage',
-        categoryId: category('utilities'),
+        categoryId: getDefaultCategoryId('utilities'),
       },
     ],
     '15': [createTransfer(card.id, '980.00')],
@@ -108,7 +112,7 @@ function listScheduledEntries(date: string): Entry[] {
         type: 'income',
         amount: '240.00',
         merchant: 'Translation work',
-        categoryId: category('otherIncome'),
+        categoryId: getDefaultCategoryId('otherIncome'),
       },
     ],
     '26': [createTransfer(broker.id, '300.00')],
@@ -121,7 +125,7 @@ function listScheduledEntries(date: string): Entry[] {
         amount: '1280.00',
         merchant: 'Flights',
         note: 'Lisbon in July',
-        categoryId: category('travel'),
+        categoryId: getDefaultCategoryId('travel'),
       },
     ],
     '11-09': [
@@ -131,7 +135,7 @@ function listScheduledEntries(date: string): Entry[] {
         amount: '59.00',
         merchant: 'Outfitters',
         isRefund: true,
-        categoryId: category('shopping'),
+        categoryId: getDefaultCategoryId('shopping'),
       },
     ],
   };

@@ -8,8 +8,6 @@ import { LANGUAGES } from '../../../src/i18n/languages';
 import type { Device } from '../../../src/platform/Device';
 import { Choice, ControlGroup, createPreviewSetting } from '../controls';
 
-export const settingsOpenCount = createPreviewSetting('settingsOpenCount', 0);
-
 const LANGUAGE_OPTIONS = ['browser', ...LANGUAGES];
 const systemLanguage = createPreviewSetting('systemLanguage', 'browser');
 
@@ -30,7 +28,7 @@ export const device: Device = {
   setNativeTheme(preference) {
     document.documentElement.style.colorScheme = preference === 'system' ? '' : preference;
   },
-  openSettings: async () => settingsOpenCount.setValue(settingsOpenCount.getValue() + 1),
+  openSettings: async () => console.info('The system settings open'),
 };
 
 export function DeviceControls() {
