@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
-import { OwnKeySection } from '../Capture/components/OwnKeySection';
+import { OwnKeyRow } from '../Capture/components/OwnKeyRow';
 import { Composer } from './components/Composer';
 import { Conversation } from './components/Conversation';
 import { SummarySheet } from './components/SummarySheet';
@@ -57,7 +57,7 @@ function LockedState() {
         action={{ label: t('capture.getPlus'), onPress: () => navigation.navigate('Paywall') }}
       />
       <Card>
-        <OwnKeySection />
+        <OwnKeyRow />
       </Card>
     </>
   );

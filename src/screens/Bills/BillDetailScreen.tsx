@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { BillFacts } from './components/BillFacts';
 import { BillHistory } from './components/BillHistory';
 import { PaymentButtons } from './components/PaymentButtons';
-import { describeStatus } from './describeBill';
+import { describeStatus } from './viewmodel/describeBill';
 import { useBillActions } from './viewmodel/useBillActions';
 
 function BillDetail({ scheduledBill }: { scheduledBill: ScheduledBill }) {

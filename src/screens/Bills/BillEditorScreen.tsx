@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AccountField } from '../shared/AccountPicker';
 import { CategoryField } from '../shared/CategoryPicker';
 import { CurrencyPickerSheet } from '../shared/CurrencyPicker';
-import { LedgerSplitField } from '../shared/LedgerSplitSheet';
+import { LedgerSplitField } from '../shared/LedgerSplit/LedgerSplitControls';
 import { ScheduleFields } from './components/ScheduleFields';
 import {
   type BillEditorInput,

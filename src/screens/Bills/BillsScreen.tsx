@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { NotificationsOffNotice } from '../shared/NotificationsOffNotice';
 import { BillForecastHeadline } from './components/BillForecastHeadline';
 import { BillRow, DueBillRow } from './components/BillRows';
-import { describeRecurrence } from './describeBill';
+import { describeRecurrence } from './viewmodel/describeBill';
 import { useBillActions } from './viewmodel/useBillActions';
 
 const DUE_GROUP_NAMES = ['overdue', 'nextWeek', 'later'] as const;

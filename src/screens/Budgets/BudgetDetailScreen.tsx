@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { TransactionList } from '../shared/TransactionList';
 import { BudgetHeadline } from './components/BudgetHeadline';
 import { BudgetHistoryChart } from './components/BudgetHistoryChart';
-import { describeBudget } from './describeBudget';
+import { describeBudget } from './viewmodel/describeBudget';
 
 function RolloverStats({ usage }: { usage: BudgetUsage }) {
   const { t, formatter } = useTranslator();

@@ -13,7 +13,7 @@ import { useEditedBudget } from '../../hooks/budgets';
 import { useTranslator } from '../../i18n/TranslatorProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { CategoryField } from '../shared/CategoryPicker';
-import { describeBudget } from './describeBudget';
+import { describeBudget } from './viewmodel/describeBudget';
 import { useBudgetEditorViewModel } from './viewmodel/useBudgetEditorViewModel';
 
 function BudgetForm({ budget }: { budget: BudgetProgress }) {

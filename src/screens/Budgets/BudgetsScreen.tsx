@@ -20,7 +20,7 @@ import { BudgetHeadline } from './components/BudgetHeadline';
 import { BudgetRow } from './components/BudgetRow';
 import { MonthStartRow } from './components/MonthStartRow';
 import { SetTotalRow } from './components/SetTotalRow';
-import { describeBudget } from './describeBudget';
+import { describeBudget } from './viewmodel/describeBudget';
 
 interface BudgetListProps {
   total: BudgetProgress;

@@ -11,8 +11,8 @@ import { Screen } from '../../components/Screen';
 import { buildCategoryTree } from '../../domain/categoryTree';
 import type { Category } from '../../domain/records/category';
 import type { ScreenProps } from '../../navigation/routes';
+import { CategoryKindControl } from '../shared/CategoryKindControl';
 import { CategoryBranchRows } from './components/CategoryBranchRows';
-import { CategoryKindControl } from './components/CategoryKindControl';
 import { useCategoriesViewModel } from './viewmodel/useCategoriesViewModel';
 
 export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {

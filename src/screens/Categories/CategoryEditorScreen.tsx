@@ -8,8 +8,8 @@ import { ListRow } from '../../components/ListRow';
 import { FormTextField } from '../../components/TextField';
 import { useCategoriesSnapshot } from '../../hooks/categories';
 import type { ScreenProps } from '../../navigation/routes';
+import { CategoryKindControl } from '../shared/CategoryKindControl';
 import { AppearancePickers } from './components/AppearancePickers';
-import { CategoryKindControl } from './components/CategoryKindControl';
 import { ParentField } from './components/ParentField';
 import {
   type CategoryEditorInput,

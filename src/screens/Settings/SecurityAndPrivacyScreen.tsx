@@ -6,7 +6,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useErrorToast } from '../../components/ToastProvider';
 import { useProfile } from '../../hooks/appContext';
 import { useUpdateProfile } from '../../hooks/profile';
-import { OwnKeySection } from '../Capture/components/OwnKeySection';
+import { OwnKeyRow } from '../Capture/components/OwnKeyRow';
 import { PrivacyNotice } from '../shared/PrivacyNotice';
 
 export function SecurityAndPrivacyScreen() {
@@ -25,7 +25,7 @@ export function SecurityAndPrivacyScreen() {
         />
       </Card>
       <Card>
-        <OwnKeySection />
+        <OwnKeyRow />
       </Card>
       <Section title={t('settings.privacyNotice')}>
         <PrivacyNotice />

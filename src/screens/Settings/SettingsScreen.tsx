@@ -13,7 +13,7 @@ import { type Language, LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import type { ScreenProps } from '../../navigation/routes';
 import { MonthStartRow } from '../Budgets/components/MonthStartRow';
 import { SubscriptionRow } from '../Plus/components/SubscriptionRow';
-import { AccountActions } from '../Sync/components/AccountActions';
+import { UserAccountActions } from '../Sync/components/UserAccountActions';
 import { ChoiceRow } from './components/ChoiceRow';
 import { useSettingsViewModel } from './viewmodel/useSettingsViewModel';
 
@@ -81,7 +81,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Card>
         <SubscriptionRow />
       </Card>
-      <AccountActions />
+      <UserAccountActions />
       <Text variant="caption" color="muted" align="center">
         {t('settings.version', { version })}
       </Text>

@@ -4,7 +4,7 @@ import type { Bill } from '../../../domain/records/bill';
 import { useAccounts } from '../../../hooks/accounts';
 import { useCategories } from '../../../hooks/categories';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { describeRecurrence, describeReminder } from '../describeBill';
+import { describeRecurrence, describeReminder } from '../viewmodel/describeBill';
 
 export function BillFacts({ bill }: { bill: Bill }) {
   const translator = useTranslator();

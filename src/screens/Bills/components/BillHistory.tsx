@@ -12,7 +12,7 @@ import type { Bill } from '../../../domain/records/bill';
 import { useProfile } from '../../../hooks/appContext';
 import { useBillHistory } from '../../../hooks/bills';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { describeAmount } from '../describeBill';
+import { describeAmount } from '../viewmodel/describeBill';
 
 const PAGE_SIZE = 6;
 

@@ -7,7 +7,7 @@ import type { Bill } from '../../../domain/records/bill';
 import { useProfile } from '../../../hooks/appContext';
 import { useCategories } from '../../../hooks/categories';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { describeAmount, describeDueDate } from '../describeBill';
+import { describeAmount, describeDueDate } from '../viewmodel/describeBill';
 
 interface BillRowProps extends Pick<ListRowProps, 'subtitleColor' | 'trailing' | 'hasChevron'> {
   bill: Bill;

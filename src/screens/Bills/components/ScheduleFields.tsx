@@ -9,7 +9,7 @@ import { addMonthsToDate } from '../../../domain/dates';
 import { FREQUENCIES } from '../../../domain/records/bill';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { DateField } from '../../shared/DatePicker';
-import { describeReminder } from '../describeBill';
+import { describeReminder } from '../viewmodel/describeBill';
 import type { BillEditorViewModel } from '../viewmodel/useBillEditorViewModel';
 
 const REMIND_DAY_OPTIONS = [null, 0, 1, 2, 3, 7, 14, 30];

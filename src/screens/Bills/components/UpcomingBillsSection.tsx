@@ -7,7 +7,7 @@ import { groupBills } from '../../../domain/billSchedule';
 import { useScheduledBills } from '../../../hooks/bills';
 import { useToday } from '../../../hooks/useToday';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { describeDueDate } from '../describeBill';
+import { describeDueDate } from '../viewmodel/describeBill';
 import { useBillActions } from '../viewmodel/useBillActions';
 import { DueBillRow } from './BillRows';
 

@@ -10,7 +10,7 @@ import { getAbsoluteAmount } from '../../../domain/money';
 import { useProfile } from '../../../hooks/appContext';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { UnconvertedNotice } from '../../shared/UnconvertedNotice';
-import { describeUsage } from '../describeBudget';
+import { describeUsage } from '../viewmodel/describeBudget';
 import { useBudgetPace } from '../viewmodel/useBudgetPace';
 import { useStyles } from './BudgetHeadline.styles';
 

@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/Touchable';
 import { type BudgetProgress, isOverspent } from '../../../domain/budgetProgress';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { useTheme } from '../../../theme/useTheme';
-import { describeUsage } from '../describeBudget';
+import { describeUsage } from '../viewmodel/describeBudget';
 import { useStyles } from './BudgetHistoryChart.styles';
 
 interface BudgetHistoryChartProps {

@@ -2,7 +2,7 @@ import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import type { BudgetProgress } from '../../../domain/budgetProgress';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { describeUsage } from '../describeBudget';
+import { describeUsage } from '../viewmodel/describeBudget';
 
 interface BudgetRowProps extends Pick<ListRowProps, 'title' | 'appearance' | 'onPress'> {
   budget: BudgetProgress;

@@ -14,7 +14,7 @@ import {
 } from '../../../domain/budgetProgress';
 import { useBudgetOverview } from '../../../hooks/budgets';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
-import { describeBudget, describeUsage } from '../describeBudget';
+import { describeBudget, describeUsage } from '../viewmodel/describeBudget';
 import { useBudgetPace } from '../viewmodel/useBudgetPace';
 import { BudgetRing } from './BudgetRing';
 import { BudgetRow } from './BudgetRow';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
-import { TOTAL_APPEARANCE } from '../describeBudget';
+import { TOTAL_APPEARANCE } from '../viewmodel/describeBudget';
 
 export function SetTotalRow({ month }: { month: string }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { getDayLabel } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { AccountPickerSheet } from '../../shared/AccountPicker';
 import { DatePickerSheet } from '../../shared/DatePicker';
-import { LedgerSplitChip } from '../../shared/LedgerSplitSheet';
+import { LedgerSplitChip } from '../../shared/LedgerSplit/LedgerSplitControls';
 import type { TransactionForm } from '../viewmodel/useTransactionForm';
 
 interface DetailChipsProps {

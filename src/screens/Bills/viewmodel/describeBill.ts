@@ -1,7 +1,7 @@
-import { countDaysBetween } from '../../domain/dates';
-import type { BillFields } from '../../domain/records/bill';
-import { getDayLabel } from '../../i18n/messages';
-import type { Translator } from '../../i18n/translator';
+import { countDaysBetween } from '../../../domain/dates';
+import type { BillFields } from '../../../domain/records/bill';
+import { getDayLabel } from '../../../i18n/messages';
+import type { Translator } from '../../../i18n/translator';
 
 export function describeDueDate(translator: Translator, dueDate: string, today: string): string {
   return dueDate < today

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { CATEGORY_KINDS, type CategoryKind } from '../../../domain/records/category';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { CATEGORY_KINDS, type CategoryKind } from '../../domain/records/category';
 
 interface CategoryKindControlProps {
   kind: CategoryKind;

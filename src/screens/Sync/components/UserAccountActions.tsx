@@ -5,13 +5,13 @@ import { ListRow } from '../../../components/ListRow';
 import { ErrorNotice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { useSession } from '../../../hooks/appContext';
-import { useAccountActions } from '../viewmodel/useAccountActions';
+import { useUserAccountActions } from '../viewmodel/useUserAccountActions';
 
 /** The Sign out and Delete account rows of Settings. */
-export function AccountActions() {
+export function UserAccountActions() {
   const { t } = useTranslation();
   const { email } = useSession();
-  const { error, isDeleting, confirmSignOut, confirmDeletion } = useAccountActions();
+  const { error, isDeleting, confirmSignOut, confirmDeletion } = useUserAccountActions();
   return (
     <Stack gap="sm">
       <ErrorNotice error={error} />

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { SelectField } from '../../components/SelectField';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { SelectField } from '../../../components/SelectField';
 import {
   getEqualWeights,
   type LedgerWithMembers,
   NO_SHARING,
   type Sharing,
-} from '../../domain/ledgers/ledger';
-import type { Money } from '../../domain/money';
-import { useLedgers } from '../../hooks/ledgers';
-import { SplitEditor } from './LedgerSplit/SplitEditor';
+} from '../../../domain/ledgers/ledger';
+import type { Money } from '../../../domain/money';
+import { useLedgers } from '../../../hooks/ledgers';
+import { SplitEditor } from './SplitEditor';
 
 interface LedgerSplitProps {
   sharing: Sharing;

@@ -64,7 +64,7 @@ function OwnKeySheet(props: OwnKeySheetProps) {
 }
 
 /** One row for a `Card`, which opens the form for the user's own API key. */
-export function OwnKeySection() {
+export function OwnKeyRow() {
   const { t } = useTranslation();
   const { data: suffix } = useOwnKeySuffix();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

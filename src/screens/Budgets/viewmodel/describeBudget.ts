@@ -1,15 +1,15 @@
-import { getCategoryAppearance } from '../../components/appearance';
-import type { Appearance } from '../../components/IconBadge';
+import { getCategoryAppearance } from '../../../components/appearance';
+import type { Appearance } from '../../../components/IconBadge';
 import {
   type BudgetProgress,
   type BudgetUsage,
   isOverspent,
   WARNING_PERCENTAGE,
-} from '../../domain/budgetProgress';
-import { getAbsoluteAmount } from '../../domain/money';
-import { markEstimate } from '../../i18n/messages';
-import type { Translator } from '../../i18n/translator';
-import type { ColorName } from '../../theme/theme';
+} from '../../../domain/budgetProgress';
+import { getAbsoluteAmount } from '../../../domain/money';
+import { markEstimate } from '../../../i18n/messages';
+import type { Translator } from '../../../i18n/translator';
+import type { ColorName } from '../../../theme/theme';
 
 export const TOTAL_APPEARANCE: Appearance = { icon: 'chart-donut', accent: 'indigo' };
 
