@@ -48,7 +48,9 @@ export function startTriggeredTask(
       await platform.clock.yieldToUi();
       isRunRequested = false;
       try {
-        await (signal.aborted ? undefined : task(signal));
+        if (!signal.aborted) {
+          await task(signal);
+        }
       } catch (error) {
         if (!signal.aborted) {
           platform.crashReporter.reportError(error);
