@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from './Screen.styles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface ScreenProps extends Partial<ScreenHeaderProps> {
+interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   /** Set to false when the content is a list that scrolls itself; it then has no padding. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -18,7 +18,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 }
 
 /** The frame of every screen: safe areas, header, keyboard avoidance and scrolling. */
-export function Screen(props: PropsWithChildren<ScreenProps>) {
+export function Screen(props: PropsWithChildren<ScreenFrameProps>) {
   const { title, isScrollable = true, footer, floatingAction, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();

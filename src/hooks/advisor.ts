@@ -4,7 +4,7 @@ import { useSession } from './appContext';
 import { useLocalQuery } from './useLocalQuery';
 
 /** A question and its answer, which is partial unless `status` is `complete`. */
-export interface Exchange {
+export interface ConversationTurn {
   question: string;
   answer: string;
   status: 'streaming' | 'complete' | 'stopped' | 'failed';
@@ -22,44 +22,44 @@ export function useSpendingSummary() {
 /** The conversation is not stored; it lasts as long as the calling component. */
 export function useConversation() {
   const session = useSession();
-  const [exchanges, setExchanges] = useState<Exchange[]>([]);
+  const [turns, setTurns] = useState<ConversationTurn[]>([]);
   const abortControllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function runExchange(earlierExchanges: Exchange[], question: string): Promise<void> {
+  async function runTurn(earlierTurns: ConversationTurn[], question: string): Promise<void> {
     abortControllerRef.current?.abort();
     const abortController = new AbortController();
     abortControllerRef.current = abortController;
-    let exchange: Exchange = { question, answer: '', status: 'streaming' };
+    let turn: ConversationTurn = { question, answer: '', status: 'streaming' };
 
-    function updateExchange(changes: Partial<Exchange>): void {
-      exchange = { ...exchange, ...changes };
+    function updateTurn(changes: Partial<ConversationTurn>): void {
+      turn = { ...turn, ...changes };
       if (abortControllerRef.current === abortController) {
-        setExchanges([...earlierExchanges, exchange]);
+        setTurns([...earlierTurns, turn]);
       }
     }
 
-    updateExchange({});
+    updateTurn({});
     const { signal } = abortController;
-    const history = earlierExchanges.filter(({ answer }) => answer !== '');
+    const history = earlierTurns.filter(({ answer }) => answer !== '');
     try {
       const answer = await askAdvisor(
         session,
         { history, question },
-        { signal, onChunk: text => updateExchange({ answer: exchange.answer + text }) },
+        { signal, onChunk: text => updateTurn({ answer: turn.answer + text }) },
       );
-      updateExchange({ answer, status: 'complete' });
+      updateTurn({ answer, status: 'complete' });
     } catch (error) {
-      updateExchange(signal.aborted ? { status: 'stopped' } : { status: 'failed', error });
+      updateTurn(signal.aborted ? { status: 'stopped' } : { status: 'failed', error });
     }
   }
 
   return {
-    exchanges,
-    askQuestion: (question: string) => runExchange(exchanges, question),
-    /** Replaces the last exchange. */
-    retryQuestion: (question: string) => runExchange(exchanges.slice(0, -1), question),
+    turns,
+    askQuestion: (question: string) => runTurn(turns, question),
+    /** Replaces the last turn. */
+    retryQuestion: (question: string) => runTurn(turns.slice(0, -1), question),
     stopAnswer: () => abortControllerRef.current?.abort(),
   };
 }

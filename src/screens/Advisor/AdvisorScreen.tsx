@@ -68,7 +68,7 @@ export function AdvisorScreen() {
   const viewModel = useAdvisorViewModel();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const isUnlocked = viewModel.access === 'unlocked';
-  const hasConversation = isUnlocked && viewModel.exchanges.length > 0;
+  const hasConversation = isUnlocked && viewModel.turns.length > 0;
   return (
     <Screen
       kind="modal"

@@ -54,7 +54,7 @@ export function ExportScreen() {
             ? t('dataTransfer.export.action', { count: kinds.length })
             : t('dataTransfer.export.nothingSelected')
         }
-        isDisabled={kinds.length === 0 || viewModel.rowCounts.isPlaceholderData}
+        isDisabled={kinds.length === 0 || viewModel.rowCountsQuery.isPlaceholderData}
         isLoading={sharing.isPending}
         onPress={viewModel.shareFiles}
       />
@@ -94,7 +94,7 @@ export function ExportScreen() {
         </>
       )}
       <Section title={t('dataTransfer.export.include')}>
-        <QueryView query={viewModel.rowCounts}>
+        <QueryView query={viewModel.rowCountsQuery}>
           {rowCounts => (
             <Card>
               {EXPORT_KINDS.map(kind => (

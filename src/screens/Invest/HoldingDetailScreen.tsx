@@ -16,7 +16,7 @@ const TRADE_KINDS = ['buy', 'sell', 'split'] as const;
 export function HoldingDetailScreen({ route }: ScreenProps<'HoldingDetail'>) {
   const { t } = useTranslation();
   const viewModel = useHoldingDetailViewModel(route.params.holdingId);
-  const position = viewModel.position.data;
+  const position = viewModel.positionQuery.data;
   return (
     <Screen
       title={position?.holding.symbol ?? t('invest.holdings')}
@@ -37,7 +37,7 @@ export function HoldingDetailScreen({ route }: ScreenProps<'HoldingDetail'>) {
         )
       }
     >
-      <QueryView query={viewModel.position} skeleton={<Skeleton hasHeadline />}>
+      <QueryView query={viewModel.positionQuery} skeleton={<Skeleton hasHeadline />}>
         {() =>
           position && (
             <>

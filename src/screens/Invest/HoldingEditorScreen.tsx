@@ -25,7 +25,7 @@ export function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
     <FormScreen
       title={holding ? t('invest.editor.editTitle') : t('invest.editor.newTitle')}
       error={viewModel.error}
-      isSaveDisabled={viewModel.accounts.data === undefined}
+      isSaveDisabled={viewModel.accountsQuery.data === undefined}
       isSaving={viewModel.isSaving}
       onSave={viewModel.submitForm}
     >
@@ -51,7 +51,7 @@ export function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
           inputMode="decimal"
         />
       </Columns>
-      <QueryView query={viewModel.accounts} skeleton={<Skeleton rowCount={1} />}>
+      <QueryView query={viewModel.accountsQuery} skeleton={<Skeleton rowCount={1} />}>
         {() =>
           accountId === null ? (
             <Notice

@@ -17,7 +17,7 @@ export function InvestScreen() {
   const { t } = useTranslation();
   const viewModel = useInvestViewModel();
   const { market, isRefreshing, refreshQuotes, addHolding } = viewModel;
-  const hasHoldings = Boolean(viewModel.portfolio.data?.positions.length);
+  const hasHoldings = Boolean(viewModel.portfolioQuery.data?.positions.length);
   return (
     <Screen
       kind="tab"
@@ -37,7 +37,7 @@ export function InvestScreen() {
         </>
       }
     >
-      <QueryView query={viewModel.portfolio} skeleton={<Skeleton hasHeadline />}>
+      <QueryView query={viewModel.portfolioQuery} skeleton={<Skeleton hasHeadline />}>
         {portfolio =>
           hasHoldings ? (
             <ScreenList

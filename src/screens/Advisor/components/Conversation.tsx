@@ -6,15 +6,15 @@ import { ErrorNotice, Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { getErrorCode } from '../../../domain/errors';
-import type { Exchange } from '../../../hooks/advisor';
+import type { ConversationTurn } from '../../../hooks/advisor';
 import type { AdvisorViewModel } from '../viewmodel/useAdvisorViewModel';
 import { useStyles } from './Conversation.styles';
 
-function ExchangeView({ exchange, onRetry }: { exchange: Exchange; onRetry?: () => void }) {
+function TurnView({ turn, onRetry }: { turn: ConversationTurn; onRetry?: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { question, answer, status, error } = exchange;
+  const { question, answer, status, error } = turn;
   const retryAction = onRetry && { label: t('common.retry'), onPress: onRetry };
   const plusAction = { label: t('capture.getPlus'), onPress: () => navigation.navigate('Paywall') };
   return (
@@ -45,7 +45,7 @@ function ExchangeView({ exchange, onRetry }: { exchange: Exchange; onRetry?: () 
 export function Conversation({ viewModel }: { viewModel: AdvisorViewModel }) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { exchanges, isOnline, retryQuestion } = viewModel;
+  const { turns, isOnline, retryQuestion } = viewModel;
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
@@ -56,13 +56,13 @@ export function Conversation({ viewModel }: { viewModel: AdvisorViewModel }) {
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}
     >
-      {exchanges.map((exchange, exchangeIndex) => (
-        <ExchangeView
-          key={exchangeIndex}
-          exchange={exchange}
+      {turns.map((turn, turnIndex) => (
+        <TurnView
+          key={turnIndex}
+          turn={turn}
           onRetry={
-            isOnline && exchangeIndex === exchanges.length - 1
-              ? () => retryQuestion(exchange.question)
+            isOnline && turnIndex === turns.length - 1
+              ? () => retryQuestion(turn.question)
               : undefined
           }
         />

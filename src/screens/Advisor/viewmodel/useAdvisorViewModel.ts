@@ -18,7 +18,7 @@ export function useAdvisorViewModel() {
   const conversation = useConversation();
   const isOnline = useIsOnline();
   const [typedQuestion, setTypedQuestion] = useState('');
-  const isStreaming = conversation.exchanges.some(({ status }) => status === 'streaming');
+  const isStreaming = conversation.turns.some(({ status }) => status === 'streaming');
   const canSend = isOnline && !isStreaming && typedQuestion.trim() !== '';
 
   function sendTypedQuestion(): void {

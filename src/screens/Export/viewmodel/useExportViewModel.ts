@@ -16,17 +16,17 @@ export function useExportViewModel() {
     custom: customRange ?? monthSelection.range,
     all: ALL_DATES,
   }[period];
-  const rowCounts = useExportRowCounts(range);
+  const rowCountsQuery = useExportRowCounts(range);
   const sharing = useShareExport();
   const kinds = EXPORT_KINDS.filter(
-    kind => rowCounts.data?.[kind] && !excludedKinds.includes(kind),
+    kind => rowCountsQuery.data?.[kind] && !excludedKinds.includes(kind),
   );
 
   return {
     period,
     monthSelection,
     range,
-    rowCounts,
+    rowCountsQuery,
     kinds,
     sharing,
     setPeriod,

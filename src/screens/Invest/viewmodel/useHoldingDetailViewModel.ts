@@ -14,7 +14,7 @@ import {
 export function useHoldingDetailViewModel(holdingId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const position = usePosition(holdingId);
+  const positionQuery = usePosition(holdingId);
   const deletion = useDeleteHolding();
   const restoration = useRestoreHolding();
   const offerUndo = useUndoToast();
@@ -22,7 +22,7 @@ export function useHoldingDetailViewModel(holdingId: string) {
   useQuotePolling();
 
   // The holding can be deleted here, by a sale of all its shares or on another device.
-  const shouldClose = useIsFocused() && position.data === null;
+  const shouldClose = useIsFocused() && positionQuery.data === null;
   useEffect(() => {
     if (shouldClose) {
       navigation.goBack();
@@ -30,7 +30,7 @@ export function useHoldingDetailViewModel(holdingId: string) {
   }, [navigation, shouldClose]);
 
   return {
-    position,
+    positionQuery,
     editHolding: ({ holding }: Position) => navigation.navigate('HoldingEditor', { holding }),
     startTrade: ({ holding, quote }: Position, kind: Trade['kind']) =>
       navigation.navigate('HoldingTrade', {

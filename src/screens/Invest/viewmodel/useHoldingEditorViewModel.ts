@@ -45,7 +45,7 @@ function toFormValues(holding: HoldingFields, { formatForInput }: Formatter): Ho
 
 export function useHoldingEditorViewModel(holding: WithId<HoldingFields> | undefined) {
   const { t, formatter } = useTranslator();
-  const accounts = useAccounts();
+  const accountsQuery = useAccounts();
   const saving = useSaveHolding();
   // A second press of Save writes the same record again, not a duplicate.
   const [id] = useState(() => holding?.id ?? createRandomId());
@@ -59,7 +59,7 @@ export function useHoldingEditorViewModel(holding: WithId<HoldingFields> | undef
     control,
     name: ['symbol', 'exchange', 'currency', 'accountId'],
   });
-  const accountId = selectedAccountId ?? accounts.data?.find(canHoldInvestments)?.id ?? null;
+  const accountId = selectedAccountId ?? accountsQuery.data?.find(canHoldInvestments)?.id ?? null;
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
   function setField(name: keyof HoldingFormValues, value: string): void {
@@ -68,7 +68,7 @@ export function useHoldingEditorViewModel(holding: WithId<HoldingFields> | undef
 
   return {
     control,
-    accounts,
+    accountsQuery,
     exchange,
     currency,
     accountId,

@@ -9,7 +9,7 @@ export function useInvestViewModel() {
   const refresh = useRefreshQuotes();
   useQuotePolling();
   return {
-    portfolio: usePortfolio(),
+    portfolioQuery: usePortfolio(),
     market: useMarketContext(),
     isRefreshing: refresh.isPending,
     refreshQuotes: () => refresh.mutate(undefined, { onError: showError }),

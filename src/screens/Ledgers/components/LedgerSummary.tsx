@@ -20,12 +20,12 @@ function BalanceRow({ overview, member }: { overview: LedgerOverview; member: Le
   const { name, ...avatar } = useMemberLabels(overview.ledger)(member.userId);
   const net = overview.balances.netByUserId[member.userId] ?? '0';
   const paid = formatter.formatAmount(overview.balances.paidByUserId[member.userId] ?? '0');
-  const standing = member.status === 'active' ? member.role : member.status;
+  const memberState = member.status === 'active' ? member.role : member.status;
   return (
     <ListRow
       leading={<MemberAvatar {...avatar} />}
       title={name}
-      subtitle={t(`ledgers.detail.standings.${standing}`, { paid })}
+      subtitle={t(`ledgers.detail.standings.${memberState}`, { paid })}
       value={formatter.formatAmount(net, { isSigned: true })}
       valueColor={getAmountSign(net) > 0 ? 'positive' : 'text'}
     />

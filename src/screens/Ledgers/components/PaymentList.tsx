@@ -19,7 +19,7 @@ export function PaymentList({ ledger }: { ledger: LedgerWithMembers }) {
   const { t, formatter } = useTranslator();
   const { userId } = useSession();
   const query = usePayments(ledger.id);
-  const { getPaymentTitle, formatWhen } = useLedgerTexts(ledger);
+  const { getPaymentTitle, formatActivityTime } = useLedgerTexts(ledger);
   const { postPayment, undoPayment } = useSettlementActions(ledger);
   const [sheet, setSheet] = useState<{ payment: Payment; step: 'menu' | 'account' } | null>(null);
   const closeSheet = () => setSheet(null);
@@ -28,7 +28,7 @@ export function PaymentList({ ledger }: { ledger: LedgerWithMembers }) {
     !isPosted && (fromUser === userId || toUser === userId);
 
   function renderPayment(payment: Payment) {
-    const when = formatWhen(payment.createdAt);
+    const when = formatActivityTime(payment.createdAt);
     const hasActions = canPost(payment) || payment.isRecordedByUser;
     return (
       <ListRow

@@ -27,7 +27,7 @@ export function useLedgerTexts(ledger: LedgerWithMembers) {
   const getLabel = useMemberLabels(ledger);
 
   /** Another member's clock can be ahead by any amount, so `instant` is capped at the present. */
-  function formatWhen(instant: number): string {
+  function formatActivityTime(instant: number): string {
     const pastInstant = Math.min(instant, platform.clock.getTime());
     const date = toCalendarDate(pastInstant);
     const dateStyle = isSameYear(date, today) ? 'dayMonth' : 'dayMonthYear';
@@ -77,7 +77,7 @@ export function useLedgerTexts(ledger: LedgerWithMembers) {
     { authorId, updatedAt }: LedgerEntry | Settlement,
   ): string {
     const name = getLabel(authorId).name;
-    return t(`ledgers.activity.${action}`, { name, when: formatWhen(updatedAt) });
+    return t(`ledgers.activity.${action}`, { name, when: formatActivityTime(updatedAt) });
   }
 
   function describeSettlement(record: Settlement): ListRowProps {
@@ -90,7 +90,7 @@ export function useLedgerTexts(ledger: LedgerWithMembers) {
   }
 
   return {
-    formatWhen,
+    formatActivityTime,
     getEntryTitle,
     getPaymentTitle,
     getTransferTitle: ({ fromUserId, toUserId }: Transfer) =>
