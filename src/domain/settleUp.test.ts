@@ -41,11 +41,13 @@ test('applying the suggestions leaves everyone at zero', () => {
   fc.assert(
     fc.property(netsArbitrary, nets => {
       const transfers = suggestTransfers(nets);
-      const sumFor = (side: 'fromUserId' | 'toUserId', userId: string) =>
+      const sumTransfers = (side: 'fromUserId' | 'toUserId', userId: string) =>
         Decimal.sum(0, ...transfers.filter(item => item[side] === userId).map(item => item.amount));
 
       for (const [userId, net] of Object.entries(nets)) {
-        expect(sumFor('toUserId', userId).minus(sumFor('fromUserId', userId)).toFixed(2)).toBe(net);
+        expect(
+          sumTransfers('toUserId', userId).minus(sumTransfers('fromUserId', userId)).toFixed(2),
+        ).toBe(net);
       }
     }),
     { seed: SEED },

@@ -7,7 +7,7 @@ import { findProfile } from './profileRepository';
 import { findRecord, selectRecordsById } from './recordTable';
 import { transactionTable } from './transactionRepository';
 
-async function listChangesOf(session, entity) {
+async function listEntityChanges(session, entity) {
   return (await listQueuedChanges(session.storage)).filter(entry => entry.entity === entity);
 }
 
@@ -17,7 +17,7 @@ test('a saved record is dirty and has a pending ChangeLog entry', async () => {
   const { id } = await addTransaction(session);
 
   expect(await findRecord(session.database, transactionTable, id)).toMatchObject({ isDirty: true });
-  expect(await listChangesOf(session, 'transaction')).toMatchObject([
+  expect(await listEntityChanges(session, 'transaction')).toMatchObject([
     { entityId: id, action: 'create', syncStatus: 'pending' },
   ]);
 });
@@ -72,7 +72,7 @@ test('a full disk rejects with storageFull and queues nothing', async () => {
 
   await expect(addTransaction(session)).rejects.toMatchObject({ code: 'storageFull' });
 
-  expect(await listChangesOf(session, 'transaction')).toEqual([]);
+  expect(await listEntityChanges(session, 'transaction')).toEqual([]);
 });
 
 test('a crash between the commit and the queue append is recovered at the next start', async () => {
@@ -84,7 +84,7 @@ test('a crash between the commit and the queue append is recovered at the next s
 
   const restartedSession = await restartSession(session);
 
-  expect(await listChangesOf(restartedSession, 'transaction')).toMatchObject([
+  expect(await listEntityChanges(restartedSession, 'transaction')).toMatchObject([
     { entityId: id, action: 'create', syncStatus: 'pending' },
   ]);
 });

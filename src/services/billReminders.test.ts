@@ -33,14 +33,14 @@ function returnToForeground() {
 }
 
 /** Adds a monthly bill that is due on 2024-07-20, and waits until its reminders are scheduled. */
-async function addRemindedBill(fields: Partial<BillFields> = {}) {
+async function addBillWithReminder(fields: Partial<BillFields> = {}) {
   const bill = await addBill(session, { firstDue: '2024-07-20', remindDays: 3, ...fields });
   await waitUntil(() => expect(getReminders().map(({ title }) => title)).toContain(bill.name));
   return bill;
 }
 
 test('a reminder is at 09:00 local time, remindDays before the due date', async () => {
-  const bill = await addRemindedBill();
+  const bill = await addBillWithReminder();
 
   expect(getReminders()[0]).toMatchObject({
     timestamp: toTimestamp('2024-07-17T09:00:00'),
@@ -51,20 +51,20 @@ test('a reminder is at 09:00 local time, remindDays before the due date', async 
 });
 
 test('a reminder whose time has passed is not scheduled', async () => {
-  await addRemindedBill({ firstDue: '2024-07-10', remindDays: 0 });
+  await addBillWithReminder({ firstDue: '2024-07-10', remindDays: 0 });
 
   expect(getReminders()[0]?.timestamp).toBe(toTimestamp('2024-08-10T09:00:00'));
 });
 
 test('a bill without remindDays has no reminder', async () => {
   await addBill(session, { name: 'Rent', firstDue: '2024-07-15', remindDays: null });
-  await addRemindedBill();
+  await addBillWithReminder();
 
   expect(getReminders().map(({ title }) => title)).not.toContain('Rent');
 });
 
 test('paying an occurrence cancels its reminder', async () => {
-  const bill = await addRemindedBill();
+  const bill = await addBillWithReminder();
 
   await payBill(session, { billId: bill.id, dueDate: '2024-07-20' });
 
@@ -72,7 +72,7 @@ test('paying an occurrence cancels its reminder', async () => {
 });
 
 test('pausing a bill cancels its reminders', async () => {
-  const bill = await addRemindedBill();
+  const bill = await addBillWithReminder();
 
   await pauseBill(session, bill.id);
 
@@ -80,21 +80,21 @@ test('pausing a bill cancels its reminders', async () => {
 });
 
 test('at most 50 reminders are pending', async () => {
-  await addRemindedBill({ frequency: 'daily' });
-  await addRemindedBill({ name: 'Gym', frequency: 'weekly' });
+  await addBillWithReminder({ frequency: 'daily' });
+  await addBillWithReminder({ name: 'Gym', frequency: 'weekly' });
 
   expect(getReminders()).toHaveLength(50);
 });
 
 test('a daily bill does not displace the next reminder of a yearly bill', async () => {
-  await addRemindedBill({ frequency: 'daily' });
-  await addRemindedBill({ name: 'Insurance', frequency: 'yearly', firstDue: '2025-06-01' });
+  await addBillWithReminder({ frequency: 'daily' });
+  await addBillWithReminder({ name: 'Insurance', frequency: 'yearly', firstDue: '2025-06-01' });
 
   expect(getReminders().at(-1)?.title).toBe('Insurance');
 });
 
 test('returning to the foreground replaces the delivered reminders with later ones', async () => {
-  await addRemindedBill({ frequency: 'daily' });
+  await addBillWithReminder({ frequency: 'daily' });
 
   session.platform.clock.setTime(toTimestamp('2024-08-01T12:00:00'));
   returnToForeground();
@@ -104,7 +104,7 @@ test('returning to the foreground replaces the delivered reminders with later on
 });
 
 test('an open app reschedules without an edit, which covers a time zone change', async () => {
-  await addRemindedBill();
+  await addBillWithReminder();
   session.platform.clock.setTime(toTimestamp('2024-07-18T12:00:00'));
 
   await waitUntil(() => {
@@ -114,7 +114,7 @@ test('an open app reschedules without an edit, which covers a time zone change',
 });
 
 test('turning the app lock on removes the amounts from pending reminders', async () => {
-  await addRemindedBill({ remindDays: 0 });
+  await addBillWithReminder({ remindDays: 0 });
 
   await session.storage.write(LOCK_ENABLED_SETTING, true);
 
@@ -122,7 +122,7 @@ test('turning the app lock on removes the amounts from pending reminders', async
 });
 
 test('reminders are scheduled again once the permission returns', async () => {
-  await addRemindedBill();
+  await addBillWithReminder();
   session.platform.notifier.permission = 'denied';
   returnToForeground();
   await waitUntil(() => expect(getReminders()).toEqual([]));
@@ -134,7 +134,7 @@ test('reminders are scheduled again once the permission returns', async () => {
 });
 
 test('signing out cancels the reminders', async () => {
-  await addRemindedBill();
+  await addBillWithReminder();
   stopReminders();
 
   await createSessionManager(session).signOut();

@@ -24,7 +24,7 @@ async function createBudgetSession() {
   return session;
 }
 
-async function spendOnFood(
+async function addExpenseAndAlert(
   session: TestSession,
   amount: string,
   fields?: Partial<TransactionFields>,
@@ -40,7 +40,7 @@ function listAlertTitles({ platform }: TestSession): string[] {
 test('spending below 80% fires no alert', async () => {
   const session = await createBudgetSession();
 
-  await spendOnFood(session, '79.99');
+  await addExpenseAndAlert(session, '79.99');
 
   expect(listAlertTitles(session)).toEqual([]);
 });
@@ -49,7 +49,7 @@ test('each threshold fires once', async () => {
   const session = await createBudgetSession();
 
   for (const amount of ['80.00', '5.00', '15.00', '5.00']) {
-    await spendOnFood(session, amount);
+    await addExpenseAndAlert(session, amount);
   }
 
   expect(listAlertTitles(session)).toEqual([WARNING_TITLE, 'Food has reached its limit']);
@@ -58,7 +58,7 @@ test('each threshold fires once', async () => {
 test('passing both thresholds at once fires only the 100% alert', async () => {
   const session = await createBudgetSession();
 
-  await spendOnFood(session, '120.00');
+  await addExpenseAndAlert(session, '120.00');
 
   expect(session.platform.notifier.shownNotifications).toMatchObject([
     {
@@ -71,17 +71,17 @@ test('passing both thresholds at once fires only the 100% alert', async () => {
 
 test('a refund does not reset a threshold', async () => {
   const session = await createBudgetSession();
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
-  await spendOnFood(session, '50.00', { isRefund: true });
-  await spendOnFood(session, '50.00');
+  await addExpenseAndAlert(session, '50.00', { isRefund: true });
+  await addExpenseAndAlert(session, '50.00');
 
   expect(listAlertTitles(session)).toEqual([WARNING_TITLE]);
 });
 
 test('a restart does not repeat an alert', async () => {
   const session = await createBudgetSession();
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   await sendBudgetAlerts(await restartSession(session), translator);
 
@@ -90,20 +90,20 @@ test('a restart does not repeat an alert', async () => {
 
 test('changing the limit resets the thresholds', async () => {
   const session = await createBudgetSession();
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   await addBudget(session, { limitAmount: '200.00' });
-  await spendOnFood(session, '80.00');
+  await addExpenseAndAlert(session, '80.00');
 
   expect(listAlertTitles(session)).toEqual([WARNING_TITLE, WARNING_TITLE]);
 });
 
 test('a new month resets the thresholds', async () => {
   const session = await createBudgetSession();
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   session.platform.clock.setTime(new Date('2024-08-01T12:00:00'));
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   expect(listAlertTitles(session)).toEqual([WARNING_TITLE, WARNING_TITLE]);
 });
@@ -111,7 +111,7 @@ test('a new month resets the thresholds', async () => {
 test('overspending an earlier month fires no alert', async () => {
   const session = await createBudgetSession();
 
-  await spendOnFood(session, '500.00', { date: '2024-06-20' });
+  await addExpenseAndAlert(session, '500.00', { date: '2024-06-20' });
 
   expect(listAlertTitles(session)).toEqual([]);
 });
@@ -124,7 +124,7 @@ test('no alert fires while transactions are converted to a new base currency', a
   );
   await addBudget(session);
 
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   expect(listAlertTitles(session)).toEqual([]);
 });
@@ -133,7 +133,7 @@ test('the monthly total has its own alert', async () => {
   const session = await createTestSession();
   await addBudget(session, { categoryId: null });
 
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   expect(listAlertTitles(session)).toEqual(['Monthly budget has reached 80% of its limit']);
 });
@@ -143,7 +143,7 @@ test('an alert that the system rejected is sent again', async () => {
   jest
     .spyOn(session.platform.notifier, 'showNotification')
     .mockRejectedValueOnce(new Error('busy'));
-  await expect(spendOnFood(session, '85.00')).rejects.toThrow('busy');
+  await expect(addExpenseAndAlert(session, '85.00')).rejects.toThrow('busy');
 
   await sendBudgetAlerts(session, translator);
 
@@ -154,7 +154,7 @@ test('with the app lock on an alert contains no amounts', async () => {
   const session = await createBudgetSession();
   await session.storage.write(LOCK_ENABLED_SETTING, true);
 
-  await spendOnFood(session, '120.00');
+  await addExpenseAndAlert(session, '120.00');
 
   expect(session.platform.notifier.shownNotifications).toMatchObject([
     { title: OVER_TITLE, body: 'Open Crossrate to see the amounts.' },
@@ -165,7 +165,7 @@ test('without permission the alert is kept for the app to show', async () => {
   const session = await createBudgetSession();
   session.platform.notifier.permission = 'denied';
 
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   expect(await listInAppAlerts(session)).toMatchObject([{ title: WARNING_TITLE }]);
 });
@@ -173,7 +173,7 @@ test('without permission the alert is kept for the app to show', async () => {
 test('an in-app alert expires with its month', async () => {
   const session = await createBudgetSession();
   session.platform.notifier.permission = 'denied';
-  await spendOnFood(session, '85.00');
+  await addExpenseAndAlert(session, '85.00');
 
   session.platform.clock.setTime(new Date('2024-08-01T12:00:00'));
 

@@ -217,7 +217,7 @@ describe('importing an export', () => {
       merchant: fc.string({ unit: 'grapheme', minLength: 1, maxLength: 10 }),
     });
 
-    async function summarize({ database }: TestSession) {
+    async function readBalancesAndCashFlow({ database }: TestSession) {
       const accountById = indexById(await listAccounts(database));
       const balances = (await getAccountBalances(database, DATE)).map(
         ({ accountId, amount }) => `${accountById.get(accountId)?.name} ${amount}`,
@@ -257,7 +257,9 @@ describe('importing an export', () => {
 
         const target = await importIntoEmptyProfile(source);
 
-        expect(await summarize(target)).toEqual(await summarize(source));
+        expect(await readBalancesAndCashFlow(target)).toEqual(
+          await readBalancesAndCashFlow(source),
+        );
       }),
       { seed: 8, numRuns: 30 },
     );

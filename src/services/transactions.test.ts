@@ -9,7 +9,7 @@ async function listMerchants(session, filter) {
   return transactions.map(({ merchant }) => merchant);
 }
 
-async function addOneMoreThanAPage(session) {
+async function addTransactionsOverPageSize(session) {
   for (let index = 0; index <= PAGE_SIZE; index++) {
     await addTransaction(session, { amount: '1.00' });
   }
@@ -69,7 +69,7 @@ test('the category filter includes child categories', async () => {
 
 test('pages of rows with equal sort times neither skip nor repeat a row', async () => {
   const session = await createTestSession();
-  await addOneMoreThanAPage(session);
+  await addTransactionsOverPageSize(session);
 
   const firstPage = await loadTransactionPage(session, {}, null);
   const secondPage = await loadTransactionPage(session, {}, firstPage.nextCursor);
@@ -80,7 +80,7 @@ test('pages of rows with equal sort times neither skip nor repeat a row', async 
 
 test('the subtotal of a day includes its rows on later pages', async () => {
   const session = await createTestSession();
-  await addOneMoreThanAPage(session);
+  await addTransactionsOverPageSize(session);
 
   const { dayTotals } = await loadTransactionPage(session, {}, null);
 

@@ -23,7 +23,10 @@ async function startPhones() {
 }
 
 /** Pushes a transaction that no listener reports. */
-async function pushUnreported({ store, phoneA }: Awaited<ReturnType<typeof startPhones>>) {
+async function pushUnreportedTransaction({
+  store,
+  phoneA,
+}: Awaited<ReturnType<typeof startPhones>>) {
   store.listeners.clear();
   const { id } = await addTransaction(phoneA);
   await phoneA.sync.syncNow();
@@ -44,7 +47,7 @@ test('a phone catches up when it is online again', async () => {
   const phones = await startPhones();
   phones.phoneB.platform.isOnline.setValue(false);
   await waitForState(phones.phoneB, { status: 'offline', isLive: false });
-  const id = await pushUnreported(phones);
+  const id = await pushUnreportedTransaction(phones);
 
   phones.phoneB.platform.isOnline.setValue(true);
 
@@ -55,7 +58,7 @@ test('a phone catches up when it returns to the foreground', async () => {
   const phones = await startPhones();
   phones.phoneB.platform.appStatus.setValue('background');
   await phones.phoneB.sync.syncNow();
-  const id = await pushUnreported(phones);
+  const id = await pushUnreportedTransaction(phones);
 
   phones.phoneB.platform.appStatus.setValue('active');
 
@@ -65,7 +68,7 @@ test('a phone catches up when it returns to the foreground', async () => {
 test('a dropped listener is replaced by a poll after 15 s', async () => {
   const phones = await startPhones();
   phones.store.listeners.forEach(listener => listener.onConnectionChange(false));
-  const id = await pushUnreported(phones);
+  const id = await pushUnreportedTransaction(phones);
 
   phones.phoneB.platform.clock.advanceTime(15_000);
 
@@ -74,7 +77,7 @@ test('a dropped listener is replaced by a poll after 15 s', async () => {
 
 test('a change that a silent listener misses arrives after 60 s', async () => {
   const phones = await startPhones();
-  const id = await pushUnreported(phones);
+  const id = await pushUnreportedTransaction(phones);
 
   phones.phoneB.platform.clock.advanceTime(60_000);
 

@@ -22,7 +22,7 @@ function recordStatisticsRequests(page) {
 }
 
 /** The app sends its statistics when it goes to the background. */
-async function leaveAndReturn(page) {
+async function toggleAppState(page) {
   await getControls(page).getByLabel('App state').selectOption('background');
   await getControls(page).getByLabel('App state').selectOption('active');
 }
@@ -42,12 +42,12 @@ test('acceptance check 11: no statistics leave the device while the toggle is of
   await startAsNewUser(page);
   await setUsageStatistics(page, false);
   await addExpense(page, { amount: '12', merchant: 'Pharmacy' });
-  await leaveAndReturn(page);
+  await toggleAppState(page);
 
   // The first request after turning them on proves that none was sent or kept from before.
   await setUsageStatistics(page, true);
   await openFromMore(page, 'Categories');
-  await leaveAndReturn(page);
+  await toggleAppState(page);
 
   await expect.poll(() => requests.length).toBeGreaterThan(0);
   expect(requests.map(request => Object.keys(request.postDataJSON().counts).sort())).toEqual([

@@ -31,7 +31,7 @@ async function createSyncedUser() {
   return session;
 }
 
-function deleteThroughApp(session: TestSession) {
+function deleteAccountThroughApp(session: TestSession) {
   return createSessionManager(session).deleteAccount(session);
 }
 
@@ -39,7 +39,7 @@ test('deleting the account removes its cloud documents', async () => {
   const session = await createSyncedUser();
   expect(await countCloudDocuments(session)).toBeGreaterThan(1);
 
-  await deleteThroughApp(session);
+  await deleteAccountThroughApp(session);
 
   expect(await countCloudDocuments(session)).toBe(0);
 });
@@ -47,7 +47,7 @@ test('deleting the account removes its cloud documents', async () => {
 test('deleting the account removes its Auth user', async () => {
   const session = await createSyncedUser();
 
-  await deleteThroughApp(session);
+  await deleteAccountThroughApp(session);
 
   await expect(
     signInWithPassword(session.cloud, { email: session.email, password: TEST_PASSWORD }),
@@ -59,7 +59,7 @@ test('deleting the account wipes the phone', async () => {
   const user = { userId: session.userId, email: session.email };
   await storeSignedInUser(session.platform.storage, user);
 
-  await deleteThroughApp(session);
+  await deleteAccountThroughApp(session);
 
   expect(await session.platform.storage.getAllKeys()).toEqual(['device/id']);
   expect(await findProfile((await openSession(session, user)).database)).toBeNull();
@@ -69,7 +69,7 @@ test('a deletion that cannot reach the server keeps the local data', async () =>
   const session = await createSyncedUser();
   session.platform.isOnline.setValue(false);
 
-  await expect(deleteThroughApp(session)).rejects.toMatchObject({ code: 'offline' });
+  await expect(deleteAccountThroughApp(session)).rejects.toMatchObject({ code: 'offline' });
 
   expect(await countTransactions(session)).toBe(1);
   session.sync.stop();

@@ -44,7 +44,7 @@ async function createInvitation() {
   return { owner, member, ledgerId, inviteCode, readLedger };
 }
 
-async function createFamily() {
+async function createSharedLedger() {
   const invitation = await createInvitation();
   await joinLedger(invitation.member, invitation.inviteCode);
   return invitation;
@@ -156,7 +156,7 @@ describe('joining', () => {
 
 describe('managing', () => {
   test('a member is refused every action of the owner', async () => {
-    const { owner, member, ledgerId, inviteCode } = await createFamily();
+    const { owner, member, ledgerId, inviteCode } = await createSharedLedger();
     const { cloud } = member;
 
     const results = await Promise.allSettled([
@@ -179,7 +179,7 @@ describe('managing', () => {
   });
 
   test('a removed member cannot join again with the code that they know', async () => {
-    const { owner, member, ledgerId, inviteCode } = await createFamily();
+    const { owner, member, ledgerId, inviteCode } = await createSharedLedger();
 
     await callFunction(owner.cloud, removeMemberContract, { ledgerId, memberId: member.userId });
 
@@ -189,7 +189,7 @@ describe('managing', () => {
   });
 
   test('an owner who leaves passes ownership on, also when the call is repeated', async () => {
-    const { owner, member, ledgerId, readLedger } = await createFamily();
+    const { owner, member, ledgerId, readLedger } = await createSharedLedger();
 
     await callFunction(owner.cloud, leaveLedgerContract, { ledgerId });
     await callFunction(owner.cloud, leaveLedgerContract, { ledgerId });
@@ -198,7 +198,7 @@ describe('managing', () => {
   });
 
   test('ownership passes to the chosen member, also when the call is repeated', async () => {
-    const { owner, member, ledgerId, readLedger } = await createFamily();
+    const { owner, member, ledgerId, readLedger } = await createSharedLedger();
     const request = { ledgerId, memberId: member.userId };
 
     await callFunction(owner.cloud, transferOwnershipContract, request);
@@ -208,7 +208,7 @@ describe('managing', () => {
   });
 
   test('ownership does not pass to an owner of another ledger without Plus', async () => {
-    const { owner, member, ledgerId } = await createFamily();
+    const { owner, member, ledgerId } = await createSharedLedger();
     await createLedger(member);
 
     await expect(
@@ -217,7 +217,7 @@ describe('managing', () => {
   });
 
   test('deleting a ledger ends every membership, also when the call is repeated', async () => {
-    const { owner, member, ledgerId } = await createFamily();
+    const { owner, member, ledgerId } = await createSharedLedger();
 
     await callFunction(owner.cloud, deleteLedgerContract, { ledgerId });
     await callFunction(owner.cloud, deleteLedgerContract, { ledgerId });

@@ -43,7 +43,7 @@ afterAll(deleteFirebaseApps);
 const NEW_LEDGER = { name: 'Trip', baseCurrency: 'SGD', displayName: 'Owner' };
 
 /** The members have different base currencies. */
-async function createFamily() {
+async function createSharedLedger() {
   const [owner, member] = await Promise.all([
     createOnlineSession(),
     createOnlineSession({ baseCurrency: 'EUR' }),
@@ -62,7 +62,7 @@ async function createFamily() {
 }
 
 test('an entry reaches a listening member without a poll', async () => {
-  const { owner, member, addExpense, getMemberNet } = await createFamily();
+  const { owner, member, addExpense, getMemberNet } = await createSharedLedger();
   member.sync.start();
   await waitUntil(() => expect(member.sync.state.getValue().isLive).toBe(true));
 
@@ -89,7 +89,7 @@ test('a new member reaches a listening owner without a poll', async () => {
 });
 
 test('a member catches up with edits and deletions', async () => {
-  const { owner, member, addExpense, getMemberNet } = await createFamily();
+  const { owner, member, addExpense, getMemberNet } = await createSharedLedger();
   const [edited, deleted] = [await addExpense(owner, '90.00'), await addExpense(owner, '8.00')];
   await syncInOrder(owner, member);
 
@@ -101,7 +101,7 @@ test('a member catches up with edits and deletions', async () => {
 });
 
 test('both members and settleUp agree on entries in other currencies', async () => {
-  const { owner, member, ledgerId } = await createFamily();
+  const { owner, member, ledgerId } = await createSharedLedger();
   await addSharedExpense(owner, ledgerId, { amount: '9000', currency: 'JPY', date: '2024-07-10' });
   await addSharedExpense(member, ledgerId, { amount: '90.01', date: '2024-07-06' });
   await syncInOrder(owner, member, owner);
@@ -115,7 +115,7 @@ test('both members and settleUp agree on entries in other currencies', async () 
 });
 
 test('a payment that both record offline counts once, at the amount of the payee', async () => {
-  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
   await addExpense(owner, '60.00');
   const parties = { fromUserId: member.userId, toUserId: owner.userId };
   const recordPayment = (session: TestSession, amount: string) =>
@@ -129,7 +129,7 @@ test('a payment that both record offline counts once, at the amount of the payee
 });
 
 test('a payment counts once when the other record arrives while the form is open', async () => {
-  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
   await addExpense(owner, '60.00');
   const transfer = { fromUserId: member.userId, toUserId: owner.userId, amount: '30.00' };
   const settlementId = await loadNextSettlementId(owner, ledgerId, transfer);
@@ -142,7 +142,7 @@ test('a payment counts once when the other record arrives while the form is open
 });
 
 test('an edit on a second device of the author replaces the entry', async () => {
-  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
   const expense = await addExpense(owner, '90.00');
   const tablet = await createOnlineSession({ email: owner.email, baseCurrency: null });
   await syncInOrder(owner, tablet);
@@ -155,7 +155,7 @@ test('an edit on a second device of the author replaces the entry', async () => 
 });
 
 test('a malformed entry is skipped by the other member and by settleUp', async () => {
-  const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+  const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
   const ledger = await getLedger(owner, ledgerId);
   const malformedFields = [
     { currency: 'ZZZ' },
@@ -177,7 +177,7 @@ test('a malformed entry is skipped by the other member and by settleUp', async (
 });
 
 test('an entry with an invalid edit stamp is skipped by settleUp too', async () => {
-  const { owner, member, ledgerId } = await createFamily();
+  const { owner, member, ledgerId } = await createSharedLedger();
   const entry = buildEntry(await getLedger(owner, ledgerId));
   await addEntryRows(owner, [entry], { isDirty: true, deviceId: owner.deviceId, updatedAt: -1 });
 
@@ -188,7 +188,7 @@ test('an entry with an invalid edit stamp is skipped by settleUp too', async () 
 });
 
 test('an entry that becomes malformed stops counting for a member who had it', async () => {
-  const { owner, member, ledgerId, getMemberNet } = await createFamily();
+  const { owner, member, ledgerId, getMemberNet } = await createSharedLedger();
   const entry = buildEntry(await getLedger(owner, ledgerId));
   const metadata = { isDirty: true, deviceId: owner.deviceId };
   await addEntryRows(owner, [entry], metadata);
@@ -202,7 +202,7 @@ test('an entry that becomes malformed stops counting for a member who had it', a
 });
 
 test('a new name reaches the other member', async () => {
-  const { owner, member, ledgerId } = await createFamily();
+  const { owner, member, ledgerId } = await createSharedLedger();
 
   await runLedgerCommand(owner, renameLedgerContract, { ledgerId, name: 'Flat' });
   await member.sync.syncNow();
@@ -211,7 +211,7 @@ test('a new name reaches the other member', async () => {
 });
 
 test('a new display name reaches the other member', async () => {
-  const { owner, member, ledgerId } = await createFamily();
+  const { owner, member, ledgerId } = await createSharedLedger();
 
   await changeDisplayName(member, 'Benjamin');
   await owner.sync.syncNow();
@@ -251,7 +251,7 @@ describe('a ledger created offline', () => {
 
 describe('a former member', () => {
   test('keeps their transactions, drops the ledger and has nothing to retry', async () => {
-    const { member, ledgerId, addExpense, removeMember } = await createFamily();
+    const { member, ledgerId, addExpense, removeMember } = await createSharedLedger();
     const { id } = await addExpense(member, '30.00');
     await removeMember();
 
@@ -263,7 +263,7 @@ describe('a former member', () => {
   });
 
   test('has bills that are personal again', async () => {
-    const { member, ledgerId } = await createFamily();
+    const { member, ledgerId } = await createSharedLedger();
     const { id } = await addBill(member, { ledgerId, splitWeights: { [member.userId]: '1' } });
 
     await exitLedger(member, { ledgerId, method: 'leave' });
@@ -272,7 +272,7 @@ describe('a former member', () => {
   });
 
   test('keeps their balance in the ledger, and sees it after joining again', async () => {
-    const { owner, member, ledgerId, addExpense, getMemberNet } = await createFamily();
+    const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
     await addExpense(member, '30.00');
     await exitLedger(member, { ledgerId, method: 'leave' });
     await owner.sync.syncNow();
@@ -287,7 +287,7 @@ describe('a former member', () => {
 
 describe('deleting an account', () => {
   test('of the owner passes the ledger on and changes no balance', async () => {
-    const { owner, member, ledgerId, addExpense } = await createFamily();
+    const { owner, member, ledgerId, addExpense } = await createSharedLedger();
     await addExpense(owner, '90.01');
     await addExpense(member, '30.01');
     await syncInOrder(owner, member);
@@ -301,7 +301,7 @@ describe('deleting an account', () => {
   });
 
   test('of a former member deletes their stream and name', async () => {
-    const { owner, member, ledgerId, addExpense } = await createFamily();
+    const { owner, member, ledgerId, addExpense } = await createSharedLedger();
     await addExpense(member, '30.00');
     await exitLedger(member, { ledgerId, method: 'leave' });
 

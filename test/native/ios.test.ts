@@ -23,7 +23,7 @@ const infoPlist = plist.parse(readText(`${APP_DIRECTORY}/Info.plist`));
 const project = xcode.project('ios/Crossrate.xcodeproj/project.pbxproj').parseSync();
 const { objects } = project.hash.project;
 
-function unquote(value: string | number): string {
+function removeQuotes(value: string | number): string {
   return String(value).replace(/^"|"$/g, '');
 }
 
@@ -38,7 +38,7 @@ function listPhasePaths(isa: string): string[] {
   return files
     .map(file => objects.PBXBuildFile[file.value].fileRef)
     .flatMap(id => objects.PBXVariantGroup[id]?.children.map(child => child.value) ?? [id])
-    .map(id => `ios/${unquote(objects.PBXFileReference[id].path)}`);
+    .map(id => `ios/${removeQuotes(objects.PBXFileReference[id].path)}`);
 }
 
 function getBuildSettings(configurationName: string) {
@@ -94,7 +94,7 @@ test('Info.plist describes exactly the permissions of the installed libraries', 
 
 test.each(LANGUAGES)('every permission prompt exists in %s', language => {
   expect(Object.keys(readPrompts(language)).sort()).toEqual(USAGE_KEYS);
-  expect(listObjects('PBXProject')[0].knownRegions.map(unquote)).toContain(language);
+  expect(listObjects('PBXProject')[0].knownRegions.map(removeQuotes)).toContain(language);
 });
 
 test('the English prompts equal the defaults in Info.plist', () => {
