@@ -1,10 +1,12 @@
 import { createStyles } from '../theme/createStyles';
 
+const MAX_CHIP_WIDTH = 240;
+
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   touchTarget: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
+    maxWidth: MAX_CHIP_WIDTH,
     justifyContent: 'center',
   },
   chip: {

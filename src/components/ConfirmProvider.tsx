@@ -7,7 +7,7 @@ import { useStyles } from './ConfirmProvider.styles';
 import { ModalBackground, SheetHost } from './SheetHost';
 import { Text } from './Text';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

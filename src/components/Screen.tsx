@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from './Screen.styles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -8,7 +8,6 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   /** Set to false when the content is a list that scrolls itself; it then has no padding. */
   isScrollable?: boolean;
-  refreshControl?: ScrollViewProps['refreshControl'];
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   /** Sets the footer apart on a surface, as a keyboard is. */
@@ -46,7 +45,6 @@ export function Screen(props: PropsWithChildren<ScreenFrameProps>) {
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            refreshControl={props.refreshControl}
             contentContainerStyle={[
               styles.content,
               Boolean(floatingAction) && styles.clearOfAction,

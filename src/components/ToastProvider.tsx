@@ -14,7 +14,7 @@ import { Text } from './Text';
 import { useStyles } from './ToastProvider.styles';
 import { Touchable } from './Touchable';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress(): void };
 }

@@ -8,7 +8,7 @@ import {
 } from '../cloud/authentication';
 import { useApp } from './appContext';
 
-export type AuthenticationRequest =
+type AuthenticationRequest =
   | ({ method: 'signIn' | 'register' | 'resetPassword' } & Credentials)
   | { method: 'google' };
 

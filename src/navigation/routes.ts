@@ -66,7 +66,7 @@ export type ModalRoutes = {
   Paywall: undefined;
 };
 
-export type RootRoutes = ModalRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+type RootRoutes = ModalRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
 type AllRoutes = RootRoutes & TabRoutes & TabStackRoutes;
 

@@ -1,5 +1,5 @@
 import { createStyles } from '../../theme/createStyles';
 
 export const useStyles = createStyles(({ spacing }) => ({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
+  recorderStatus: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
 }));

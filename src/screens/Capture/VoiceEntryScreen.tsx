@@ -61,7 +61,7 @@ export function VoiceEntryScreen() {
         />
       )}
       {isOnline && job && <JobCard job={job} onOpenEditor={viewModel.openEditor} />}
-      <View style={styles.stage}>
+      <View style={styles.recorderStatus}>
         <View>
           <Text variant="display" color={recording ? 'text' : 'muted'} align="center">
             {formatDuration(recording?.elapsedMs ?? 0)}

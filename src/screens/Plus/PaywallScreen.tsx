@@ -30,7 +30,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
 
   return (
     <Screen kind="modal" title={null}>
-      <View style={styles.hero}>
+      <View style={styles.header}>
         <Logo />
         <Text role="heading" variant="title" align="center">
           {hasPlus ? t('plus.activeTitle') : t('plus.title')}

@@ -1,9 +1,9 @@
 import { createStyles } from '../../../theme/createStyles';
 
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
-  stage: { flex: 1, margin: spacing.xxl },
+  container: { flex: 1, margin: spacing.xxl },
   center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  shade: { position: 'absolute', inset: 0, borderColor: colors.backdrop },
+  overlay: { position: 'absolute', inset: 0, borderColor: colors.backdrop },
   frame: { flex: 1, borderWidth: sizes.border * 2, borderColor: colors.primary },
   handle: {
     position: 'absolute',
@@ -14,7 +14,7 @@ export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: {
+  handleDot: {
     width: spacing.xl,
     height: spacing.xl,
     borderWidth: spacing.xs,

@@ -82,7 +82,7 @@ function CornerHandle({ corner, size, area, onChange }: CornerHandleProps) {
       onResponderGrant={startDrag}
       onResponderMove={continueDrag}
     >
-      <View style={styles.knob} />
+      <View style={styles.handleDot} />
     </View>
   );
 }
@@ -93,14 +93,14 @@ export function CropEditor({ photo, area, onChange }: CropEditorProps) {
   const { t } = useTranslation();
   const [bounds, setBounds] = useState<Size>({ width: 0, height: 0 });
   const size = fitSize(photo, bounds);
-  const shadeWidths = {
+  const overlayWidths = {
     borderLeftWidth: area.left * size.width,
     borderRightWidth: (1 - area.right) * size.width,
     borderTopWidth: area.top * size.height,
     borderBottomWidth: (1 - area.bottom) * size.height,
   };
   return (
-    <View style={styles.stage} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
+    <View style={styles.container} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
       <View style={styles.center}>
         <View style={size}>
           <Image
@@ -109,7 +109,7 @@ export function CropEditor({ photo, area, onChange }: CropEditorProps) {
             source={{ uri: photo.uri }}
             style={size}
           />
-          <View style={[styles.shade, shadeWidths]}>
+          <View style={[styles.overlay, overlayWidths]}>
             <View style={styles.frame} />
           </View>
           {CORNERS.map((corner, cornerIndex) => (

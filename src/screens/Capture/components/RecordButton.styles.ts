@@ -4,8 +4,8 @@ const BUTTON_SIZE = 92;
 
 export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   container: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xxl },
-  halo: { padding: spacing.lg, borderRadius: radius.full },
-  activeHalo: { backgroundColor: colors.primaryContainer },
+  outerRing: { padding: spacing.lg, borderRadius: radius.full },
+  activeOuterRing: { backgroundColor: colors.primaryContainer },
   button: {
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

@@ -28,7 +28,10 @@ export function RecordButton({ isRecording, onStart, onFinish }: RecordButtonPro
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => toggleRecording()}
         pressRetentionOffset={PRESS_RETENTION_DISTANCE}
-        style={({ pressed }) => [styles.halo, (pressed || isRecording) && styles.activeHalo]}
+        style={({ pressed }) => [
+          styles.outerRing,
+          (pressed || isRecording) && styles.activeOuterRing,
+        ]}
         onPressIn={() => onStart()}
         onPressOut={() => onFinish()}
       >

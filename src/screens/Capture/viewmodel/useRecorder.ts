@@ -4,7 +4,7 @@ import { AppError } from '../../../domain/errors';
 import { useApp } from '../../../hooks/appContext';
 import type { Platform } from '../../../platform/Platform';
 
-export type RecorderState =
+type RecorderState =
   | { status: 'idle' | 'denied' | 'tooShort' }
   | { status: 'recording'; elapsedMs: number; levels: number[] }
   | { status: 'failed'; error: AppError };
