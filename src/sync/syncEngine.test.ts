@@ -1,6 +1,6 @@
 import { addTransaction } from '../../test/support/records';
 import type { TestSession } from '../../test/support/sessions';
-import { createSyncedPhones, findTransaction } from '../../test/support/syncPhones';
+import { createSyncedPhones, findTransaction, waitUntilLive } from '../../test/support/syncPhones';
 import { waitUntil } from '../../test/support/waitUntil';
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
 import { createPollTimer } from './pollTimer';
@@ -18,7 +18,7 @@ function waitForTransaction(session: TestSession, id: string) {
 async function startPhones() {
   const phones = await createSyncedPhones();
   phones.phoneB.sync.start();
-  await waitForState(phones.phoneB, { isLive: true, isSyncing: false });
+  await waitUntilLive(phones.phoneB);
   return phones;
 }
 
@@ -36,7 +36,7 @@ async function pushUnreportedTransaction({
 test('an edit is pushed at once, and the listener of the other phone pulls it', async () => {
   const { phoneA, phoneB } = await startPhones();
   phoneA.sync.start();
-  await waitForState(phoneA, { isLive: true, isSyncing: false });
+  await waitUntilLive(phoneA);
 
   const { id } = await addTransaction(phoneA);
 

@@ -10,7 +10,11 @@ import { deleteCloudAccount } from '../../src/services/accountDeletion';
 import { getRestoreStatus } from '../../src/services/restore';
 import { openSession } from '../../src/services/session';
 import { createSessionManager } from '../../src/services/sessionManager';
-import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import {
+  createOnlineSession,
+  createSecondPhone,
+  deleteFirebaseApps,
+} from '../support/emulatorSessions';
 import { addTransaction } from '../support/records';
 import { serverFirestore } from '../support/serverFirestore';
 import { createTestCloud, type TestSession } from '../support/sessions';
@@ -94,7 +98,7 @@ test('a finished deletion can be repeated', async () => {
 
 test('a second phone learns of the deletion and uploads nothing', async () => {
   const phoneA = await createSyncedUser();
-  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  const phoneB = await createSecondPhone(phoneA);
   await phoneB.sync.syncNow();
   await addTransaction(phoneB);
   await deleteCloudAccount(phoneA);
@@ -107,7 +111,7 @@ test('a second phone learns of the deletion and uploads nothing', async () => {
 
 test('a second phone whose Auth session has ended learns of a repeated deletion', async () => {
   const phoneA = await createSyncedUser();
-  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  const phoneB = await createSecondPhone(phoneA);
   await phoneB.sync.syncNow();
   await deleteCloudAccount(phoneA);
   await callFunction(phoneA.cloud, deleteAccountContract, {});

@@ -6,7 +6,11 @@ import { startBudgetAlerts } from '../../src/services/budgetAlerts';
 import { getBudgetOverview } from '../../src/services/budgets';
 import { deleteTransaction } from '../../src/services/transactions';
 import { TEST_LOCALE } from '../fakes/fakePlatform';
-import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import {
+  createOnlineSession,
+  createSecondPhone,
+  deleteFirebaseApps,
+} from '../support/emulatorSessions';
 import { addBill, addBudget } from '../support/planning';
 import type { TestSession } from '../support/sessions';
 import { countTransactions, syncInOrder } from '../support/syncPhones';
@@ -17,7 +21,7 @@ afterAll(deleteFirebaseApps);
 /** Returns two offline phones of one user that share a bill. The clock of phone B is later. */
 async function createOfflinePhones() {
   const phoneA = await createOnlineSession();
-  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  const phoneB = await createSecondPhone(phoneA);
   const bill = await addBill(phoneA, { firstDue: '2024-07-31' });
   await syncInOrder(phoneA, phoneB);
   phoneA.platform.isOnline.setValue(false);

@@ -2,16 +2,15 @@ import { undoImport } from '../../src/services/import';
 import { importCsv, listStoredTransactions, readFixture } from '../support/csv';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import type { TestSession } from '../support/sessions';
+import { syncInOrder } from '../support/syncPhones';
 
 const STATEMENT = readFixture('direction-column.csv');
 
 let firstPhone: TestSession;
 let secondPhone: TestSession;
 
-async function syncPhones(): Promise<void> {
-  for (const phone of [firstPhone, secondPhone, firstPhone]) {
-    await phone.sync.syncNow();
-  }
+function syncPhones(): Promise<void> {
+  return syncInOrder(firstPhone, secondPhone, firstPhone);
 }
 
 beforeEach(async () => {

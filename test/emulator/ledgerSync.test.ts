@@ -23,7 +23,11 @@ import {
   requestTransfers,
 } from '../../src/services/settlements';
 import { deleteTransaction, saveTransaction } from '../../src/services/transactions';
-import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import {
+  createOnlineSession,
+  createSecondPhone,
+  deleteFirebaseApps,
+} from '../support/emulatorSessions';
 import {
   addEntryRows,
   addSettlement,
@@ -32,10 +36,10 @@ import {
   getLedger,
   getNets,
   shareLedger,
-  syncInOrder,
 } from '../support/ledgers';
 import { addBill } from '../support/planning';
 import type { TestSession } from '../support/sessions';
+import { syncInOrder, waitUntilLive } from '../support/syncPhones';
 import { waitUntil } from '../support/waitUntil';
 
 afterAll(deleteFirebaseApps);
@@ -64,7 +68,7 @@ async function createSharedLedger() {
 test('an entry reaches a listening member without a poll', async () => {
   const { owner, member, addExpense, getMemberNet } = await createSharedLedger();
   member.sync.start();
-  await waitUntil(() => expect(member.sync.state.getValue().isLive).toBe(true));
+  await waitUntilLive(member);
 
   await addExpense(owner, '90.00');
   await owner.sync.syncNow();
@@ -78,9 +82,7 @@ test('a new member reaches a listening owner without a poll', async () => {
   const ledgerId = await shareLedger(owner);
   const inviteCode = (await getLedger(owner, ledgerId)).inviteCode ?? '';
   owner.sync.start();
-  await waitUntil(() =>
-    expect(owner.sync.state.getValue()).toMatchObject({ isLive: true, isSyncing: false }),
-  );
+  await waitUntilLive(owner);
 
   await joinLedger(member, { inviteCode, displayName: 'Member' });
 
@@ -144,7 +146,7 @@ test('a payment counts once when the other record arrives while the form is open
 test('an edit on a second device of the author replaces the entry', async () => {
   const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
   const expense = await addExpense(owner, '90.00');
-  const tablet = await createOnlineSession({ email: owner.email, baseCurrency: null });
+  const tablet = await createSecondPhone(owner);
   await syncInOrder(owner, tablet);
 
   await saveTransaction(tablet, { ...expense, amount: '20.00' });

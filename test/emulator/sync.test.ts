@@ -2,12 +2,16 @@ import fc from 'fast-check';
 import { TEST_PASSWORD } from '../../dev/logins';
 import { registerWithPassword, signInWithPassword } from '../../src/cloud/authentication';
 import { createFirestoreStore } from '../../src/cloud/firestoreStore';
-import { createRandomId } from '../../src/domain/ids';
 import { listQueuedChanges } from '../../src/repositories/changeQueue';
 import { findProfile } from '../../src/repositories/profileRepository';
 import { closeSession } from '../../src/services/session';
 import { PULL_PAGE_SIZE } from '../../src/sync/pullStream';
-import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import {
+  createCredentials,
+  createOnlineSession,
+  createSecondPhone,
+  deleteFirebaseApps,
+} from '../support/emulatorSessions';
 import { addTransaction } from '../support/records';
 import { createTestCloud, createTestSession } from '../support/sessions';
 import {
@@ -15,20 +19,16 @@ import {
   countTransactions,
   findTransaction,
   syncInOrder,
+  waitUntilLive,
 } from '../support/syncPhones';
 import { checkConvergence, commandsArbitrary } from '../support/syncSimulation';
 import { waitUntil } from '../support/waitUntil';
 
 afterAll(deleteFirebaseApps);
 
-const createCredentials = () => ({
-  email: `${createRandomId()}@example.com`,
-  password: TEST_PASSWORD,
-});
-
 async function createPhones() {
   const phoneA = await createOnlineSession();
-  const phoneB = await createOnlineSession({ email: phoneA.email, baseCurrency: null });
+  const phoneB = await createSecondPhone(phoneA);
   return { phoneA, phoneB };
 }
 
@@ -44,7 +44,7 @@ test('a new phone restores more than one page of records', async () => {
 test('a listener delivers a change without a poll', async () => {
   const { phoneA, phoneB } = await createPhones();
   phoneB.sync.start();
-  await waitUntil(() => expect(phoneB.sync.state.getValue().isLive).toBe(true));
+  await waitUntilLive(phoneB);
 
   const { id } = await addTransaction(phoneA);
   await phoneA.sync.syncNow();

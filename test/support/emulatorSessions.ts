@@ -9,6 +9,10 @@ import {
   type TestSessionOptions,
 } from './sessions';
 
+export function createCredentials() {
+  return { email: `${createRandomId()}@example.com`, password: TEST_PASSWORD };
+}
+
 /**
  * Opens an online session that is signed in to the Auth emulator: as a new user, or with `email`
  * as another phone of an existing user.
@@ -20,13 +24,15 @@ export async function createOnlineSession({
   const cloud = createTestCloud();
   const user = email
     ? await signInWithPassword(cloud, { email, password: TEST_PASSWORD })
-    : await registerWithPassword(cloud, {
-        email: `${createRandomId()}@example.com`,
-        password: TEST_PASSWORD,
-      });
+    : await registerWithPassword(cloud, createCredentials());
   const session = await createTestSession({ ...options, cloud, user });
   session.platform.isOnline.setValue(true);
   return session;
+}
+
+/** Opens an empty phone that is signed in as the user of `session`. */
+export function createSecondPhone({ email }: TestSession): Promise<TestSession> {
+  return createOnlineSession({ email, baseCurrency: null });
 }
 
 /** Closes the connections that would keep the process alive. */

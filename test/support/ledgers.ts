@@ -22,6 +22,7 @@ import {
   type SettlementInput,
 } from '../../src/services/settlements';
 import { addTransaction } from './records';
+import { syncInOrder } from './syncPhones';
 
 /** An SGD ledger owned by the first of `userIds`. Each display name is the capitalized id. */
 export function buildLedger(userIds: readonly string[]): LedgerWithMembers {
@@ -134,12 +135,6 @@ export async function addSettlement(
 
 export async function getNets(session: Session, ledgerId: string) {
   return (await findLedgerOverview(session.database, ledgerId))?.balances.netByUserId;
-}
-
-export async function syncInOrder(...sessions: Session[]): Promise<void> {
-  for (const session of sessions) {
-    await session.sync.syncNow();
-  }
 }
 
 /** Creates an SGD ledger on the server, lets `members` join, and returns its id. */

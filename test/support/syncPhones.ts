@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import type { CloudStore } from '../../src/cloud/CloudStore';
 import { createRandomId } from '../../src/domain/ids';
 import { TRANSACTION_DEFAULTS, type TransactionFields } from '../../src/domain/records/transaction';
@@ -13,6 +14,7 @@ import { createFakeCloudStore } from '../fakes/fakeCloudStore';
 import { createFakePlatform } from '../fakes/fakePlatform';
 import { addTransaction } from './records';
 import { createTestSession, type TestSession } from './sessions';
+import { waitUntil } from './waitUntil';
 
 /** Returns `session` with an engine that uses `store`. */
 export function connectSession<Phone extends Session>(
@@ -38,6 +40,16 @@ export async function syncInOrder(...sessions: Session[]): Promise<void> {
   for (const session of sessions) {
     await session.sync.syncNow();
   }
+}
+
+/** Waits until the engine of each of `sessions` has connected listeners and runs no cycle. */
+export function waitUntilLive(...sessions: Session[]): Promise<void> {
+  return waitUntil(() =>
+    sessions.forEach(({ sync }) => {
+      const { isLive, isSyncing } = sync.state.getValue();
+      assert.deepEqual({ isLive, isSyncing }, { isLive: true, isSyncing: false });
+    }),
+  );
 }
 
 /** Returns two synced phones that hold one transaction, with the merchant `Original`. */
