@@ -12,6 +12,10 @@ export async function renderApp({ platform, cloud, userId, email }: TestSession)
   render(<App dependencies={{ platform, cloud }} />);
 }
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }

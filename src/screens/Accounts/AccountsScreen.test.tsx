@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addRates, addTransaction } from '../../../test/support/records';
 import {
   fillField,
+  findButton,
   openTab,
   pressButton,
   renderApp,
@@ -21,14 +22,6 @@ async function openEditor(accountName: string) {
   await pressButton('Edit account');
 }
 
-async function expectButton(name: string | RegExp) {
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
-}
-
-async function expectText(text: string | RegExp) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
-
 test('a card with 800 owed and a charge of 100 shows 900 owed and −900 in net worth', async () => {
   const session = await createTestSession();
   const card = await addAccount(session, {
@@ -40,8 +33,8 @@ test('a card with 800 owed and a charge of 100 shows 900 owed and −900 in net 
 
   await openAccounts(session);
 
-  await expectButton('Travel card, Credit card · SGD, 900.00, owed');
-  await expectText(/^SGD\s−900\.00$/);
+  expect(await findButton('Travel card, Credit card · SGD, 900.00, owed')).toBeOnTheScreen();
+  expect(await screen.findByText(/^SGD\s−900\.00$/)).toBeOnTheScreen();
 });
 
 test('a new account can be put in a new group', async () => {
@@ -54,11 +47,11 @@ test('a new account can be put in a new group', async () => {
   await selectOption('New group');
   await fillField('Group name', 'Singapore');
   await pressButton('Save group');
-  await expectButton('Group, Singapore');
+  expect(await findButton('Group, Singapore')).toBeOnTheScreen();
   await pressButton('Save');
 
-  await expectButton('Savings, Bank · SGD, 1,200.50');
-  await expectText('Singapore');
+  expect(await findButton('Savings, Bank · SGD, 1,200.50')).toBeOnTheScreen();
+  expect(await screen.findByText('Singapore')).toBeOnTheScreen();
 });
 
 test('the detail shows the balance in the base currency too', async () => {
@@ -69,7 +62,7 @@ test('the detail shows the balance in the base currency too', async () => {
 
   await pressButton(/^Euros,/);
 
-  await expectText(/^SGD\s146\.05 at the latest rate$/);
+  expect(await screen.findByText(/^SGD\s146\.05 at the latest rate$/)).toBeOnTheScreen();
 });
 
 test('net worth says how many unconverted entries it leaves out', async () => {
@@ -78,7 +71,9 @@ test('net worth says how many unconverted entries it leaves out', async () => {
 
   await openAccounts(session);
 
-  await expectText('Leaves out 1 entry that is not converted yet.');
+  expect(
+    await screen.findByText('Leaves out 1 entry that is not converted yet.'),
+  ).toBeOnTheScreen();
 });
 
 test('Undo reverts a balance adjustment', async () => {
@@ -89,11 +84,11 @@ test('Undo reverts a balance adjustment', async () => {
   await pressButton('Adjust balance');
   await fillField('Current balance', '250');
   await pressButton('Save');
-  await expectText(/^SGD\s250\.00$/);
+  expect(await screen.findByText(/^SGD\s250\.00$/)).toBeOnTheScreen();
 
   await pressButton('Undo');
 
-  await expectText(/^SGD\s−10\.00$/);
+  expect(await screen.findByText(/^SGD\s−10\.00$/)).toBeOnTheScreen();
 });
 
 test('deleting a used account offers Archive', async () => {
@@ -105,7 +100,7 @@ test('deleting a used account offers Archive', async () => {
   await pressButton('Delete account');
   await pressButton('Archive');
 
-  await expectButton(/Archived \(1\)/);
+  expect(await findButton(/Archived \(1\)/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Cash,/ })).toBeNull();
 });
 
@@ -113,11 +108,13 @@ test('Undo restores a deleted account', async () => {
   await openAccounts(await createTestSession());
   await openEditor('Cash');
   await pressButton('Delete account');
-  await expectText('Add the accounts you pay from to see your net worth.');
+  expect(
+    await screen.findByText('Add the accounts you pay from to see your net worth.'),
+  ).toBeOnTheScreen();
 
   await pressButton('Undo');
 
-  await expectButton(/^Cash,/);
+  expect(await findButton(/^Cash,/)).toBeOnTheScreen();
 });
 
 test('the Move down action moves an account into the group below', async () => {
@@ -147,6 +144,6 @@ test('a failed save shows its cause and keeps the typed text', async () => {
 
   await pressButton('Save');
 
-  await expectText(/out of storage/);
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Account name')).toHaveDisplayValue('Savings');
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addBill } from '../../../test/support/planning';
 import {
   fillField,
+  findButton,
   openFromMore,
   pressButton,
   renderApp,
@@ -11,8 +12,6 @@ import { createTestSession } from '../../../test/support/sessions';
 import { countTransactions } from '../../../test/support/syncPhones';
 import { createRandomId } from '../../domain/ids';
 import { listScheduledBills } from '../../repositories/billRepository';
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 /** The Internet bill of 50 is monthly and due on 2025-01-31; today is 2025-01-10. */
 async function createBillSession() {

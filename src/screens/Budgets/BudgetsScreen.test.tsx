@@ -3,6 +3,7 @@ import { addBudget } from '../../../test/support/planning';
 import { addTransaction } from '../../../test/support/records';
 import {
   fillField,
+  findButton,
   openFromMore,
   pressButton,
   renderApp,
@@ -32,8 +33,6 @@ async function createTotalBudget(limit: string) {
   await fillField('Monthly limit', limit);
   await pressButton('Save');
 }
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 test('a new monthly budget shows what is left per day', async () => {
   await openBudgets(await createTestSession());

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addReceiptJob, createResult } from '../../../test/support/pendingJobs';
 import { addTransaction } from '../../../test/support/records';
-import { openTab, pressButton, renderApp } from '../../../test/support/renderApp';
+import { findButton, openTab, pressButton, renderApp } from '../../../test/support/renderApp';
 import { createTestSession, type TestSession } from '../../../test/support/sessions';
 import type { PendingJob } from '../../domain/ai/pendingJob';
 import { listUnfinishedJobs } from '../../repositories/pendingJobRepository';
@@ -25,8 +25,8 @@ async function openReview(jobState: Partial<PendingJob>) {
 }
 
 async function holdRecordButton({ platform }: TestSession, durationMs: number) {
-  fireEvent(await screen.findByRole('button', { name: 'Hold to record' }), 'pressIn');
-  await screen.findByRole('button', { name: 'Release to finish' });
+  fireEvent(await findButton('Hold to record'), 'pressIn');
+  await findButton('Release to finish');
   await act(async () => platform.clock.advanceTime(durationMs));
 }
 
@@ -78,7 +78,7 @@ describe('voice entry', () => {
     platform.permissions.deniedNames.add('microphone');
     const openSettings = jest.spyOn(platform.device, 'openSettings');
 
-    fireEvent(await screen.findByRole('button', { name: 'Hold to record' }), 'pressIn');
+    fireEvent(await findButton('Hold to record'), 'pressIn');
     await pressButton('Open Settings');
 
     expect(openSettings).toHaveBeenCalled();
@@ -106,7 +106,7 @@ test('a scanned photo is cropped to the chosen area and to 1600 px', async () =>
   fireEvent(corner, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   await pressButton('Use photo');
 
-  await screen.findByRole('button', { name: 'Scan another' });
+  await findButton('Scan another');
   expect(session.platform.photoPicker.crops).toMatchObject([
     { offset: { x: 120, y: 160 }, outputSize: { width: 1200, height: 1600 } },
   ]);
@@ -133,11 +133,11 @@ describe('to review', () => {
   test('a field loses its AI mark when the user changes it', async () => {
     await openReview({ status: 'done', result });
     await pressButton('Review');
-    await screen.findByRole('button', { name: 'Amount, 31.70, Filled in by AI' });
+    await findButton('Amount, 31.70, Filled in by AI');
 
     await pressButton('Delete last digit');
 
-    expect(await screen.findByRole('button', { name: 'Amount, 31.7' })).toBeOnTheScreen();
+    expect(await findButton('Amount, 31.7')).toBeOnTheScreen();
   });
 
   test('a result without an amount opens an empty editor with a notice', async () => {
@@ -176,7 +176,7 @@ describe('to review', () => {
 
     await pressButton('Get Plus');
 
-    expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+    expect(await findButton(/Restore/)).toBeOnTheScreen();
   });
 });
 

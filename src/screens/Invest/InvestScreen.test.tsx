@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addHolding, addQuote } from '../../../test/support/holdings';
 import {
   fillField,
+  findButton,
   openTab,
   pressButton,
   renderApp,
@@ -47,9 +48,7 @@ test('acceptance check 6: 10 shares at 100, priced 110 after 105, show 1,100, +1
   await openInvest(session);
 
   expect(
-    await screen.findByRole('button', {
-      name: /USD\s1,100.00, 10 × 110.00, Today \+50.00, Return \+100.00/,
-    }),
+    await findButton(/USD\s1,100.00, 10 × 110.00, Today \+50.00, Return \+100.00/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Cost basis, 1,000.00')).toBeOnTheScreen();
 });
@@ -71,9 +70,7 @@ test('a holding entered offline is flagged as valued at cost', async () => {
   await enterTokyoHolding();
   await pressButton('Save');
 
-  expect(
-    await screen.findByRole('button', { name: /^7203, Tokyo · at cost, JPY\s7,500/ }),
-  ).toBeOnTheScreen();
+  expect(await findButton(/^7203, Tokyo · at cost, JPY\s7,500/)).toBeOnTheScreen();
 });
 
 test('the first holding creates an investment account', async () => {
@@ -123,7 +120,7 @@ test('selling all shares removes the holding, and Undo restores it', async () =>
   await screen.findByText('Track your investments');
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: /^AAPL.*20 × 50.00/ })).toBeOnTheScreen();
+  expect(await findButton(/^AAPL.*20 × 50.00/)).toBeOnTheScreen();
 });
 
 test('a typed price values a holding that has no quote', async () => {
@@ -144,5 +141,5 @@ test('deleting a holding returns to Invest and offers Undo', async () => {
   await screen.findByText('Track your investments');
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: /^AAPL/ })).toBeOnTheScreen();
+  expect(await findButton(/^AAPL/)).toBeOnTheScreen();
 });

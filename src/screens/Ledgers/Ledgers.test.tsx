@@ -9,6 +9,7 @@ import {
 import { addTransaction } from '../../../test/support/records';
 import {
   fillField,
+  findButton,
   openFromMore,
   openTab,
   pressButton,
@@ -74,7 +75,7 @@ test('a refused ledger says why and offers Plus', async () => {
 
   await pressButton('See Crossrate Plus');
 
-  expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+  expect(await findButton(/Restore/)).toBeOnTheScreen();
 });
 
 test('a second owned ledger opens the paywall without Plus', async () => {
@@ -84,7 +85,7 @@ test('a second owned ledger opens the paywall without Plus', async () => {
 
   await pressButton('New ledger');
 
-  expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
+  expect(await findButton(/Restore/)).toBeOnTheScreen();
 });
 
 test('the entry of another member opens read-only', async () => {
@@ -111,7 +112,7 @@ test('a partial payment leaves the rest as a suggestion', async () => {
   await fillField('Amount', '12.5');
   await pressButton('Record payment');
 
-  expect(await screen.findByRole('button', { name: /^Ben pays you.*17\.50/ })).toBeOnTheScreen();
+  expect(await findButton(/^Ben pays you.*17\.50/)).toBeOnTheScreen();
 });
 
 test('a payment above what is owed gets a field error', async () => {
@@ -130,7 +131,7 @@ test('undoing a full payment brings the suggestion back', async () => {
 
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: /^Ben pays you.*30\.00/ })).toBeOnTheScreen();
+  expect(await findButton(/^Ben pays you.*30\.00/)).toBeOnTheScreen();
 });
 
 test('a recorded payment can be posted to an account later', async () => {

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, renderApp, selectOption } from '../../../test/support/renderApp';
+import {
+  fillField,
+  findButton,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../test/support/renderApp';
 import { createTestSession } from '../../../test/support/sessions';
 import { createSyncedPhones } from '../../../test/support/syncPhones';
 import { listAccounts } from '../../repositories/accountRepository';
@@ -19,7 +25,7 @@ async function finishOnboarding() {
 test('the suggested base currency is that of the region', async () => {
   await openOnboarding();
 
-  expect(await screen.findByRole('button', { name: /Base currency, SGD/ })).toBeOnTheScreen();
+  expect(await findButton(/Base currency, SGD/)).toBeOnTheScreen();
 });
 
 test('skipping the first account creates a Cash account in the base currency', async () => {

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  findButton,
   openFromMore,
   pressButton,
   renderApp,
@@ -63,5 +64,5 @@ test('the back button closes a sheet and stays on its screen', async () => {
 
   await pressBackButton();
 
-  expect(await screen.findByRole('button', { name: /^Theme/ })).toBeOnTheScreen();
+  expect(await findButton(/^Theme/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addAccount, addRates, addTransaction } from '../../../test/support/records';
 import {
   fillField,
+  findButton,
   openTab,
   pressButton,
   renderApp,
@@ -22,7 +23,7 @@ async function createSessionWithRates() {
 async function openEditor(session) {
   await renderApp(session);
   await openTab('Transactions');
-  await screen.findByRole('button', { name: 'Show calendar' });
+  await findButton('Show calendar');
   fireEvent.press(screen.getAllByRole('button', { name: 'Add transaction' })[0]);
 }
 
@@ -37,7 +38,7 @@ async function enterAmount(digits, currency) {
   }
 }
 
-async function saveAndRead(session) {
+async function saveAndReadTransaction(session) {
   await pressButton('Save');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
   const [transaction] = await listTransactions(session.database, {});
@@ -57,7 +58,7 @@ test('an entry without any rate is saved as not converted', async () => {
   await openEditor(session);
   await enterAmount('10', 'USD');
 
-  await saveAndRead(session);
+  await saveAndReadTransaction(session);
 
   expect(await screen.findByText('Not converted yet')).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ test('a typed rate replaces the market rate', async () => {
   await pressButton('Done');
   await screen.findByText(/your rate/);
 
-  expect(await saveAndRead(session)).toMatchObject({ baseAmount: '260.00' });
+  expect(await saveAndReadTransaction(session)).toMatchObject({ baseAmount: '260.00' });
 });
 
 test('a charged amount replaces the market rate', async () => {
@@ -85,7 +86,7 @@ test('a charged amount replaces the market rate', async () => {
   await pressButton('Done');
   await screen.findByText(/86\.28 charged/);
 
-  expect(await saveAndRead(session)).toMatchObject({ baseAmount: '86.28' });
+  expect(await saveAndReadTransaction(session)).toMatchObject({ baseAmount: '86.28' });
 });
 
 test('the received amount of a transfer is prefilled from the rate', async () => {
@@ -99,7 +100,10 @@ test('the received amount of a transfer is prefilled from the rate', async () =>
   await enterAmount('1000');
   await screen.findByText(/JPY\s107,122/);
 
-  expect(await saveAndRead(session)).toMatchObject({ amount: '1000.00', toAmount: '107122' });
+  expect(await saveAndReadTransaction(session)).toMatchObject({
+    amount: '1000.00',
+    toAmount: '107122',
+  });
 });
 
 test('a transfer between currencies without a rate asks for the received amount', async () => {
@@ -135,9 +139,13 @@ test('a known merchant fills in its last category and account', async () => {
   await enterAmount('2');
 
   await fillField('Merchant', 'metro');
-  await screen.findByRole('button', { name: 'Account, Travel card' });
+  await findButton('Account, Travel card');
 
-  expect(await saveAndRead(session)).toMatchObject({ amount: '2.00', accountId, categoryId });
+  expect(await saveAndReadTransaction(session)).toMatchObject({
+    amount: '2.00',
+    accountId,
+    categoryId,
+  });
 });
 
 test('selecting Transfer and then Expense again leaves a foreign expense unchanged', async () => {
@@ -151,7 +159,7 @@ test('selecting Transfer and then Expense again leaves a foreign expense unchang
   await selectOption('Transfer');
   await selectOption('Expense');
 
-  expect(await saveAndRead(session)).toMatchObject({ ...fields, baseAmount: '86.28' });
+  expect(await saveAndReadTransaction(session)).toMatchObject({ ...fields, baseAmount: '86.28' });
 });
 
 describe('a known merchant whose last account has another currency', () => {
@@ -190,7 +198,7 @@ describe('a known merchant whose last account has another currency', () => {
 
     await enterMerchant();
 
-    expect(await saveAndRead(session)).toMatchObject({ baseAmount: '86.28' });
+    expect(await saveAndReadTransaction(session)).toMatchObject({ baseAmount: '86.28' });
   });
 });
 
@@ -259,7 +267,7 @@ test('a confirmed deletion can be undone', async () => {
 
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: /^Noodle bar/ })).toBeOnTheScreen();
+  expect(await findButton(/^Noodle bar/)).toBeOnTheScreen();
 });
 
 /** Makes reads of the accounts finish after the editor's other queries, as they can on a phone. */
@@ -294,7 +302,5 @@ test('the first entry after onboarding preselects the Cash account', async () =>
   await pressButton('Add');
   await pressButton(/^Manual/);
 
-  expect(await screen.findByRole('button', { name: /^Account,/ })).toHaveAccessibleName(
-    'Account, Cash',
-  );
+  expect(await findButton(/^Account,/)).toHaveAccessibleName('Account, Cash');
 });

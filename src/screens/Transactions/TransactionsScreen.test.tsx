@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { addAccount, addTransaction } from '../../../test/support/records';
 import {
   fillField,
+  findButton,
   openTab,
   pressButton,
   renderApp,
@@ -77,10 +78,10 @@ test('deleting a search result closes the keyboard, which would cover Undo', asy
   await fillField('Search merchant or note', 'Bakery');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
-  fireEvent(await screen.findByRole('button', { name: /^Bakery/ }), 'accessibilityAction', {
+  fireEvent(await findButton(/^Bakery/), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
 
-  await screen.findByRole('button', { name: 'Undo' });
+  await findButton('Undo');
   expect(dismissKeyboard).toHaveBeenCalled();
 });
