@@ -1,10 +1,10 @@
+import { addHolding } from '../../test/support/holdings';
 import { addBill } from '../../test/support/planning';
-import { addAccount, addRecord, addTransaction } from '../../test/support/records';
+import { addAccount, addTransaction } from '../../test/support/records';
 import { createTestSession } from '../../test/support/sessions';
 import { listAccountSections } from '../domain/accountLayout';
 import { accountTable, listAccountGroups, listAccounts } from '../repositories/accountRepository';
 import { getAccountBalance } from '../repositories/balanceRepository';
-import { holdingTable } from '../repositories/holdingRepository';
 import { findRecord } from '../repositories/recordTable';
 import { getCategoryTotals } from '../repositories/totalsRepository';
 import {
@@ -86,17 +86,7 @@ const ADD_REFERENCE: Record<string, (session: Session, accountId: string) => Pro
   'an incoming transfer': (session, toAccountId) =>
     addTransaction(session, { type: 'transfer', toAccountId, toAmount: '10.00' }),
   'a bill': (session, accountId) => addBill(session, { accountId }),
-  'a holding': (session, accountId) =>
-    addRecord(session, holdingTable, {
-      accountId,
-      symbol: 'AAPL',
-      exchange: 'XNAS',
-      name: null,
-      quantity: '1',
-      avgCost: '1',
-      currency: 'USD',
-      manualPrice: null,
-    }),
+  'a holding': (session, accountId) => addHolding(session, { accountId }),
 };
 
 test.each(Object.entries(ADD_REFERENCE))('%s blocks deletion', async (_, addReference) => {

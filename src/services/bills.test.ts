@@ -1,16 +1,10 @@
 import { getNextDue, payNextOccurrence, setUpBill } from '../../test/support/planning';
-import type { TestSession } from '../../test/support/sessions';
+import { listStoredTransactions } from '../../test/support/records';
 import { getOccurrenceIds } from '../domain/billSchedule';
 import { createRandomId } from '../domain/ids';
 import { listBillHistory } from '../repositories/billRepository';
-import { selectRecords } from '../repositories/recordTable';
-import { transactionTable } from '../repositories/transactionRepository';
 import { deleteBill, payBill, skipBill, undoPayment, undoSkip } from './bills';
 import { deleteTransaction } from './transactions';
-
-function listTransactions(session: TestSession) {
-  return selectRecords(session.database, transactionTable, 'WHERE deleted = 0');
-}
 
 describe('paying', () => {
   test('a payment is a transaction with the values of the bill, dated today', async () => {
@@ -22,7 +16,7 @@ describe('paying', () => {
 
     await payBill(session, occurrence);
 
-    expect(await listTransactions(session)).toMatchObject([
+    expect(await listStoredTransactions(session)).toMatchObject([
       {
         type: 'expense',
         merchant: 'Music',
@@ -39,7 +33,7 @@ describe('paying', () => {
 
     await payBill(session, occurrence);
 
-    expect(await listTransactions(session)).toMatchObject([{ type: 'income' }]);
+    expect(await listStoredTransactions(session)).toMatchObject([{ type: 'income' }]);
   });
 
   test('the payment of a shared bill has its ledger and split', async () => {
@@ -51,7 +45,7 @@ describe('paying', () => {
 
     await payBill(session, occurrence);
 
-    expect(await listTransactions(session)).toMatchObject([sharing]);
+    expect(await listStoredTransactions(session)).toMatchObject([sharing]);
   });
 
   test('successive payments keep the day of month', async () => {
@@ -74,7 +68,7 @@ describe('paying', () => {
       payBill(session, occurrence),
     ]);
 
-    expect(await listTransactions(session)).toMatchObject([{ amount: '61.20' }]);
+    expect(await listStoredTransactions(session)).toMatchObject([{ amount: '61.20' }]);
   });
 
   test('another amount applies to one occurrence only', async () => {
@@ -95,7 +89,7 @@ describe('paying', () => {
 
     await expect(payBill(session, occurrence)).rejects.toMatchObject({ code: 'storageFull' });
 
-    expect(await listTransactions(session)).toEqual([]);
+    expect(await listStoredTransactions(session)).toEqual([]);
   });
 
   test('a deleted bill cannot be paid', async () => {
@@ -111,7 +105,7 @@ describe('paying', () => {
 
     await deleteBill(session, billId);
 
-    expect(await listTransactions(session)).toHaveLength(1);
+    expect(await listStoredTransactions(session)).toHaveLength(1);
   });
 });
 
@@ -133,7 +127,7 @@ describe('reopening', () => {
 
     await payBill(session, { ...occurrence, amount: '55.00' });
 
-    expect(await listTransactions(session)).toMatchObject([{ amount: '55.00' }]);
+    expect(await listStoredTransactions(session)).toMatchObject([{ amount: '55.00' }]);
   });
 });
 
@@ -144,7 +138,7 @@ describe('skipping', () => {
     await skipBill(session, occurrence);
 
     expect(await getNextDue(session, billId)).toBe('2024-02-29');
-    expect(await listTransactions(session)).toEqual([]);
+    expect(await listStoredTransactions(session)).toEqual([]);
   });
 
   test('undoing a skip reopens the occurrence', async () => {

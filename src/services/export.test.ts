@@ -4,17 +4,17 @@ import {
   exportCsv,
   findProblem,
   importCsv,
-  listStoredTransactions,
   parseCsvRecords,
   previewCsv,
 } from '../../test/support/csv';
+import { addHolding } from '../../test/support/holdings';
 import { addBill } from '../../test/support/planning';
 import {
   addAccount,
   addCategory,
   addRates,
-  addRecord,
   addTransaction,
+  listStoredTransactions,
 } from '../../test/support/records';
 import { createTestSession, type TestSession } from '../../test/support/sessions';
 import { indexById } from '../domain/collections';
@@ -26,7 +26,6 @@ import { computeCashFlow } from '../domain/totals';
 import { listAccounts } from '../repositories/accountRepository';
 import { getAccountBalances } from '../repositories/balanceRepository';
 import { listCategories } from '../repositories/categoryRepository';
-import { holdingTable } from '../repositories/holdingRepository';
 import { getCategoryTotals } from '../repositories/totalsRepository';
 import { adjustBalance } from './accounts';
 
@@ -104,15 +103,12 @@ test('an account has its balance at the end of the range', async () => {
 });
 
 test('a holding has its account, quantity and cost', async () => {
-  await addRecord(session, holdingTable, {
+  await addHolding(session, {
     accountId: getDefaultAccountId('SGD'),
     symbol: 'D05',
-    exchange: 'XSES',
-    name: null,
     quantity: '10',
     avgCost: '35.125',
     currency: 'SGD',
-    manualPrice: null,
   });
 
   expect(parseCsvRecords(await exportCsv(session, 'holdings'))).toMatchObject([

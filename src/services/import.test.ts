@@ -1,11 +1,10 @@
+import { createLongStatement, importCsv, previewCsv, readFixture } from '../../test/support/csv';
 import {
-  createLongStatement,
-  importCsv,
+  addAccount,
+  addRates,
+  addTransaction,
   listStoredTransactions,
-  previewCsv,
-  readFixture,
-} from '../../test/support/csv';
-import { addAccount, addRates, addTransaction } from '../../test/support/records';
+} from '../../test/support/records';
 import { createTestSession, restartSession, type TestSession } from '../../test/support/sessions';
 import { CHUNK_ROW_COUNT, MAX_IMPORT_BYTE_COUNT } from '../domain/csv/limits';
 import { getDefaultCategoryId } from '../domain/defaultRecords';

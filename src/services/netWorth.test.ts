@@ -1,7 +1,7 @@
-import { addAccount, addRates, addRecord, addTransaction } from '../../test/support/records';
+import { addHolding } from '../../test/support/holdings';
+import { addAccount, addRates, addTransaction } from '../../test/support/records';
 import { createTestSession } from '../../test/support/sessions';
 import { listTrendDates, sumAccountValues } from '../domain/netWorth';
-import { holdingTable } from '../repositories/holdingRepository';
 import { getAccountOverview, getNetWorthTrend } from './netWorth';
 import type { Session } from './session';
 
@@ -59,13 +59,9 @@ test('a holding counts once in its account and once in net worth', async () => {
   await addRates(session, TODAY, { SGD: '1.5', USD: '1.2' });
   const broker = await addAccount(session, { currency: 'EUR', openingBalance: '100.00' });
 
-  await addRecord(session, holdingTable, {
+  await addHolding(session, {
     accountId: broker.id,
-    symbol: 'AAPL',
-    exchange: 'XNAS',
-    name: null,
     quantity: '10',
-    avgCost: '100',
     currency: 'USD',
     manualPrice: '120',
   });

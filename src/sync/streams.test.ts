@@ -4,7 +4,6 @@ import { restartSession } from '../../test/support/sessions';
 import {
   addManyTransactions,
   connectSession,
-  countTransactions,
   createPhone,
   createSyncedPhones,
   editTransaction,
@@ -13,6 +12,7 @@ import {
 } from '../../test/support/syncPhones';
 import { AppError } from '../domain/errors';
 import { listQueuedChanges } from '../repositories/changeQueue';
+import { countTransactions } from '../repositories/transactionRepository';
 import { getRestoreStatus } from '../services/restore';
 import { personalSource } from './personalSource';
 import { PULL_PAGE_SIZE } from './pullStream';
@@ -49,7 +49,7 @@ describe('pull', () => {
 
     await restartedPhone.sync.syncNow();
 
-    expect(await countTransactions(restartedPhone)).toBe(PULL_PAGE_SIZE + 10);
+    expect(await countTransactions(restartedPhone.database)).toBe(PULL_PAGE_SIZE + 10);
     expect(readSpy).toHaveBeenCalledTimes(1);
   });
 
@@ -138,7 +138,7 @@ describe('push', () => {
 
     await phoneB.sync.syncNow();
 
-    expect(await countTransactions(phoneB)).toBe(3);
+    expect(await countTransactions(phoneB.database)).toBe(3);
     expect(await listQueuedChanges(phoneB.storage)).toEqual([]);
   });
 
@@ -164,7 +164,7 @@ describe('push', () => {
 
     await phoneB.sync.syncNow();
 
-    expect(await countTransactions(phoneB)).toBe(PUSH_CHUNK_SIZE + 1);
+    expect(await countTransactions(phoneB.database)).toBe(PUSH_CHUNK_SIZE + 1);
   });
 
   test('the delay before a refused record is sent again doubles', async () => {

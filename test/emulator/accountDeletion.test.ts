@@ -6,6 +6,7 @@ import { accountStatusContract, deleteAccountContract } from '../../src/domain/a
 import { createRandomId } from '../../src/domain/ids';
 import { storeSignedInUser } from '../../src/repositories/deviceRepository';
 import { findProfile } from '../../src/repositories/profileRepository';
+import { countTransactions } from '../../src/repositories/transactionRepository';
 import { deleteCloudAccount } from '../../src/services/accountDeletion';
 import { getRestoreStatus } from '../../src/services/restore';
 import { openSession } from '../../src/services/session';
@@ -18,7 +19,6 @@ import {
 import { addTransaction } from '../support/records';
 import { serverFirestore } from '../support/serverFirestore';
 import { createTestCloud, type TestSession } from '../support/sessions';
-import { countTransactions } from '../support/syncPhones';
 
 afterAll(deleteFirebaseApps);
 
@@ -75,7 +75,7 @@ test('a deletion that cannot reach the server keeps the local data', async () =>
 
   await expect(deleteAccountThroughApp(session)).rejects.toMatchObject({ code: 'offline' });
 
-  expect(await countTransactions(session)).toBe(1);
+  expect(await countTransactions(session.database)).toBe(1);
   session.sync.stop();
 });
 

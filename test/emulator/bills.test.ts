@@ -1,6 +1,7 @@
 import { getOccurrenceIds } from '../../src/domain/billSchedule';
 import { createTranslator } from '../../src/i18n/translator';
 import { listBillHistory } from '../../src/repositories/billRepository';
+import { countTransactions } from '../../src/repositories/transactionRepository';
 import { getScheduledBill, payBill, skipBill } from '../../src/services/bills';
 import { startBudgetAlerts } from '../../src/services/budgetAlerts';
 import { getBudgetOverview } from '../../src/services/budgets';
@@ -13,7 +14,7 @@ import {
 } from '../support/emulatorSessions';
 import { addBill, addBudget } from '../support/planning';
 import type { TestSession } from '../support/sessions';
-import { countTransactions, syncInOrder } from '../support/syncPhones';
+import { syncInOrder } from '../support/syncPhones';
 import { waitUntil } from '../support/waitUntil';
 
 afterAll(deleteFirebaseApps);
@@ -44,7 +45,7 @@ test('two offline devices that pay the same bill end with one expense', async ()
   await reconnectPhones(phoneA, phoneB);
 
   for (const phone of [phoneA, phoneB]) {
-    expect(await countTransactions(phone)).toBe(1);
+    expect(await countTransactions(phone.database)).toBe(1);
     expect((await getScheduledBill(phone.database, occurrence.billId)).nextDue).toBe('2024-08-31');
   }
 });

@@ -1,6 +1,7 @@
 import { undoImport } from '../../src/services/import';
-import { importCsv, listStoredTransactions, readFixture } from '../support/csv';
+import { importCsv, readFixture } from '../support/csv';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
+import { listStoredTransactions } from '../support/records';
 import type { TestSession } from '../support/sessions';
 import { syncInOrder } from '../support/syncPhones';
 

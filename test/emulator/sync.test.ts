@@ -4,6 +4,7 @@ import { registerWithPassword, signInWithPassword } from '../../src/cloud/authen
 import { createFirestoreStore } from '../../src/cloud/firestoreStore';
 import { listQueuedChanges } from '../../src/repositories/changeQueue';
 import { findProfile } from '../../src/repositories/profileRepository';
+import { countTransactions } from '../../src/repositories/transactionRepository';
 import { closeSession } from '../../src/services/session';
 import { PULL_PAGE_SIZE } from '../../src/sync/pullStream';
 import {
@@ -16,7 +17,6 @@ import { addTransaction } from '../support/records';
 import { createTestCloud, createTestSession } from '../support/sessions';
 import {
   addManyTransactions,
-  countTransactions,
   findTransaction,
   syncInOrder,
   waitUntilLive,
@@ -38,7 +38,7 @@ test('a new phone restores more than one page of records', async () => {
 
   await syncInOrder(phoneA, phoneB);
 
-  expect(await countTransactions(phoneB)).toBe(PULL_PAGE_SIZE + 10);
+  expect(await countTransactions(phoneB.database)).toBe(PULL_PAGE_SIZE + 10);
 });
 
 test('a listener delivers a change without a poll', async () => {
@@ -84,7 +84,7 @@ describe('a second user on the same phone', () => {
     const { secondSession } = await switchUser();
 
     expect(await findProfile(secondSession.database)).toBeNull();
-    expect(await countTransactions(secondSession)).toBe(0);
+    expect(await countTransactions(secondSession.database)).toBe(0);
     expect(await listQueuedChanges(secondSession.storage)).toEqual([]);
   });
 
@@ -102,7 +102,7 @@ describe('a second user on the same phone', () => {
 
     await syncInOrder(returningSession, otherPhone);
 
-    expect(await countTransactions(otherPhone)).toBe(1);
+    expect(await countTransactions(otherPhone.database)).toBe(1);
   });
 });
 

@@ -1,22 +1,8 @@
 import { encodeFixtureLabel } from '../../dev/providers/ai/fixtures';
 import type { PixelCrop } from '../../src/domain/ai/crop';
 import type { AudioRecorder } from '../../src/platform/AudioRecorder';
-import type { Keychain } from '../../src/platform/Keychain';
 import type { PermissionName, Permissions } from '../../src/platform/Permissions';
 import type { PhotoPicker } from '../../src/platform/PhotoPicker';
-
-export function createFakeKeychain(): Keychain {
-  const secretByName = new Map<string, string>();
-  return {
-    getSecret: async name => secretByName.get(name) ?? null,
-    async setSecret(name, value) {
-      secretByName.set(name, value);
-    },
-    async removeSecret(name) {
-      secretByName.delete(name);
-    },
-  };
-}
 
 export function createFakePermissions(): Permissions & { deniedNames: Set<PermissionName> } {
   const deniedNames = new Set<PermissionName>();

@@ -5,7 +5,6 @@ import type { DeviceLocale } from '../../src/platform/Device';
 import type { AppStatus, Platform } from '../../src/platform/Platform';
 import {
   createFakeAudioRecorder,
-  createFakeKeychain,
   createFakePermissions,
   createFakePhotoPicker,
 } from './fakeCaptureDevices';
@@ -13,6 +12,7 @@ import { createFakeClock } from './fakeClock';
 import { createFakeDatabaseFiles } from './fakeDatabaseFiles';
 import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeFileSharer } from './fakeFileSharer';
+import { createFakeKeychain } from './fakeKeychain';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';

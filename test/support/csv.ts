@@ -10,20 +10,15 @@ import {
 } from '../../src/domain/csv/statement';
 import { readTable } from '../../src/domain/csv/table';
 import { createRandomId } from '../../src/domain/ids';
-import { selectRecords } from '../../src/repositories/recordTable';
-import { transactionTable } from '../../src/repositories/transactionRepository';
 import { shareExport } from '../../src/services/export';
 import { runImport } from '../../src/services/import';
 import { type ImportChoices, previewImport } from '../../src/services/importPreview';
 import type { Session } from '../../src/services/session';
+import { toBytes } from '../fakes/fakeFilePicker';
 import type { TestSession } from './sessions';
 
 type FileContent = string | Uint8Array;
 type ReadOptions = Partial<StatementSettings> & { encoding?: string };
-
-function toBytes(content: FileContent): Uint8Array {
-  return Uint8Array.from(typeof content === 'string' ? Buffer.from(content) : content);
-}
 
 export function readFixture(name: string): string {
   return readFileSync(join(__dirname, '../fixtures/statements', name), 'utf8');
@@ -79,10 +74,6 @@ export async function exportCsv(
 
 export function parseCsvRecords(text: string): Record<string, string>[] {
   return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
-}
-
-export function listStoredTransactions({ database }: Session) {
-  return selectRecords(database, transactionTable, 'WHERE deleted = 0 ORDER BY date, created_at');
 }
 
 /** Returns a statement of `rowCount` distinct purchases of 1.00. */

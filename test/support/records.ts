@@ -9,7 +9,7 @@ import { TRANSACTION_DEFAULTS, type TransactionFields } from '../../src/domain/r
 import { accountTable } from '../../src/repositories/accountRepository';
 import { categoryTable } from '../../src/repositories/categoryRepository';
 import { storeRates } from '../../src/repositories/rateRepository';
-import type { RecordTable } from '../../src/repositories/recordTable';
+import { selectRecords, type RecordTable } from '../../src/repositories/recordTable';
 import { transactionTable } from '../../src/repositories/transactionRepository';
 import { getProfile, getToday, type Session } from '../../src/services/session';
 
@@ -81,4 +81,8 @@ export function addRates(
     isFinal,
   }));
   return session.database.transact(writer => storeRates(writer, rates));
+}
+
+export function listStoredTransactions({ database }: Session) {
+  return selectRecords(database, transactionTable, 'WHERE deleted = 0 ORDER BY date, created_at');
 }

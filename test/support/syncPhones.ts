@@ -101,7 +101,3 @@ export function addManyTransactions(session: Session, count: number, changeId?: 
   const records = Array.from({ length: count }, () => createExpense(createRandomId()));
   return session.records.write(batch => batch.save(transactionTable, records, { changeId }));
 }
-
-export async function countTransactions({ database }: Session): Promise<number> {
-  return (await database.query('SELECT id FROM transactions WHERE deleted = 0')).length;
-}

@@ -9,9 +9,9 @@ import {
   selectOption,
 } from '../../../test/support/renderApp';
 import { createTestSession } from '../../../test/support/sessions';
-import { countTransactions } from '../../../test/support/syncPhones';
 import { createRandomId } from '../../domain/ids';
 import { listScheduledBills } from '../../repositories/billRepository';
+import { countTransactions } from '../../repositories/transactionRepository';
 
 /** The Internet bill of 50 is monthly and due on 2025-01-31; today is 2025-01-10. */
 async function createBillSession() {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { importCsv, listStoredTransactions, readFixture } from '../../../test/support/csv';
+import { importCsv, readFixture } from '../../../test/support/csv';
+import { listStoredTransactions } from '../../../test/support/records';
 import {
   openFromMore,
   pressButton,
