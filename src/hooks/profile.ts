@@ -1,6 +1,6 @@
-import { PROFILE_ID, type ProfileFields } from '../domain/records/profile';
-import { findProfile, profileTable } from '../repositories/profileRepository';
+import { findProfile } from '../repositories/profileRepository';
 import { completeOnboarding } from '../services/onboarding';
+import { updateProfile } from '../services/profile';
 import { useLocalQuery, useSessionMutation } from './useLocalQuery';
 
 /** For the app's root; screens call `useProfile`. */
@@ -13,9 +13,7 @@ export function useProfileQuery() {
 }
 
 export function useUpdateProfile() {
-  return useSessionMutation(({ records }, changes: Partial<ProfileFields>) =>
-    records.write(batch => batch.update(profileTable, PROFILE_ID, changes)),
-  );
+  return useSessionMutation(updateProfile);
 }
 
 export function useCompleteOnboarding() {

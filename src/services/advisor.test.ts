@@ -1,9 +1,8 @@
 import { addCategory, addTransaction } from '../../test/support/records';
 import { createTestSession } from '../../test/support/sessions';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
-import { PROFILE_ID } from '../domain/records/profile';
-import { profileTable } from '../repositories/profileRepository';
 import { getSpendingSummary } from './advisor';
+import { updateProfile } from './profile';
 
 const FOOD_ID = getDefaultCategoryId('food');
 
@@ -41,9 +40,7 @@ test('the summary holds totals by parent category and no merchant or note', asyn
 
 test('the summary covers six months that follow the month start day', async () => {
   const session = await createTestSession();
-  await session.records.write(batch =>
-    batch.update(profileTable, PROFILE_ID, { monthStartDay: 25 }),
-  );
+  await updateProfile(session, { monthStartDay: 25 });
   for (const date of ['2024-07-10', '2024-01-25', '2024-01-24']) {
     await addTransaction(session, { date });
   }

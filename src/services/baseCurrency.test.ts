@@ -10,21 +10,15 @@ import { restartSession } from '../../test/support/sessions';
 import { createSyncedPhones, syncInOrder } from '../../test/support/syncPhones';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createRandomId } from '../domain/ids';
-import { PROFILE_ID } from '../domain/records/profile';
 import { findRecomputationProgress } from '../repositories/conversionRepository';
-import { profileTable } from '../repositories/profileRepository';
 import { getCategoryTotals } from '../repositories/totalsRepository';
 import { transactionTable } from '../repositories/transactionRepository';
 import { previewBaseCurrency } from './baseCurrency';
 import { CONVERSION_CHUNK_ROW_COUNT, convertPendingTransactions } from './conversion';
+import { updateProfile } from './profile';
 import { startRateTasks } from './rates';
-import type { Session } from './session';
 
 jest.mock('./marketData', () => ({ fetchMarketData: async () => null }));
-
-function setBaseCurrency({ records }: Session, baseCurrency: string) {
-  return records.write(batch => batch.update(profileTable, PROFILE_ID, { baseCurrency }));
-}
 
 describe('a change of base currency', () => {
   test('converts each entry at its own date', async () => {
@@ -33,7 +27,7 @@ describe('a change of base currency', () => {
     const januaryEntry = await addTransaction(session, USD_100_IN_JANUARY);
     const julyEntry = await addTransaction(session, { amount: '1000.00' });
 
-    await setBaseCurrency(session, 'EUR');
+    await updateProfile(session, { baseCurrency: 'EUR' });
     await convertPendingTransactions(session);
 
     expect((await getConversion(session, januaryEntry))?.base_amount).toBe('91.27');
@@ -48,7 +42,7 @@ describe('a change of base currency', () => {
       chargedAmount: '86.28',
     });
 
-    await setBaseCurrency(session, 'EUR');
+    await updateProfile(session, { baseCurrency: 'EUR' });
     await convertPendingTransactions(session);
 
     expect(await getConversion(session, transaction)).toMatchObject({
@@ -98,7 +92,7 @@ describe('a change of base currency', () => {
         id: createRandomId(),
       }));
       await session.records.write(batch => batch.save(transactionTable, copies));
-      await setBaseCurrency(session, 'EUR');
+      await updateProfile(session, { baseCurrency: 'EUR' });
       const abortController = new AbortController();
       session.database.onCommit(() => abortController.abort());
       await convertPendingTransactions(session, abortController.signal);

@@ -4,13 +4,12 @@ import { addTransaction } from '../../test/support/records';
 import { createTestSession, restartSession, type TestSession } from '../../test/support/sessions';
 import { waitUntil } from '../../test/support/waitUntil';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
-import { PROFILE_ID } from '../domain/records/profile';
 import type { TransactionFields } from '../domain/records/transaction';
 import { createTranslator } from '../i18n/translator';
-import { profileTable } from '../repositories/profileRepository';
 import { payBill } from './bills';
 import { listInAppAlerts, sendBudgetAlerts, startBudgetAlerts } from './budgetAlerts';
 import { LOCK_ENABLED_SETTING } from './deviceSettings';
+import { updateProfile } from './profile';
 
 const FOOD_ID = getDefaultCategoryId('food');
 const WARNING_TITLE = 'Food has reached 80% of its limit';
@@ -119,9 +118,7 @@ test('overspending an earlier month fires no alert', async () => {
 test('no alert fires while transactions are converted to a new base currency', async () => {
   const session = await createTestSession();
   await addTransaction(session);
-  await session.records.write(batch =>
-    batch.update(profileTable, PROFILE_ID, { baseCurrency: 'EUR' }),
-  );
+  await updateProfile(session, { baseCurrency: 'EUR' });
   await addBudget(session);
 
   await addExpenseAndAlert(session, '85.00');

@@ -3,8 +3,6 @@ import { addCategory, addRates, addTransaction } from '../../test/support/record
 import { createTestSession } from '../../test/support/sessions';
 import { listOverspentBudgets } from '../domain/budgetProgress';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
-import { PROFILE_ID, type ProfileFields } from '../domain/records/profile';
-import { profileTable } from '../repositories/profileRepository';
 import {
   getBudgetHistory,
   getBudgetOverview,
@@ -12,6 +10,7 @@ import {
   setMonthStartDay,
   undoBudgetChange,
 } from './budgets';
+import { updateProfile } from './profile';
 import type { Session } from './session';
 
 const FOOD_ID = getDefaultCategoryId('food');
@@ -28,10 +27,6 @@ async function listAvailableAmounts(session: Session, months: string[]) {
 
 function addFoodExpense(session: Session, amount: string, date = '2024-07-10') {
   return addTransaction(session, { categoryId: FOOD_ID, amount, date });
-}
-
-function updateProfile(session: Session, changes: Partial<ProfileFields>) {
-  return session.records.write(batch => batch.update(profileTable, PROFILE_ID, changes));
 }
 
 describe('limits', () => {

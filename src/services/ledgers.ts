@@ -11,11 +11,10 @@ import {
   setDisplayNameContract,
 } from '../domain/ledgers/contracts';
 import { createMember, type Ledger } from '../domain/ledgers/ledger';
-import { PROFILE_ID } from '../domain/records/profile';
 import { listEntryRateNeeds } from '../repositories/ledgerEntryRepository';
 import { projectEntries } from '../repositories/ledgerProjection';
 import { deleteLedgerNotice, listLedgers, storeLedger } from '../repositories/ledgerRepository';
-import { profileTable } from '../repositories/profileRepository';
+import { updateProfile } from './profile';
 import { ensureRates } from './rates';
 import { getProfile, type Session } from './session';
 import { startTriggeredTask } from './triggeredTask';
@@ -24,7 +23,7 @@ const RATE_REFRESH_INTERVAL_MS = 5 * 60_000;
 
 async function rememberDisplayName(session: Session, displayName: string): Promise<void> {
   if ((await getProfile(session)).displayName !== displayName) {
-    await session.records.write(batch => batch.update(profileTable, PROFILE_ID, { displayName }));
+    await updateProfile(session, { displayName });
   }
 }
 
