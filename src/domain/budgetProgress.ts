@@ -63,7 +63,7 @@ export function getBudgetId({ categoryId, month }: BudgetKey): string {
 }
 
 /** `changes` are the records of one budget, earliest first. Returns null if it has no limit then. */
-function findSettings(changes: readonly BudgetFields[], month: string) {
+function findLimitSettings(changes: readonly BudgetFields[], month: string) {
   const change = changes.filter(candidate => candidate.month <= month).at(-1);
   if (!change || change.limitAmount === null) {
     return null;
@@ -77,7 +77,7 @@ function listRolloverPeriods(changes: readonly BudgetFields[], month: string) {
   const periods: BudgetPlan['rolloverPeriods'] = [];
   for (let monthOffset = -1; ; monthOffset--) {
     const earlierMonth = addMonthsToMonth(month, monthOffset);
-    const settings = findSettings(changes, earlierMonth);
+    const settings = findLimitSettings(changes, earlierMonth);
     if (!settings?.hasRollover) {
       return periods;
     }
@@ -88,7 +88,7 @@ function listRolloverPeriods(changes: readonly BudgetFields[], month: string) {
 /** Returns the budgets in effect in `month`. `budgets` must be sorted by month. */
 export function listBudgetPlans(budgets: readonly BudgetFields[], month: string): BudgetPlan[] {
   return [...groupItems(budgets, budget => budget.categoryId)].flatMap(([categoryId, changes]) => {
-    const settings = findSettings(changes, month);
+    const settings = findLimitSettings(changes, month);
     if (!settings) {
       return [];
     }

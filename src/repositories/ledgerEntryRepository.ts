@@ -1,5 +1,5 @@
 import type { SqlReader } from '../database/Database';
-import type { ConvertibleEntry, RateNeed } from '../domain/ledgers/balances';
+import type { ConvertibleEntry, EntryRateInputs } from '../domain/ledgers/balances';
 import type { Ledger } from '../domain/ledgers/ledger';
 import { fromMinorUnits, toMinorUnits } from '../domain/money';
 import {
@@ -71,7 +71,10 @@ export async function listEntryTotals(
   ].map(row => decodeRow(CONVERTIBLE_COLUMNS, row));
 }
 
-export function listEntryRateNeeds(reader: SqlReader, ledgerId: string): Promise<RateNeed[]> {
+export function listEntryRateInputs(
+  reader: SqlReader,
+  ledgerId: string,
+): Promise<EntryRateInputs[]> {
   return reader.query(
     `SELECT DISTINCT currency, charged_currency AS chargedCurrency,
        manual_rate_currency AS manualRateCurrency, date

@@ -42,7 +42,7 @@ interface BudgetOverview {
   requiredRates: RequiredRates;
 }
 
-function listRequiredRates(plans: readonly BudgetPlan[], profile: Profile): RequiredRates {
+function listLimitRates(plans: readonly BudgetPlan[], profile: Profile): RequiredRates {
   const periods = plans
     .flatMap(listPlanPeriods)
     .filter(({ limit }) => limit.currency !== profile.baseCurrency);
@@ -70,7 +70,7 @@ async function loadContext(
     const period = getPeriodOfMonth(month, monthStartDay);
     totalsByMonth.set(month, await getCategoryTotals(reader, period, baseCurrency));
   }
-  const requiredRates = listRequiredRates(plans, profile);
+  const requiredRates = listLimitRates(plans, profile);
   return {
     baseCurrency,
     monthStartDay,

@@ -110,17 +110,22 @@ async function loadLayout(
   table: Table,
   { encoding, ...choices }: ImportChoices,
 ): Promise<ImportLayout> {
-  const remembered = table.header && (await session.storage.read(getSettingsEntry(table.header)));
+  const storedSettings =
+    table.header && (await session.storage.read(getSettingsEntry(table.header)));
   const accounts = (await listAccounts(session.database)).filter(({ archived }) => !archived);
   const { baseCurrency } = await getProfile(session);
   const account =
-    accounts.find(({ id }) => id === (choices.accountId ?? remembered?.accountId)) ??
+    accounts.find(({ id }) => id === (choices.accountId ?? storedSettings?.accountId)) ??
     accounts.find(({ kind, currency }) => kind === 'bank' && currency === baseCurrency) ??
     accounts[0];
   if (!account) {
     throw new AppError('importNeedsAccount', 'An import requires an unarchived account');
   }
-  const settings = { ...(remembered ?? suggestSettings(table)), ...choices, accountId: account.id };
+  const settings = {
+    ...(storedSettings ?? suggestSettings(table)),
+    ...choices,
+    accountId: account.id,
+  };
   return { table, settings, account };
 }
 

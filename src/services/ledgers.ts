@@ -11,7 +11,7 @@ import {
   setDisplayNameContract,
 } from '../domain/ledgers/contracts';
 import { createMember, type Ledger } from '../domain/ledgers/ledger';
-import { listEntryRateNeeds } from '../repositories/ledgerEntryRepository';
+import { listEntryRateInputs } from '../repositories/ledgerEntryRepository';
 import { projectEntries } from '../repositories/ledgerProjection';
 import { deleteLedgerNotice, listLedgers, storeLedger } from '../repositories/ledgerRepository';
 import { updateProfile } from './profile';
@@ -21,7 +21,7 @@ import { startTriggeredTask } from './triggeredTask';
 
 const RATE_REFRESH_INTERVAL_MS = 5 * 60_000;
 
-async function rememberDisplayName(session: Session, displayName: string): Promise<void> {
+async function storeDisplayName(session: Session, displayName: string): Promise<void> {
   if ((await getProfile(session)).displayName !== displayName) {
     await updateProfile(session, { displayName });
   }
@@ -40,7 +40,7 @@ export async function createLedger(
   const id = createRandomId();
   const createdAt = platform.clock.getTime();
   const members = [createMember({ userId, role: 'owner', displayName, joinedAt: createdAt })];
-  await rememberDisplayName(session, displayName);
+  await storeDisplayName(session, displayName);
   await database.transact(writer =>
     storeLedger(writer, {
       id,
@@ -80,14 +80,14 @@ export async function joinLedger(
   request: { inviteCode: string; displayName: string },
 ): Promise<string> {
   const { ledgerId } = await runLedgerCommand(session, joinLedgerContract, request);
-  await rememberDisplayName(session, request.displayName);
+  await storeDisplayName(session, request.displayName);
   return ledgerId;
 }
 
 /** Renames the user in all of their ledgers, and in those that they create or join later. */
 export async function changeDisplayName(session: Session, displayName: string): Promise<void> {
   await runLedgerCommand(session, setDisplayNameContract, { displayName });
-  await rememberDisplayName(session, displayName);
+  await storeDisplayName(session, displayName);
 }
 
 export function dismissLedgerNotice({ database }: Session, ledgerId: string): Promise<void> {
@@ -107,8 +107,8 @@ export async function exitLedger(
 /** Fetches the rates that convert every member's entries to their ledger's currency. */
 export async function refreshLedgerRates(session: Session): Promise<void> {
   for (const { id, baseCurrency } of await listLedgers(session.database)) {
-    const rateNeeds = await listEntryRateNeeds(session.database, id);
-    const { currencies, dates } = listRequiredRates(rateNeeds, baseCurrency);
+    const rateInputs = await listEntryRateInputs(session.database, id);
+    const { currencies, dates } = listRequiredRates(rateInputs, baseCurrency);
     await ensureRates(session, currencies, dates);
   }
 }

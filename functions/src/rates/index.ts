@@ -99,9 +99,9 @@ async function getFxRates(
   }
   const dates = listDates({ startDate, endDate });
   const cachedEntries = await readMonthlyRates(removeDuplicates(dates.map(getMonth)), currencies);
-  const entriesByNeed = groupItems(cachedEntries, entry => needsFetch(entry, dates, nowMs));
-  const refreshedEntries = await refreshEntries(entriesByNeed.get(true) ?? [], nowMs, userId);
-  const rates = [...(entriesByNeed.get(false) ?? []), ...refreshedEntries]
+  const entriesByNeedsFetch = groupItems(cachedEntries, entry => needsFetch(entry, dates, nowMs));
+  const refreshedEntries = await refreshEntries(entriesByNeedsFetch.get(true) ?? [], nowMs, userId);
+  const rates = [...(entriesByNeedsFetch.get(false) ?? []), ...refreshedEntries]
     .flatMap(entry => entry.rates)
     .filter(({ date }) => date >= startDate && date <= endDate);
   return { rates };

@@ -120,7 +120,7 @@ export interface SignConvention {
 }
 
 /** Returns the sign that most of `cells` have. The other sign then marks a reversal. */
-function getUsualSign(cells: readonly AmountCell[]): number {
+function getMajoritySign(cells: readonly AmountCell[]): number {
   const nonZeroCells = cells.filter(cell => /[1-9]/.test(cell.digits));
   return nonZeroCells.filter(cell => cell.sign < 0).length * 2 > nonZeroCells.length ? -1 : 1;
 }
@@ -133,8 +133,8 @@ export function decideSigns(rows: readonly ParsedRow[], mapping: ColumnMapping):
   const marksOnlyCredits =
     !hasNegativeAmounts && rows.some(row => hasCreditSuffix(getCell(row, mapping.amount)));
   return {
-    debit: -getUsualSign(listCells('debit')),
-    credit: getUsualSign(listCells('credit')),
+    debit: -getMajoritySign(listCells('debit')),
+    credit: getMajoritySign(listCells('credit')),
     unsigned: marksOnlyCredits ? -1 : 1,
     hasNegativeAmounts,
   };

@@ -59,12 +59,12 @@ export function findColumnRole(mapping: ColumnMapping, columnIndex: number): Col
   return COLUMN_ROLES.find(role => mapping[role] === columnIndex) ?? null;
 }
 
-function isMostly({ cells }: Column, isMatch: (cell: string) => unknown): boolean {
+function matchesMostCells({ cells }: Column, isMatch: (cell: string) => unknown): boolean {
   return cells.filter(isMatch).length * 2 > cells.length;
 }
 
 function isNumeric(column: Column): boolean {
-  return isMostly(column, parseAmountCell);
+  return matchesMostCells(column, parseAmountCell);
 }
 
 function isNegative(cell: string): boolean {
@@ -100,7 +100,7 @@ function inferAmountColumns(columns: readonly Column[], rows: readonly Row[]): C
   const numericColumns = columns.filter(
     column =>
       isNumeric(column) &&
-      !isMostly(column, parseDateCell) &&
+      !matchesMostCells(column, parseDateCell) &&
       !COLUMN_NAMES.otherNumber.includes(column.name),
   );
   const moneyColumns = numericColumns.filter(({ cells }) => cells.some(cell => /\D/.test(cell)));
@@ -149,7 +149,7 @@ function isDirectionColumn(column: Column, rows: readonly Row[], amountIndex: nu
   const debitColumn = { ...column, cells: listFilledCells(debitRows, amountIndex) };
   return (
     !listFilledCells(rows, amountIndex).some(isNegative) ||
-    isMostly(debitColumn, cell => !isNegative(cell))
+    matchesMostCells(debitColumn, cell => !isNegative(cell))
   );
 }
 
@@ -157,7 +157,9 @@ function findLongestTextColumn(columns: readonly Column[]): Column | undefined {
   const getTextLength = ({ cells }: Column) => removeDuplicates(cells).join('').length;
   return columns
     .filter(column => !COLUMN_NAMES.otherNumber.includes(column.name))
-    .filter(column => isMostly(column, cell => !parseAmountCell(cell) && !parseDateCell(cell)))
+    .filter(column =>
+      matchesMostCells(column, cell => !parseAmountCell(cell) && !parseDateCell(cell)),
+    )
     .sort((left, right) => getTextLength(right) - getTextLength(left))[0];
 }
 
@@ -172,35 +174,35 @@ export function suggestMapping({ header, rows, columnCount }: Table): ColumnMapp
     cells: listFilledCells(dataRows, index),
   }));
   const mapping: ColumnMapping = {};
-  const listUnmapped = () => columns.filter(({ index }) => !findColumnRole(mapping, index));
-  const listNamed = (role: keyof typeof COLUMN_NAMES) =>
-    listNamedColumns(listUnmapped(), COLUMN_NAMES[role]);
+  const listUnmappedColumns = () => columns.filter(({ index }) => !findColumnRole(mapping, index));
+  const listColumnsOfRole = (role: keyof typeof COLUMN_NAMES) =>
+    listNamedColumns(listUnmappedColumns(), COLUMN_NAMES[role]);
 
-  const namedDateColumns = listNamed('date');
+  const namedDateColumns = listColumnsOfRole('date');
   const dateColumn =
-    [...namedDateColumns, ...columns].find(column => isMostly(column, parseDateCell)) ??
+    [...namedDateColumns, ...columns].find(column => matchesMostCells(column, parseDateCell)) ??
     namedDateColumns[0];
   mapping.date = dateColumn?.index;
-  Object.assign(mapping, findAmountColumns(listUnmapped(), dataRows));
+  Object.assign(mapping, findAmountColumns(listUnmappedColumns(), dataRows));
   const { amount } = mapping;
 
   // `Valuta` is the currency in some languages and the value date in others.
   const currencyColumn =
-    listNamed('currency').find(column => !isMostly(column, parseDateCell)) ??
-    listUnmapped().find(column => !header && isMostly(column, isCurrencyCode));
+    listColumnsOfRole('currency').find(column => !matchesMostCells(column, parseDateCell)) ??
+    listUnmappedColumns().find(column => !header && matchesMostCells(column, isCurrencyCode));
   mapping.currency = currencyColumn?.index;
-  mapping.account = listNamed('account').find(column =>
-    isMostly(column, cell => !/\d{6}/.test(cell.replace(/[\s-]/g, ''))),
+  mapping.account = listColumnsOfRole('account').find(column =>
+    matchesMostCells(column, cell => !/\d{6}/.test(cell.replace(/[\s-]/g, ''))),
   )?.index;
   for (const role of ['category', 'status', 'fee', 'merchant'] as const) {
-    mapping[role] = listNamed(role)[0]?.index;
+    mapping[role] = listColumnsOfRole(role)[0]?.index;
   }
-  mapping.direction = listUnmapped().find(
+  mapping.direction = listUnmappedColumns().find(
     column => amount !== undefined && isDirectionColumn(column, dataRows, amount),
   )?.index;
   if (!findExportKind(header)) {
-    mapping.merchant ??= findLongestTextColumn(listUnmapped())?.index;
+    mapping.merchant ??= findLongestTextColumn(listUnmappedColumns())?.index;
   }
-  mapping.note = listNamed('note')[0]?.index;
+  mapping.note = listColumnsOfRole('note')[0]?.index;
   return Object.fromEntries(Object.entries(mapping).filter(([, index]) => index !== undefined));
 }

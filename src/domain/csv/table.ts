@@ -45,7 +45,7 @@ function countFilledCells({ cells }: Row): number {
   return cells.filter(Boolean).length;
 }
 
-function getUsualCellCount(rows: readonly Row[]): number {
+function getMostFrequentCellCount(rows: readonly Row[]): number {
   return findMostFrequent(rows.map(row => row.cells.length)) ?? 0;
 }
 
@@ -58,7 +58,7 @@ function detectDelimiter(text: string): string {
     const [firstChunk = []] = splitRowChunks(text.slice(0, SAMPLE_CHARACTER_COUNT), delimiter);
     const rows = firstChunk.slice(0, SAMPLE_ROW_COUNT);
     const score = rows.filter(row => isDataRow(row) || isKnownHeader(row)).length;
-    return { delimiter, score, cellCount: getUsualCellCount(rows) };
+    return { delimiter, score, cellCount: getMostFrequentCellCount(rows) };
   });
   candidates.sort((left, right) => right.score - left.score || right.cellCount - left.cellCount);
   return candidates[0]?.delimiter ?? ',';
@@ -72,7 +72,7 @@ function findHeaderIndex(sampleRows: readonly Row[]): number {
   }
   // A header with unknown names is the last row of text above the data that fills its columns.
   const dataRows = sampleRows.filter(isDataRow);
-  const cellCount = getUsualCellCount(dataRows.length > 0 ? dataRows : sampleRows);
+  const cellCount = getMostFrequentCellCount(dataRows.length > 0 ? dataRows : sampleRows);
   const firstDataRow = dataRows.find(row => row.cells.length === cellCount);
   if (!firstDataRow) {
     return sampleRows.findIndex(row => row.cells.length === cellCount && isTextRow(row));
@@ -101,7 +101,7 @@ export async function readTable(
     throw new StatementError({ code: 'noRows' });
   }
   const dataRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(isDataRow);
-  const usualCellCount = getUsualCellCount(dataRows.length > 0 ? dataRows : rows);
-  const columnCount = header?.length ?? usualCellCount;
-  return { header, rows, columnCount, maxCellCount: Math.max(columnCount, usualCellCount) };
+  const mostFrequentCellCount = getMostFrequentCellCount(dataRows.length > 0 ? dataRows : rows);
+  const columnCount = header?.length ?? mostFrequentCellCount;
+  return { header, rows, columnCount, maxCellCount: Math.max(columnCount, mostFrequentCellCount) };
 }

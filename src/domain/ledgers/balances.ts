@@ -16,7 +16,7 @@ import { allocateShares, type SplitAmount } from './shares';
 export type ConvertibleEntry = ConvertibleTransaction &
   Pick<LedgerEntryFields, 'authorId' | 'isRefund' | 'chargedCurrency' | 'splitWeights'>;
 
-export type RateNeed = Pick<
+export type EntryRateInputs = Pick<
   ConvertibleEntry,
   'currency' | 'chargedCurrency' | 'manualRateCurrency' | 'date'
 >;
@@ -59,7 +59,7 @@ export function convertEntry(
 }
 
 /** Returns the rates that converting `entries` to `currency` can need. */
-export function listRequiredRates(entries: readonly RateNeed[], currency: string) {
+export function listRequiredRates(entries: readonly EntryRateInputs[], currency: string) {
   const foreignEntries = entries.filter(entry => entry.currency !== currency);
   const currencies = foreignEntries
     .flatMap(entry => [currency, entry.currency, entry.chargedCurrency, entry.manualRateCurrency])
@@ -98,7 +98,7 @@ export function computeBalances(
   });
   const shareByUserId = allocateShares(expenses, baseCurrency);
 
-  function sumWhere<Item extends { amount: string }>(
+  function sumMatchingAmounts<Item extends { amount: string }>(
     items: readonly Item[],
     isIncluded: (item: Item) => boolean,
   ): string {
@@ -109,9 +109,9 @@ export function computeBalances(
   const netByUserId: Record<string, string> = {};
   const paidByUserId: Record<string, string> = {};
   for (const userId of memberIds) {
-    const paid = sumWhere(expenses, ({ payerId }) => payerId === userId);
-    const sent = sumWhere(settlements, ({ fromUser }) => fromUser === userId);
-    const received = sumWhere(settlements, ({ toUser }) => toUser === userId);
+    const paid = sumMatchingAmounts(expenses, ({ payerId }) => payerId === userId);
+    const sent = sumMatchingAmounts(settlements, ({ fromUser }) => fromUser === userId);
+    const received = sumMatchingAmounts(settlements, ({ toUser }) => toUser === userId);
     const closingAmounts = members.map(member => member.closingAmounts?.[userId] ?? '0');
     paidByUserId[userId] = paid;
     netByUserId[userId] = subtractAmounts(
