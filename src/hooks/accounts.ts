@@ -12,7 +12,8 @@ import {
   saveGroupOrder,
   setAccountArchived,
 } from '../services/accounts';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** Includes archived accounts. */

@@ -17,7 +17,8 @@ import {
   undoPayment,
   undoSkip,
 } from '../services/bills';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
 export function useScheduledBills() {

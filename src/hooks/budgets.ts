@@ -12,7 +12,8 @@ import {
 } from '../services/budgets';
 import type { Session } from '../services/session';
 import { useRateFetch } from './rates';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 import { useToday } from './useToday';
 

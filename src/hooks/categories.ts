@@ -1,6 +1,7 @@
 import { listCategories } from '../repositories/categoryRepository';
 import { saveCategory, setCategoryArchived } from '../services/categories';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** Includes archived categories. */

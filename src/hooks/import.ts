@@ -9,8 +9,9 @@ import {
   previewImport,
 } from '../services/importPreview';
 import { useSession } from './appContext';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
 import { useProgressMutation } from './useProgressMutation';
+import { useSessionMutation } from './useSessionMutation';
 
 export function useImports() {
   return useLocalQuery({

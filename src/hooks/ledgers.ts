@@ -10,7 +10,8 @@ import {
   joinLedger,
   runLedgerCommand,
 } from '../services/ledgers';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 const BALANCE_TABLE_NAMES = ['ledgers', 'ledger_entries', 'settlements', 'fx_rates'];
 

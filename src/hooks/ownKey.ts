@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { findOwnKey, storeOwnKey } from '../services/aiData';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 const QUERY_KEY = ['ownKeySuffix'];
 const SUFFIX_LENGTH = 4;

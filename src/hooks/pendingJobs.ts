@@ -1,7 +1,8 @@
 import { listUnfinishedJobs } from '../repositories/pendingJobRepository';
 import { findMediaBase64 } from '../services/aiData';
 import { discardJob, enqueueReceipt, enqueueRecording, retryJob } from '../services/pendingJobs';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 /** The jobs that have not become a transaction, newest first. */
 export function usePendingJobs() {

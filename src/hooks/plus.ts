@@ -1,7 +1,8 @@
 import { isEntitled } from '../domain/plus';
 import { ENTITLEMENT_ENTRY, getPlusPrice, purchasePlus, restorePlus } from '../services/plus';
 import { useApp, useIsOnline, useObservable } from './appContext';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useStoredValue } from './useStoredValue';
 
 /** The cached entitlement, with `active` evaluated at the current time; undefined while it loads. */

@@ -4,7 +4,9 @@ import { deleteHolding, recordTrade, restoreHolding, saveHolding } from '../serv
 import { getPortfolio, PORTFOLIO_TABLE_NAMES } from '../services/portfolio';
 import { refreshQuotes, searchSymbols, startQuotePolling } from '../services/quotes';
 import { useIsOnline, useSession } from './appContext';
-import { useIsVisible, useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useIsVisible } from './useIsVisible';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 const SEARCH_DEBOUNCE_MS = 300;
 

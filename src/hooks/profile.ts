@@ -1,7 +1,8 @@
 import { findProfile } from '../repositories/profileRepository';
 import { completeOnboarding } from '../services/onboarding';
 import { updateProfile } from '../services/profile';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 /** For the app's root; screens call `useProfile`. */
 export function useProfileQuery() {

@@ -8,7 +8,8 @@ import {
   requestTransfers,
   undoSettlement,
 } from '../services/settlements';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** Returns the device's own result until the server's answer for the same balances arrives. */

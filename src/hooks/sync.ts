@@ -9,7 +9,9 @@ import { getConflictDetail, restoreContent } from '../services/conflicts';
 import { getRestoreStatus, listRestoreStatusKeys } from '../services/restore';
 import { countUnsentChanges, loadHistoryPage } from '../services/syncHistory';
 import { useApp, useObservable, useSession } from './appContext';
-import { useIsVisible, useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useIsVisible } from './useIsVisible';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 /** Runs the sync engine while the calling component is mounted and `isEnabled` is true. */
 export function useSyncEngine({ isEnabled }: { isEnabled: boolean }): void {

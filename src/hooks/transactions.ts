@@ -12,7 +12,9 @@ import {
   saveTransaction,
 } from '../services/transactions';
 import { useProfile, useSession } from './appContext';
-import { useIsVisible, useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useIsVisible } from './useIsVisible';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
 /** The category filter reads `categories`, for a category's children. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Session } from '../services/session';
-import { useSessionMutation } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 /** Wraps a service that reports its progress, as a fraction, through `onProgress`. */
 export function useProgressMutation<Result, Input extends { onProgress?(fraction: number): void }>(

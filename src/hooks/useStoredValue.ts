@@ -1,5 +1,6 @@
 import type { StorageEntry } from '../repositories/userStorage';
-import { useLocalQuery, useSessionMutation } from './useLocalQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSessionMutation } from './useSessionMutation';
 
 /** Reads a device setting of the signed-in user. */
 export function useStoredValue<Value>(entry: StorageEntry<Value>) {
