@@ -16,7 +16,8 @@ import {
 
 test('a year of transactions', async ({ page }) => {
   await signIn(page, TEST_LOGINS.demo.email);
-  await expect(getText(page, 'Savings rate')).toBeVisible();
+  await expect(getButton(page, /^Monthly budget/)).toBeVisible();
+  await expect(getButton(page, /^Portfolio/)).toBeVisible();
   await expect(getText(page, /not converted yet/)).toBeHidden();
   await captureScreen(page, 'dashboard');
   await pressButton(page, 'Add');

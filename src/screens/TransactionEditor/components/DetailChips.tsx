@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ACCOUNT_APPEARANCES } from '../../../components/appearance';
-import { Chip, ChipGroup } from '../../../components/Chip';
+import { Chip, ChipRow } from '../../../components/Chip';
 import { useToday } from '../../../hooks/useToday';
 import { getDayLabel } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
@@ -30,7 +30,7 @@ export function DetailChips({ transactionForm, receiptFile, isSettlement }: Deta
   const closePicker = () => setOpenPicker(null);
 
   return (
-    <ChipGroup>
+    <ChipRow>
       {values.type !== 'transfer' && (
         <Chip
           icon={ACCOUNT_APPEARANCES[account?.kind ?? 'bank'].icon}
@@ -84,6 +84,6 @@ export function DetailChips({ transactionForm, receiptFile, isSettlement }: Deta
           onDismiss={closePicker}
         />
       )}
-    </ChipGroup>
+    </ChipRow>
   );
 }
