@@ -41,14 +41,22 @@ test('polling refreshes the quotes every 60 seconds', async () => {
   stopPolling();
 });
 
-test('without polling, quotes refresh on return to the foreground and not on a timer', async () => {
+test('without polling, quotes do not refresh on a timer', async () => {
   const session = await createSessionWithHolding();
   const stopRefresh = startQuoteRefresh(session);
   await runTriggeredTasks(session);
 
   session.platform.clock.advanceTime(10 * QUOTE_REFRESH_INTERVAL_MS);
   await runTriggeredTasks(session);
+
   expect(callFunctionMock).toHaveBeenCalledTimes(1);
+  stopRefresh();
+});
+
+test('quotes refresh on return to the foreground', async () => {
+  const session = await createSessionWithHolding();
+  const stopRefresh = startQuoteRefresh(session);
+  await runTriggeredTasks(session);
 
   session.platform.appStatus.setValue('background');
   session.platform.appStatus.setValue('active');

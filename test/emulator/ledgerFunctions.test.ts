@@ -229,6 +229,8 @@ describe('managing', () => {
     const { owner, ledgerId } = await createInvitation();
     await callFunction(owner.cloud, deleteLedgerContract, { ledgerId });
 
-    await expect(createLedger(owner)).resolves.not.toBe(ledgerId);
+    const newLedgerId = await createLedger(owner);
+
+    expect(await readDocument(owner, `ledgers/${newLedgerId}`)).toMatchObject({ name: 'Home' });
   });
 });
