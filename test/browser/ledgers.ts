@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import {
-  type Expense,
   fillExpense,
   fillField,
-  getButton,
   getText,
   openFromMore,
   pressButton,
+  saveEditor,
+  type Expense,
 } from './phone';
 
 /** Creates the ledger "Home" from the empty list and leaves its invitation open. */
@@ -27,11 +27,6 @@ export async function joinLedger(page: Page, inviteCode: string, displayName: st
   await fillField(page, 'Your name', displayName);
   await pressButton(page, 'Join ledger');
   await expect(getText(page, '● Live')).toBeVisible();
-}
-
-export async function saveEditor(page: Page) {
-  await pressButton(page, 'Save');
-  await expect(getButton(page, 'Save')).toBeHidden();
 }
 
 /** Adds an expense from the open ledger, split equally. */

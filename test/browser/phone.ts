@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { type Browser, expect, type Page, test } from '@playwright/test';
 import { TEST_PASSWORD } from '../../dev/logins';
 
+/** Includes registration and onboarding, which precede the first request for rates. */
+const RATES_TIMEOUT_MS = 120_000;
+
 /** The app, without the device controls beside it. */
 export function getApp(page: Page) {
   return page.getByRole('main');
@@ -34,6 +37,10 @@ export function getButton(page: Page, name: string | RegExp) {
 
 export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
+}
+
+export function confirmDialog(page: Page, buttonName: string) {
+  return page.getByRole('alertdialog').getByRole('button', { name: buttonName }).click();
 }
 
 export function selectOption(page: Page, name: string | RegExp) {
@@ -102,6 +109,17 @@ export async function startAsNewUser(page: Page, baseCurrency = 'SGD') {
   return email;
 }
 
+/** Starts as a new user, and goes offline once the app has received today's rates. */
+export async function startOfflineWithRates(page: Page, baseCurrency: string) {
+  const ratesResponse = page.waitForResponse(
+    response => response.url().endsWith('/fxRates') && response.request().method() === 'POST',
+    { timeout: RATES_TIMEOUT_MS },
+  );
+  await startAsNewUser(page, baseCurrency);
+  await (await ratesResponse).finished();
+  await setOnline(page, false);
+}
+
 export async function typeAmount(page: Page, amount: string) {
   for (const character of amount) {
     await pressButton(page, character === '.' ? 'Decimal separator' : character);
@@ -136,8 +154,12 @@ export async function enterExpense(page: Page, expense: Expense) {
   await fillExpense(page, expense);
 }
 
-export async function addExpense(page: Page, expense: Expense) {
-  await enterExpense(page, expense);
+export async function saveEditor(page: Page) {
   await pressButton(page, 'Save');
   await expect(getButton(page, 'Save')).toBeHidden();
+}
+
+export async function addExpense(page: Page, expense: Expense) {
+  await enterExpense(page, expense);
+  await saveEditor(page);
 }

@@ -5,14 +5,14 @@ import {
   getButton,
   openTab,
   pressButton,
+  saveEditor,
   startAsNewUser,
 } from '../browser/phone';
 
 async function saveHolding(page: Page, quantity: string, avgCost: string) {
   await fillField(page, 'Quantity', quantity);
   await fillField(page, 'Average cost', avgCost);
-  await pressButton(page, 'Save');
-  await expect(getButton(page, 'Save')).toBeHidden();
+  await saveEditor(page);
 }
 
 test('acceptance check 6: a searched holding is priced beside an unknown symbol', async ({

@@ -1,11 +1,13 @@
 import { expect, type Page, test } from '@playwright/test';
-import { addSharedExpense, createLedger, joinLedger, saveEditor } from '../browser/ledgers';
+import { addSharedExpense, createLedger, joinLedger } from '../browser/ledgers';
 import {
+  confirmDialog,
   fillField,
   getButton,
   getText,
   openPhone,
   pressButton,
+  saveEditor,
   setOnline,
   startAsNewUser,
 } from '../browser/phone';
@@ -40,7 +42,7 @@ test('acceptance check 8: changes appear on the other phone, which catches up af
   await expect(getText(phoneB, '● Offline')).toBeVisible();
   await pressButton(phoneA, /^Cake,/);
   await pressButton(phoneA, 'Delete');
-  await phoneA.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmDialog(phoneA, 'Delete');
   await addSharedExpense(phoneA, { amount: '90', merchant: 'Weekly shop' });
   await expect(getText(phoneB, 'Weekly shop')).toBeHidden();
 
@@ -69,7 +71,7 @@ test('an owner who leaves hands the ledger to the other member, who can rename i
   }
 
   await pressButton(phoneA, 'Leave ledger');
-  await phoneA.getByRole('alertdialog').getByRole('button', { name: 'Leave ledger' }).click();
+  await confirmDialog(phoneA, 'Leave ledger');
   await pressButton(phoneB, 'Home, Balances in SGD');
   await fillField(phoneB, 'Ledger name', 'Flat');
   await saveEditor(phoneB);

@@ -9,19 +9,14 @@ import {
   pressButton,
   selectOption,
   setOnline,
-  startAsNewUser,
+  startOfflineWithRates,
 } from '../browser/phone';
 import { createConflict, editMerchant, signInOnTwoPhones, waitUntilSynced } from '../browser/sync';
 
 test('acceptance check 1: an offline expense is converted, pending and then synced', async ({
   page,
 }) => {
-  const rateResponse = page.waitForResponse(
-    response => response.url().endsWith('/fxRates') && response.request().method() === 'POST',
-  );
-  await startAsNewUser(page, 'SGD');
-  await (await rateResponse).finished();
-  await setOnline(page, false);
+  await startOfflineWithRates(page, 'SGD');
 
   await addExpense(page, { amount: '10', currency: 'USD', merchant: 'Airport coffee' });
   await expect(getButton(page, /^Airport coffee,.*−1\d\.\d\d, USD\s10\.00$/)).toBeVisible();

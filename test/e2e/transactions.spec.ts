@@ -7,20 +7,14 @@ import {
   getText,
   openTab,
   pressButton,
-  setOnline,
   startAsNewUser,
+  startOfflineWithRates,
 } from '../browser/phone';
 
 test('an expense in USD entered offline shows its SGD value and survives a restart', async ({
   page,
 }) => {
-  const ratesResponse = page.waitForResponse(
-    response => response.url().endsWith('/fxRates') && response.request().method() === 'POST',
-    { timeout: 120_000 },
-  );
-  await startAsNewUser(page, 'SGD');
-  await (await ratesResponse).finished();
-  await setOnline(page, false);
+  await startOfflineWithRates(page, 'SGD');
 
   await enterExpense(page, { amount: '10', currency: 'USD', category: 'Food', merchant: 'Diner' });
   const conversionText = await getText(page, /SGD\s\d+\.\d\d · rate of/).innerText();

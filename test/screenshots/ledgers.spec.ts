@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { captureScreen } from '../browser/captureScreen';
 import { addSharedExpense, createLedger, joinLedger } from '../browser/ledgers';
 import {
+  confirmDialog,
   fillField,
   getButton,
   getText,
@@ -89,7 +90,7 @@ test('a shared ledger', async ({ page, browser }) => {
 
   await pressButton(page, 'Ben');
   await pressButton(page, 'Remove from ledger');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Remove from ledger' }).click();
+  await confirmDialog(page, 'Remove from ledger');
   await expect(getText(otherPage, 'You are no longer in')).toBeVisible();
   await captureScreen(otherPage, 'ledger-removed');
 
