@@ -100,7 +100,6 @@ function OverspentRow({ budget }: { budget: BudgetProgress }) {
 
 /** The Dashboard's budget ring and the categories that are furthest over their limit. */
 export function BudgetSummaryCard({ month }: { month: string }) {
-  const { t } = useTranslator();
   const { data: overview, error, refetch } = useBudgetOverview(month);
   if (error) {
     return <RetryNotice error={error} onRetry={refetch} />;
