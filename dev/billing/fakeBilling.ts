@@ -18,7 +18,7 @@ interface FakeBillingOptions {
   ownedToken?: MutableObservable<string | null>;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Selects how the following store calls end. */
   behavior: MutableObservable<StoreBehavior>;
   /** Subscribes outside the app, as an offer code or an approved pending purchase does. */

@@ -1,7 +1,7 @@
 /** The listings of the local quote provider. Imports nothing from Node. */
 import { hashText } from './syntheticRates';
 
-export interface LocalListing {
+interface LocalListing {
   symbol: string;
   mic: string;
   name: string;

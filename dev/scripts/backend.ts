@@ -16,7 +16,7 @@ const CLI_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };
 
-export interface Backend {
+interface Backend {
   stop(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { type FirebaseApp, type FirebaseOptions, initializeApp } from 'firebase/
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Functions, getFunctions } from 'firebase/functions';
 
-export interface CloudSettings {
+interface CloudSettings {
   firebaseOptions: FirebaseOptions;
   /** A function's URL is this URL, a slash and the function's name. */
   functionsUrl: string;

@@ -8,7 +8,7 @@ export interface AccountSection {
 }
 
 /** A row of the reorderable list, in which an account belongs to the nearest group above it. */
-export type LayoutItem =
+type LayoutItem =
   | { id: string; group: AccountGroup; account?: never }
   | { id: string; group?: never; account: Account };
 

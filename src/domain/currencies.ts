@@ -1,7 +1,7 @@
 import { data as isoCurrencies } from 'currency-codes';
 import { compareStrings } from './text';
 
-export interface Currency {
+interface Currency {
   code: string;
   /** The English ISO 4217 name. */
   name: string;

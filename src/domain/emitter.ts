@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   subscribe(listener: (event: Event) => void): Unsubscribe;
   emit(event: Event): void;
 }

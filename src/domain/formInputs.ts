@@ -39,7 +39,7 @@ export type ParseResult =
   | { value?: never; error: FieldErrorCode };
 
 /** The values that a typed number may have. */
-export type NumberRange = 'positive' | 'nonNegative' | 'any';
+type NumberRange = 'positive' | 'nonNegative' | 'any';
 
 const DECIMAL_TEXT = /^-?(\d+\.?\d*|\.\d+)$/;
 

@@ -74,7 +74,7 @@ const tradeValuesSchema = z.object({
   oldShareCount: z.string(),
 });
 
-export type TradeFormValues = z.infer<typeof tradeValuesSchema>;
+type TradeFormValues = z.infer<typeof tradeValuesSchema>;
 
 /** Reads only the fields that a trade of `kind` has. */
 export function createTradeFormSchema(

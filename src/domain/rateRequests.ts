@@ -7,7 +7,7 @@ import { currencySchema, dateSchema, positiveDecimalSchema } from './records/fie
 import { compareStrings } from './text';
 
 /** The provider's history starts here. */
-export const EARLIEST_RATE_DATE = '1948-01-01';
+const EARLIEST_RATE_DATE = '1948-01-01';
 
 /** The time after which a rate that is pending or missing is requested again. */
 export const RATE_RETRY_INTERVAL_MS = 60 * 60_000;

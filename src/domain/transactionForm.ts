@@ -51,7 +51,7 @@ export interface TransactionFormContext {
 }
 
 /** What the entry is worth so far. A null conversion has no rate, or does not apply. */
-export interface AmountPreview {
+interface AmountPreview {
   amount: string;
   base: Conversion | null;
   account: Conversion | null;

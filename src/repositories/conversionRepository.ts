@@ -19,7 +19,7 @@ export interface PendingCursor {
   id: string;
 }
 
-export interface RecomputationProgress {
+interface RecomputationProgress {
   convertedCount: number;
   totalCount: number;
 }

@@ -13,7 +13,7 @@ export function escapeLikePattern(text: string): string {
   return text.replace(/[\\%_]/g, '\\$&');
 }
 
-export interface UpsertTarget {
+interface UpsertTarget {
   tableName: string;
   columnNames: readonly string[];
   keyColumnNames: readonly string[];

@@ -24,7 +24,7 @@ export type ConversionColumns = {
   account_delta_minor: number | null;
 };
 
-export type DerivedColumns = ConversionColumns & {
+type DerivedColumns = ConversionColumns & {
   /** Negative for a refund, so that a sum over one `type` is that type's total. */
   amount_minor: number;
   to_amount_minor: number | null;

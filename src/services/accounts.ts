@@ -17,7 +17,7 @@ import { getAccountBalance } from '../repositories/balanceRepository';
 import { getRecord } from '../repositories/recordTable';
 import { getToday, type Session } from './session';
 
-export type AccountInput = AccountFormOutput & Pick<AccountFields, 'groupId'>;
+type AccountInput = AccountFormOutput & Pick<AccountFields, 'groupId'>;
 
 /** Creates an account when `accountId` is undefined. An edit keeps the currency and the balance. */
 export function saveAccount(

@@ -12,7 +12,7 @@ import { getProfile, getToday, type Session } from './session';
 
 export const PREVIEW_DAY_COUNT = 30;
 
-export interface BaseCurrencyPreview {
+interface BaseCurrencyPreview {
   /** Units of the new base currency per unit of the current one; null without a cached rate. */
   rate: string | null;
   transactionCount: number;

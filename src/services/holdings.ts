@@ -13,7 +13,7 @@ import type { RecordBatch } from '../repositories/recordBatch';
 import { getRecord } from '../repositories/recordTable';
 import { getProfile, type Session } from './session';
 
-export interface HoldingInput {
+interface HoldingInput {
   id: string;
   fields: HoldingFormOutput;
   /** The name of the account that is created when `fields.accountId` is null. */

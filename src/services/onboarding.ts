@@ -12,7 +12,7 @@ import { categoryTable } from '../repositories/categoryRepository';
 import { profileTable } from '../repositories/profileRepository';
 import type { Session } from './session';
 
-export interface OnboardingChoices {
+interface OnboardingChoices {
   baseCurrency: string;
   /** Null creates a cash account in the base currency. */
   firstAccount: Pick<AccountFields, 'name' | 'kind' | 'currency' | 'openingBalance'> | null;

@@ -36,7 +36,7 @@ export const ENTITLEMENT_ENTRY: StorageEntry<Entitlement> = {
   defaultValue: NO_ENTITLEMENT,
 };
 
-export type PlusOutcome = 'active' | 'pending' | 'cancelled' | 'nothingToRestore';
+type PlusOutcome = 'active' | 'pending' | 'cancelled' | 'nothingToRestore';
 
 /** A purchase is finished only after the server has answered, so a failure here loses nothing. */
 async function verifyPurchases({ cloud, platform, storage }: Session, purchases: StorePurchase[]) {

@@ -20,7 +20,7 @@ export interface RecordSummary {
 
 export type HistoryRow = HistoryEntry & { record: RecordSummary | null };
 
-export interface HistoryPage {
+interface HistoryPage {
   rows: HistoryRow[];
   nextPosition: HistoryPosition | null;
 }

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../domain/emitter';
 import type { Session } from './session';
 
-export interface TaskTriggers {
+interface TaskTriggers {
   /** Run after a commit to one of these tables. */
   tableNames?: readonly string[];
   onForeground?: boolean;

@@ -9,7 +9,7 @@ import { settleChanges } from './settleChanges';
 import { sendWithTimeout, type StreamContext } from './streamContext';
 import type { StreamOutcome, SyncCycle, SyncSource, SyncStream } from './syncSource';
 
-export interface CycleOptions extends Omit<StreamContext, 'client'> {
+interface CycleOptions extends Omit<StreamContext, 'client'> {
   store: CloudStore;
   sources: readonly SyncSource[];
   mayHaveChanged(path: string): boolean;

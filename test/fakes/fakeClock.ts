@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/platform/Clock';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Moves the time forward and runs the timers that become due. */
   advanceTime(durationMs: number): void;
   /** Sets the time without running timers. */

@@ -7,8 +7,6 @@ import type {
 import { AppError } from '../../src/domain/errors';
 import { compareStrings } from '../../src/domain/text';
 
-export type FakeCloudStore = ReturnType<typeof createFakeCloudStore>;
-
 function getSequence({ data }: CloudDocument): number {
   return Number(data.sequence);
 }

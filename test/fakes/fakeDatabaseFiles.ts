@@ -2,7 +2,7 @@ import BetterSqlite from 'better-sqlite3';
 import { wrapConnection } from '../../dev/node/nodeDatabaseFiles';
 import type { SqlDatabaseFiles } from '../../src/platform/SqlDatabase';
 
-export interface FakeDatabaseFiles extends SqlDatabaseFiles {
+interface FakeDatabaseFiles extends SqlDatabaseFiles {
   /** Makes statements that match `sqlPattern` fail with `message`; null ends the failure. */
   failStatements(sqlPattern: RegExp | null, message?: string): void;
 }

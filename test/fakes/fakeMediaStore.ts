@@ -1,6 +1,6 @@
 import type { MediaStore } from '../../src/platform/MediaStore';
 
-export interface FakeMediaStore extends MediaStore {
+interface FakeMediaStore extends MediaStore {
   listPaths(): string[];
   /** Makes every operation fail with `error`; null ends the failure. */
   failOperations(error: Error | null): void;

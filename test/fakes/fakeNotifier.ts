@@ -6,7 +6,7 @@ import type {
 } from '../../src/domain/notifications';
 import type { Notifier } from '../../src/platform/Notifier';
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   /** An `undetermined` permission is granted by the first request. */
   permission: 'granted' | 'denied' | 'undetermined';
   /** Every notification shown, including those that a later one replaced. */

@@ -8,7 +8,7 @@ import {
 } from '../../../src/domain/quotes';
 import { toCamelCaseKeys, toSnakeCaseKeys } from '../../../src/domain/records/fieldNames';
 
-export interface CachedQuote extends QuoteResult {
+interface CachedQuote extends QuoteResult {
   /** When the provider last answered for the listing; 0 if it never has. */
   checkedAt: number;
 }

@@ -49,6 +49,3 @@ export const billPaymentSchema = z.object({
   /** Null for a skipped occurrence. */
   transactionId: idSchema.nullable(),
 });
-
-export type BillPaymentFields = z.infer<typeof billPaymentSchema>;
-export type BillPayment = StoredRecord<BillPaymentFields>;
