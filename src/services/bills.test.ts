@@ -1,5 +1,6 @@
-import { getNextDue, payNextOccurrence, setUpBill } from '../../test/support/planning';
+import { addBill, getNextDue, payNextOccurrence, setUpBill } from '../../test/support/planning';
 import { listStoredTransactions } from '../../test/support/records';
+import { createSyncedPhones, editTransaction, syncInOrder } from '../../test/support/syncPhones';
 import { getOccurrenceIds } from '../domain/billSchedule';
 import { createRandomId } from '../domain/ids';
 import { listBillHistory } from '../repositories/billRepository';
@@ -118,6 +119,20 @@ describe('reopening', () => {
     await deleteTransaction(session, getOccurrenceIds(occurrence).transactionId);
 
     expect(await getNextDue(session, billId)).toBe('2024-01-31');
+  });
+
+  test('an undone payment stays paid when a later edit on another device keeps it', async () => {
+    const { phoneA, phoneB } = await createSyncedPhones();
+    const { id: billId, firstDue: dueDate } = await addBill(phoneA, { firstDue: '2024-07-10' });
+    const occurrence = { billId, dueDate };
+    await payBill(phoneA, occurrence);
+    await syncInOrder(phoneA, phoneB);
+
+    await undoPayment(phoneA, occurrence);
+    await editTransaction(phoneB, getOccurrenceIds(occurrence).transactionId, { amount: '55.00' });
+    await syncInOrder(phoneB, phoneA);
+
+    expect(await getNextDue(phoneA, billId)).toBe('2024-08-10');
   });
 
   test('an undone payment can be made again', async () => {

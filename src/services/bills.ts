@@ -13,6 +13,7 @@ import { billPaymentTable, billTable, findScheduledBill } from '../repositories/
 import { createNotFoundError } from '../repositories/recordTable';
 import { transactionTable } from '../repositories/transactionRepository';
 import { getToday, type Session } from './session';
+import { deleteTransaction } from './transactions';
 
 export async function getScheduledBill(reader: SqlReader, billId: string): Promise<ScheduledBill> {
   const scheduledBill = await findScheduledBill(reader, billId);
@@ -88,13 +89,9 @@ export function skipBill({ records, platform }: Session, occurrence: Occurrence)
   );
 }
 
-/** Reopens `occurrence` and deletes its transaction. */
-export function undoPayment({ records }: Session, occurrence: Occurrence): Promise<void> {
-  const { paymentId, transactionId } = getOccurrenceIds(occurrence);
-  return records.write(async batch => {
-    await batch.remove(transactionTable, [transactionId]);
-    await batch.remove(billPaymentTable, [paymentId]);
-  });
+/** Deletes only the transaction, so it alone decides whether `occurrence` is paid after a sync. */
+export function undoPayment(session: Session, occurrence: Occurrence): Promise<void> {
+  return deleteTransaction(session, getOccurrenceIds(occurrence).transactionId);
 }
 
 export function undoSkip({ records }: Session, occurrence: Occurrence): Promise<void> {
