@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addHolding, addQuote } from '../../../test/support/holdings';
 import {
   fillField,
@@ -11,6 +11,7 @@ import {
 import { createTestSession, type TestSession } from '../../../test/support/sessions';
 import { listAccounts } from '../../repositories/accountRepository';
 import { listHoldings } from '../../repositories/holdingRepository';
+import * as quoteService from '../../services/quotes';
 
 function createUsdSession() {
   return createTestSession({ baseCurrency: 'USD' });
@@ -132,6 +133,21 @@ test('a typed price values a holding that has no quote', async () => {
 
   expect(await screen.findByText('Valued at the price you typed')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total return, +110.00')).toBeOnTheScreen();
+});
+
+test('selecting another listing keeps the currency of an existing cost', async () => {
+  const match = { symbol: 'APC', name: 'Apple Inc.', exchange: 'XETR', currency: 'EUR' };
+  jest.spyOn(quoteService, 'searchSymbols').mockResolvedValue([match]);
+  const session = await openHolding();
+  await pressButton('Type a price');
+  await act(async () => session.platform.isOnline.setValue(true));
+
+  await fillField('Symbol', 'APC');
+  await pressButton(/^APC, Apple/);
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Type a price' });
+
+  expect(await listHoldings(session.database)).toMatchObject([{ symbol: 'APC', currency: 'USD' }]);
 });
 
 test('deleting a holding returns to Invest and offers Undo', async () => {

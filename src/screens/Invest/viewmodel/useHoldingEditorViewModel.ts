@@ -66,6 +66,13 @@ export function useHoldingEditorViewModel(holding: WithId<HoldingFields> | undef
     form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   }
 
+  /** The costs of an existing holding are in its currency, so only the user changes that. */
+  function suggestCurrency(listingCurrency: string): void {
+    if (!holding) {
+      setField('currency', listingCurrency);
+    }
+  }
+
   return {
     control,
     accountsQuery,
@@ -78,17 +85,15 @@ export function useHoldingEditorViewModel(holding: WithId<HoldingFields> | undef
     setField,
     selectMatch(match: SymbolMatch) {
       setConfirmedSymbol(match.symbol);
-      (['symbol', 'name', 'exchange', 'currency'] as const).forEach(name =>
-        setField(name, match[name]),
-      );
+      (['symbol', 'name', 'exchange'] as const).forEach(name => setField(name, match[name]));
+      suggestCurrency(match.currency);
     },
     selectExchange(newExchange: string) {
       const exchangeId = findExchange(newExchange);
       setConfirmedSymbol(symbol);
       setField('exchange', newExchange);
-      // The costs of an existing holding are in its currency, so only the user changes that.
-      if (exchangeId && !holding) {
-        setField('currency', EXCHANGE_CURRENCIES[exchangeId]);
+      if (exchangeId) {
+        suggestCurrency(EXCHANGE_CURRENCIES[exchangeId]);
       }
     },
     submitForm: form.handleSubmit(fields =>
