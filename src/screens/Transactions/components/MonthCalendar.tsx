@@ -57,6 +57,7 @@ export function MonthCalendar({ range, filter, selectedDate, onSelect }: MonthCa
           color={netAmount && getAmountSign(netAmount) > 0 ? 'positive' : 'muted'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1}
         >
           {netAmount
             ? formatAmount(new Decimal(netAmount).toFixed(0), { isSigned: true })
