@@ -57,7 +57,7 @@ describe('a change of base currency', () => {
     const transaction = await addTransaction(phoneB, { amount: '1000.00' });
     const stopRateTasks = startRateTasks(phoneB);
 
-    await setBaseCurrency(phoneA, 'EUR');
+    await updateProfile(phoneA, { baseCurrency: 'EUR' });
     await syncInOrder(phoneA, phoneB);
 
     await waitUntil(async () =>
