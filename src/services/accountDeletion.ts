@@ -2,13 +2,12 @@ import { getAuthUserId } from '../cloud/authentication';
 import { callFunction } from '../cloud/callFunction';
 import { deleteAccountContract } from '../domain/accountContracts';
 import { AppError, getErrorCode } from '../domain/errors';
+import { requireConnection } from '../platform/connectivity';
 import { ACCOUNT_DELETED_ENTRY } from '../repositories/accountDeletionFlag';
 import type { Session } from './session';
 
 async function requestDeletion({ cloud, platform, userId }: Session): Promise<void> {
-  if (!platform.isOnline.getValue()) {
-    throw new AppError('offline', 'deleteAccount requires a connection');
-  }
+  requireConnection(platform, deleteAccountContract.name);
   if ((await getAuthUserId(cloud)) !== userId) {
     throw new AppError('signInRequired', 'The Auth user is not the user of the open database');
   }

@@ -1,6 +1,5 @@
 import { callFunction } from '../cloud/callFunction';
 import type { Unsubscribe } from '../domain/emitter';
-import { AppError } from '../domain/errors';
 import type { FunctionContract } from '../domain/functionContract';
 import { createRandomId } from '../domain/ids';
 import { listRequiredRates } from '../domain/ledgers/balances';
@@ -11,6 +10,7 @@ import {
   setDisplayNameContract,
 } from '../domain/ledgers/contracts';
 import { createMember, type Ledger } from '../domain/ledgers/ledger';
+import { requireConnection } from '../platform/connectivity';
 import { listEntryRateInputs } from '../repositories/ledgerEntryRepository';
 import { projectEntries } from '../repositories/ledgerProjection';
 import { deleteLedgerNotice, listLedgers, storeLedger } from '../repositories/ledgerRepository';
@@ -65,9 +65,7 @@ export async function runLedgerCommand<Request, Response>(
   contract: FunctionContract<Request, Response>,
   request: NoInfer<Request>,
 ): Promise<Response> {
-  if (!session.platform.isOnline.getValue()) {
-    throw new AppError('offline', `${contract.name} requires a connection`);
-  }
+  requireConnection(session.platform, contract.name);
   await session.sync.syncNow();
   const response = await callFunction(session.cloud, contract, request);
   await session.sync.syncNow();

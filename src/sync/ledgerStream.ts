@@ -15,7 +15,7 @@ import { type RecordTable, selectRecordsById, storeRecords } from '../repositori
 import { markRecordsPushed } from '../repositories/syncRepository';
 import { resolveVersion } from './resolveVersion';
 import type { PulledRecord, RecordVersion, StreamOutbox, SyncStream } from './syncSource';
-import { indexSchemas, toCleanRow, toRecordVersion } from './tableRecords';
+import { indexSchemas, toMergedRow, toRecordVersion } from './tableRecords';
 
 export function getStreamPath({ ledgerId, authorId }: StreamKey): string {
   return `ledgers/${ledgerId}/authors/${authorId}`;
@@ -41,11 +41,7 @@ async function mergeRecords(writer: SqlWriter, key: StreamKey, records: readonly
     const rows = remoteRecords.flatMap(remote => {
       const local = localById.get(remote.id);
       const resolution = resolveVersion(local, remote);
-      if (resolution === 'skip') {
-        return [];
-      }
-      const isLocalKept = local && resolution === 'keepLocal';
-      return isLocalKept ? { ...local, sequence: remote.sequence } : toCleanRow(remote);
+      return resolution === 'skip' ? [] : toMergedRow(local, remote, resolution);
     });
     await storeRecords(writer, table, rows);
   }

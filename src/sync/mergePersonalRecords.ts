@@ -10,7 +10,7 @@ import { type RecordTable, selectRecordsById, storeRecords } from '../repositori
 import { isSeeded, resolveVersion } from './resolveVersion';
 import { getDeviceName } from './streamContext';
 import type { PulledRecord, RecordVersion, SyncSession } from './syncSource';
-import { toCleanRow, toRecordVersion } from './tableRecords';
+import { toMergedRow, toRecordVersion } from './tableRecords';
 
 type Row = StoredRecord<object>;
 type NamedVersion = RecordVersion & { deviceName: string };
@@ -95,7 +95,7 @@ export async function mergePersonalRecords(
       continue;
     }
     const isLocalKept = resolution === 'keepLocal';
-    rows.push(local && isLocalKept ? { ...local, sequence: remote.sequence } : toCleanRow(remote));
+    rows.push(toMergedRow(local, remote, resolution));
 
     const conflict =
       local?.isDirty && findConflict(session, table, { dirtyRow: local, remote, isLocalKept });

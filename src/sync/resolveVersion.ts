@@ -8,7 +8,7 @@ type LocalVersion = RemoteVersion & Pick<RecordMetadata, 'isDirty'>;
  * `skip`: the remote version was merged before. `takeRemote`: store it as a clean row.
  * `keepLocal`: store only its `sequence`; the row stays dirty.
  */
-type Resolution = 'skip' | 'takeRemote' | 'keepLocal';
+export type Resolution = 'skip' | 'takeRemote' | 'keepLocal';
 
 /** Orders edits by `(updatedAt, deviceId)`. */
 function isLaterEdit(left: EditStamp, right: EditStamp): boolean {

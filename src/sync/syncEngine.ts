@@ -1,8 +1,9 @@
 /** Decides when a cycle runs. docs/sync.md describes the protocol. */
 import type { CloudStore } from '../cloud/CloudStore';
 import { createObservable, type Observable, type Unsubscribe } from '../domain/emitter';
-import { AppError, type ErrorCode, getErrorCode } from '../domain/errors';
+import { getErrorCode, type ErrorCode } from '../domain/errors';
 import type { SyncState } from '../domain/syncState';
+import { requireConnection } from '../platform/connectivity';
 import { createPathWatcher } from './pathWatcher';
 import { getPersonalStreamPath } from './personalSource';
 import { createPollTimer } from './pollTimer';
@@ -99,9 +100,7 @@ export function createSyncEngine(session: SyncSession, options: EngineOptions = 
   }
 
   async function syncSources(signal: AbortSignal): Promise<void> {
-    if (!isOnline.getValue()) {
-      throw new AppError('offline', 'The device has no connection');
-    }
+    requireConnection(session.platform, 'A sync cycle');
     const isFullCheck = isFullCheckRequested;
     isFullCheckRequested = false;
     const hasChanged = watcher.takeChanges();

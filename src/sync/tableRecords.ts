@@ -1,6 +1,7 @@
 /** Converts between the rows of a `RecordTable` and the records of a stream. */
 import { SCHEMA_VERSION, type StoredRecord } from '../domain/records/fields';
 import { getRecordFields, type RecordTable } from '../repositories/recordTable';
+import type { Resolution } from './resolveVersion';
 import type { PulledRecord, RecordVersion, SyncStream } from './syncSource';
 
 export function indexSchemas(tables: readonly RecordTable[]): SyncStream['schemaByEntity'] {
@@ -13,7 +14,7 @@ export function toRecordVersion(table: RecordTable, row: StoredRecord<object>): 
   return { id, entity: table.entity, version, updatedAt, deviceId, deleted, changeId, fields };
 }
 
-export function toCleanRow(record: PulledRecord): StoredRecord<object> {
+function toCleanRow(record: PulledRecord): StoredRecord<object> {
   const { id, version, updatedAt, deviceId, deleted, sequence, fields } = record;
   return {
     ...fields,
@@ -27,4 +28,15 @@ export function toCleanRow(record: PulledRecord): StoredRecord<object> {
     sequence,
     changeId: null,
   };
+}
+
+/** Returns the row to store for a `resolution` other than `skip`. */
+export function toMergedRow(
+  local: StoredRecord<object> | undefined,
+  remote: PulledRecord,
+  resolution: Resolution,
+): StoredRecord<object> {
+  return local && resolution === 'keepLocal'
+    ? { ...local, sequence: remote.sequence }
+    : toCleanRow(remote);
 }
