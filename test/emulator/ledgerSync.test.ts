@@ -1,18 +1,13 @@
-import { collection, getCount, getFirestore } from 'firebase/firestore/lite';
-import { callFunction } from '../../src/cloud/callFunction';
-import { deleteAccountContract } from '../../src/domain/accountContracts';
-import { removeMemberContract, renameLedgerContract } from '../../src/domain/ledgers/contracts';
+import { renameLedgerContract } from '../../src/domain/ledgers/contracts';
 import { NO_SHARING } from '../../src/domain/ledgers/ledger';
 import { suggestTransfers } from '../../src/domain/settleUp';
-import { billTable } from '../../src/repositories/billRepository';
 import { countUnsentRecords } from '../../src/repositories/ledgerEntryRepository';
-import { listLedgerNotices, listLedgers } from '../../src/repositories/ledgerRepository';
+import { listLedgerNotices } from '../../src/repositories/ledgerRepository';
 import { findRecord } from '../../src/repositories/recordTable';
 import { transactionTable } from '../../src/repositories/transactionRepository';
 import {
   changeDisplayName,
   createLedger,
-  exitLedger,
   joinLedger,
   refreshLedgerRates,
   runLedgerCommand,
@@ -37,33 +32,14 @@ import {
   getNets,
   shareLedger,
 } from '../support/ledgers';
-import { addBill } from '../support/planning';
 import type { TestSession } from '../support/sessions';
+import { createSharedLedger } from '../support/sharedLedger';
 import { syncInOrder, waitUntilLive } from '../support/syncPhones';
 import { waitUntil } from '../support/waitUntil';
 
 afterAll(deleteFirebaseApps);
 
 const NEW_LEDGER = { name: 'Trip', baseCurrency: 'SGD', displayName: 'Owner' };
-
-/** The members have different base currencies. */
-async function createSharedLedger() {
-  const [owner, member] = await Promise.all([
-    createOnlineSession(),
-    createOnlineSession({ baseCurrency: 'EUR' }),
-  ]);
-  const ledgerId = await shareLedger(owner, member);
-  return {
-    owner,
-    member,
-    ledgerId,
-    addExpense: (payer: TestSession, amount: string) =>
-      addSharedExpense(payer, ledgerId, { amount, currency: 'SGD' }),
-    getMemberNet: async (viewer: TestSession) => (await getNets(viewer, ledgerId))?.[member.userId],
-    removeMember: () =>
-      runLedgerCommand(owner, removeMemberContract, { ledgerId, memberId: member.userId }),
-  };
-}
 
 test('an entry reaches a listening member without a poll', async () => {
   const { owner, member, addExpense, getMemberNet } = await createSharedLedger();
@@ -248,74 +224,5 @@ describe('a ledger created offline', () => {
     expect(await listLedgerNotices(owner.database)).toEqual([
       { ledgerId, ledgerName: 'Trip', reason: 'plusRequired' },
     ]);
-  });
-});
-
-describe('a former member', () => {
-  test('keeps their transactions, drops the ledger and has nothing to retry', async () => {
-    const { member, ledgerId, addExpense, removeMember } = await createSharedLedger();
-    const { id } = await addExpense(member, '30.00');
-    await removeMember();
-
-    await member.sync.syncNow();
-
-    expect(await findRecord(member.database, transactionTable, id)).not.toBeNull();
-    expect(await listLedgers(member.database)).toEqual([]);
-    expect(await countUnsentRecords(member.database, ledgerId)).toBe(0);
-  });
-
-  test('has bills that are personal again', async () => {
-    const { member, ledgerId } = await createSharedLedger();
-    const { id } = await addBill(member, { ledgerId, splitWeights: { [member.userId]: '1' } });
-
-    await exitLedger(member, { ledgerId, method: 'leave' });
-
-    expect(await findRecord(member.database, billTable, id)).toMatchObject(NO_SHARING);
-  });
-
-  test('keeps their balance in the ledger, and sees it after joining again', async () => {
-    const { owner, member, ledgerId, addExpense, getMemberNet } = await createSharedLedger();
-    await addExpense(member, '30.00');
-    await exitLedger(member, { ledgerId, method: 'leave' });
-    await owner.sync.syncNow();
-    expect(await getMemberNet(owner)).toBe('15.00');
-
-    const inviteCode = (await getLedger(owner, ledgerId)).inviteCode ?? '';
-    await joinLedger(member, { inviteCode, displayName: 'Member' });
-
-    expect(await getMemberNet(member)).toBe('15.00');
-  });
-});
-
-describe('deleting an account', () => {
-  test('of the owner passes the ledger on and changes no balance', async () => {
-    const { owner, member, ledgerId, addExpense } = await createSharedLedger();
-    await addExpense(owner, '90.01');
-    await addExpense(member, '30.01');
-    await syncInOrder(owner, member);
-    const netsBefore = await getNets(member, ledgerId);
-
-    await callFunction(owner.cloud, deleteAccountContract, {});
-    await member.sync.syncNow();
-
-    expect(await getNets(member, ledgerId)).toEqual(netsBefore);
-    expect((await getLedger(member, ledgerId)).ownerId).toBe(member.userId);
-  });
-
-  test('of a former member deletes their stream and name', async () => {
-    const { owner, member, ledgerId, addExpense } = await createSharedLedger();
-    await addExpense(member, '30.00');
-    await exitLedger(member, { ledgerId, method: 'leave' });
-
-    await callFunction(member.cloud, deleteAccountContract, {});
-    await owner.sync.syncNow();
-
-    const recordsPath = `ledgers/${ledgerId}/authors/${member.userId}/records`;
-    const records = await getCount(collection(getFirestore(owner.cloud.app), recordsPath));
-    expect(records.data().count).toBe(0);
-    expect((await getLedger(owner, ledgerId)).members[1]).toMatchObject({
-      status: 'deleted',
-      displayName: null,
-    });
   });
 });
