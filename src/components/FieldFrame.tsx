@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './Field.styles';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -10,6 +11,7 @@ export interface FieldFrameProps {
 }
 
 export function FieldError({ message, align }: { message: string | undefined; align?: 'center' }) {
+  useAnnouncement(message);
   return message === undefined ? null : (
     <Text role="alert" variant="caption" color="negative" align={align}>
       {message}

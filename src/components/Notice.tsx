@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useStyles } from './Notice.styles';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon?: IconName;
@@ -23,6 +24,7 @@ export function Notice({
   action,
 }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View role={tone === 'negative' ? 'alert' : undefined} aria-live="polite" style={styles.notice}>
       <Icon name={icon} color={tone} />

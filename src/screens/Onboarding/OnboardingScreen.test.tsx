@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   fillField,
   findButton,
@@ -54,6 +55,17 @@ test('the amount owed on a first credit card is a negative opening balance', asy
   await finishOnboarding();
 
   expect(await listAccounts(session.database)).toMatchObject([{ openingBalance: '-800.00' }]);
+});
+
+test('a screen reader announces the error of a field', async () => {
+  await openOnboarding();
+  await pressButton('Continue');
+
+  await fillField('Account name', '');
+  await pressButton('Continue');
+
+  const alert = await screen.findByRole('alert');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(alert.props.children);
 });
 
 test('a second phone skips Onboarding once it has pulled the profile', async () => {
