@@ -41,7 +41,7 @@ test('acceptance check 5: Paid creates an expense and moves 31 January to 28 Feb
   await pressButton('Mark Internet as paid');
 
   expect(await findButton(/^Internet, Fri,? 28 Feb/)).toBeOnTheScreen();
-  expect(await countTransactions(session)).toBe(1);
+  expect(await countTransactions(session.database)).toBe(1);
 });
 
 test('the second tap of a double tap does not pay the next occurrence', async () => {
@@ -53,7 +53,7 @@ test('the second tap of a double tap does not pay the next occurrence', async ()
   await pressButton(/28 Feb/);
 
   await findButton(/^31 Jan 2025, Paid/);
-  expect(await countTransactions(session)).toBe(1);
+  expect(await countTransactions(session.database)).toBe(1);
 });
 
 test('Undo deletes the expense and reopens the occurrence', async () => {
@@ -64,7 +64,7 @@ test('Undo deletes the expense and reopens the occurrence', async () => {
   await pressButton('Undo');
 
   expect(await findButton(/^Internet, Fri,? 31 Jan/)).toBeOnTheScreen();
-  expect(await countTransactions(session)).toBe(0);
+  expect(await countTransactions(session.database)).toBe(0);
 });
 
 test('the editor stores a recurring income', async () => {

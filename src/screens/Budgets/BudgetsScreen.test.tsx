@@ -112,7 +112,7 @@ test('Undo restores a removed budget', async () => {
   await pressButton(/^Food, 90/);
   await pressButton('Edit budget');
   await pressButton('Remove budget');
-  await screen.findByText(/^Spent 1 Jul/);
+  await screen.findByText(/^Spent 1–31 Jul/);
 
   await pressButton('Undo');
 
