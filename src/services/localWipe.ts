@@ -14,7 +14,7 @@ export async function wipeLocalData(session: Session): Promise<void> {
     await runStep(session);
   }
   await closeSession(session);
-  // The cursors go before the records: a cursor without its records would skip them in a restore.
-  await session.storage.clear();
   await session.platform.databaseFiles.remove(getDatabaseFileName(session.userId));
+  // `ACCOUNT_DELETED_ENTRY` goes last, so that an interrupted wipe is offered again.
+  await session.storage.clear();
 }

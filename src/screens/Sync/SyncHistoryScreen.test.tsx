@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addTransaction } from '../../../test/support/records';
 import {
   openFromMore,
@@ -14,9 +14,11 @@ import {
   syncInOrder,
 } from '../../../test/support/syncPhones';
 import { waitUntil } from '../../../test/support/waitUntil';
+import { AppError } from '../../domain/errors';
 import { en } from '../../i18n/en';
 import { ACCOUNT_DELETED_ENTRY } from '../../repositories/accountDeletionFlag';
 import { PERSONAL_TABLES } from '../../repositories/recordTables';
+import * as cycles from '../../sync/runCycle';
 
 async function openOffline(session: TestSession, screenName = 'Sync history') {
   session.platform.isOnline.setValue(false);
@@ -114,4 +116,16 @@ test('a phone that knows of the account’s deletion can keep its data for an ex
   await pressButton('Keep it for now');
 
   expect(await screen.findByLabelText('Dashboard')).toBeOnTheScreen();
+});
+
+test('a sync that fails on a full disk says to free up space', async () => {
+  const session = await createTestSession();
+  await openOffline(session);
+  const runCycle = jest.spyOn(cycles, 'runCycle');
+  runCycle.mockRejectedValue(new AppError('storageFull', 'database or disk is full'));
+
+  act(() => session.platform.isOnline.setValue(true));
+
+  expect(await screen.findByText(en.errors.storageFull)).toBeOnTheScreen();
+  runCycle.mockRestore();
 });
