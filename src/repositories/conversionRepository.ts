@@ -12,7 +12,7 @@ import {
   findBaseCurrency,
   loadConversionContext,
 } from './transactionDerivation';
-import { countTransactions, transactionTable } from './transactionRepository';
+import { transactionTable } from './transactionRepository';
 
 export interface PendingCursor {
   date: string;
@@ -97,14 +97,15 @@ export function listPendingRateKeys(reader: SqlReader): Promise<RateKey[]> {
 export async function findRecomputationProgress(
   reader: SqlReader,
 ): Promise<RecomputationProgress | null> {
-  const [row] = await reader.query<{ remainingCount: number }>(
-    'SELECT count(*) AS remainingCount FROM transactions WHERE deleted = 0 AND base_currency IS NULL',
+  // One statement, because the commit of the next chunk cancels a query between two statements.
+  const [row] = await reader.query<{ remainingCount: number; totalCount: number }>(
+    `SELECT count(*) AS remainingCount,
+       (SELECT count(*) FROM transactions WHERE deleted = 0) AS totalCount
+     FROM transactions WHERE deleted = 0 AND base_currency IS NULL HAVING count(*) > 0`,
   );
-  if (!row?.remainingCount) {
-    return null;
-  }
-  const totalCount = await countTransactions(reader);
-  return { convertedCount: Math.max(0, totalCount - row.remainingCount), totalCount };
+  return row
+    ? { convertedCount: row.totalCount - row.remainingCount, totalCount: row.totalCount }
+    : null;
 }
 
 export type CashFlowPreview = Pick<CashFlow, 'income' | 'expenses' | 'unconvertedCount'>;
