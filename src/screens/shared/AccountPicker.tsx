@@ -72,8 +72,9 @@ export function AccountField({
   accountId,
   isOffered,
   onSelect,
+  hasIcon = true,
   ...fieldProps
-}: AccountPickerProps & Partial<FieldFrameProps>) {
+}: AccountPickerProps & Partial<FieldFrameProps> & { hasIcon?: boolean }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const account = useAccounts().data?.find(({ id }) => id === accountId);
@@ -82,7 +83,7 @@ export function AccountField({
       <SelectField
         label={t('common.account')}
         value={account?.name}
-        appearance={account && ACCOUNT_APPEARANCES[account.kind]}
+        appearance={hasIcon ? account && ACCOUNT_APPEARANCES[account.kind] : undefined}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

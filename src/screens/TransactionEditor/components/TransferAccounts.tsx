@@ -15,12 +15,14 @@ export function TransferAccounts({ transactionForm }: { transactionForm: Transac
       <Columns>
         <AccountField
           label={t('editor.fromAccount')}
+          hasIcon={false}
           accountId={values.accountId}
           onSelect={transactionForm.selectAccount}
         />
 
         <AccountField
           label={t('editor.toAccount')}
+          hasIcon={false}
           accountId={values.toAccountId}
           error={getFieldErrorMessage(t, form.formState.errors.toAccountId?.message)}
           onSelect={transactionForm.selectToAccount}
