@@ -88,6 +88,12 @@ test('a shared ledger', async ({ page, browser }) => {
   await expect(getText(page, 'Delete ledger')).toBeVisible();
   await captureScreen(page, 'ledger-settings');
 
+  await pressButton(page, /Your name$/);
+  await fillField(page, 'Your name', 'Ana Tan');
+  await captureScreen(page, 'ledger-display-name');
+  await pressButton(page, 'Save');
+  await expect(getText(otherPage, 'Ana Tan')).toBeVisible();
+
   await pressButton(page, 'Ben');
   await pressButton(page, 'Remove from ledger');
   await confirmDialog(page, 'Remove from ledger');
