@@ -60,7 +60,7 @@ function waitUntilReady(emulators: ChildProcess): Promise<void> {
 }
 
 /** The emulator refuses a login that its imported data already has, which is the same result. */
-export async function createTestLogins(): Promise<void> {
+async function createTestLogins(): Promise<void> {
   const url = `http://${HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts`;
   for (const { userId, email } of Object.values(TEST_LOGINS)) {
     await fetch(url, {
