@@ -2,6 +2,13 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Screen tests run the whole app on real timers, so queries, sync and animations update it between
+// events, and tests wait for the result with `findBy` and `waitFor`. React must therefore not
+// expect every update inside `act`. `render` and `fireEvent` still use `act` themselves.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
