@@ -3,7 +3,7 @@ import { createStyles } from '../theme/createStyles';
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   button: {
     minHeight: sizes.control,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
     flexDirection: 'row',
@@ -14,7 +14,6 @@ export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   compact: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
     borderRadius: radius.full,
   },
   label: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import { createStyles } from '../theme/createStyles';
 
-const MAX_CHIP_WIDTH = 240;
+const MAX_CHIP_WIDTH = 280;
 
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   touchTarget: {

@@ -33,6 +33,7 @@ export function MonthStartRow() {
     <>
       <ListRow
         title={t('budgets.monthStart.title')}
+        isMultiline
         subtitle={formatter.formatDateRange(getBudgetPeriod(today, monthStartDay))}
         value={t('budgets.monthStart.day', { day: monthStartDay })}
         valueColor="muted"
