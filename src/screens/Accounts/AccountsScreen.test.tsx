@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { addAccount, addRates, addTransaction } from '../../../test/support/records';
 import {
   fillField,
@@ -11,6 +12,9 @@ import {
 import { createTestSession, type TestSession } from '../../../test/support/sessions';
 import { listAccounts } from '../../repositories/accountRepository';
 import { saveAccountGroup } from '../../services/accounts';
+
+// react-native-sortables warns about its own dependency arrays and about Jest's missing scroll view.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 async function openAccounts(session: TestSession) {
   await renderApp(session);
