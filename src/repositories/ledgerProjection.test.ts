@@ -56,10 +56,22 @@ test('an unchanged transaction is not projected again', async () => {
 test('a transaction made personal leaves a tombstone without its later edits', async () => {
   const { session, ledgerId, editTransaction, listEntries } = await createFixture();
   const { id } = await addSharedExpense(session, ledgerId, { merchant: 'Market' });
+  await session.database.transact(writer =>
+    writer.execute('UPDATE ledger_entries SET is_dirty = 0'),
+  );
 
   await editTransaction(id, { ...NO_SHARING, merchant: 'Birthday gift' });
 
   expect(await listEntries()).toMatchObject([{ deleted: true, merchant: 'Market' }]);
+});
+
+test('a transaction made personal before its entry was sent leaves a tombstone without text', async () => {
+  const { session, ledgerId, editTransaction, listEntries } = await createFixture();
+  const { id } = await addSharedExpense(session, ledgerId, { merchant: 'Jeweller', note: 'Gift' });
+
+  await editTransaction(id, NO_SHARING);
+
+  expect(await listEntries()).toMatchObject([{ deleted: true, merchant: null, note: null }]);
 });
 
 test('a transaction moved to another ledger counts only there', async () => {

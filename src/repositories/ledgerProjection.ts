@@ -72,6 +72,11 @@ function toSharedFields(
   };
 }
 
+/** Keeps what the members last saw. The text of an unsent entry was withdrawn before they saw it. */
+function toTombstoneFields(entry: LedgerEntry): LedgerEntryFields {
+  return entry.isDirty ? { ...entry, merchant: null, note: null } : entry;
+}
+
 async function rewriteEntries(
   writer: SqlWriter,
   authorId: string,
@@ -103,8 +108,9 @@ async function rewriteEntries(
     const category = categoryById.get(transaction.categoryId ?? '');
     return [
       {
-        // A tombstone keeps what the members last saw, not an edit that made it personal.
-        ...(deleted && previous ? previous : toSharedFields(transaction, account, category)),
+        ...(deleted && previous
+          ? toTombstoneFields(previous)
+          : toSharedFields(transaction, account, category)),
         id: getEntryId(staleEntry),
         ledgerId: staleEntry.ledgerId,
         authorId,
