@@ -73,6 +73,7 @@ export function OwnKeyRow() {
       <ListRow
         appearance={{ icon: 'key-outline', accent: 'amber' }}
         title={t('capture.ownKey.title')}
+        isMultiline
         subtitle={suffix ? t('capture.ownKey.suffix', { suffix }) : t('capture.ownKey.notSet')}
         hasChevron
         onPress={() => setIsSheetOpen(true)}
