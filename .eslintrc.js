@@ -60,6 +60,14 @@ module.exports = {
   ignorePatterns: ['android/', 'ios/', 'build/', 'functions/lib/'],
   settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
   rules: {
+    'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', 'parent', 'sibling'],
+        alphabetize: { order: 'asc', caseInsensitive: true },
+      },
+    ],
     'no-void': ['error', { allowAsStatement: true }],
     'react/react-in-jsx-scope': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],

@@ -18,6 +18,8 @@ const commonOptions = {
 };
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   testTimeout: 60_000,
   projects: [
     {

@@ -1,8 +1,8 @@
+import { getDefaultCategoryId } from '../../src/domain/defaultRecords';
 import { createDeterministicId } from '../../src/domain/ids';
 import type { AccountFields, AccountGroupFields } from '../../src/domain/records/account';
 import type { CategoryFields } from '../../src/domain/records/category';
 import type { WithId } from '../../src/domain/records/fields';
-import { getDefaultCategoryId } from '../../src/domain/defaultRecords';
 
 /** Demo records have the same ids in every browser, so sync merges them. */
 export function getDemoId(...parts: (string | number)[]): string {

@@ -1,10 +1,12 @@
 import { getDatabaseFileName } from '../../src/database/openDatabase';
+import { addDaysToDate } from '../../src/domain/dates';
 import { createDefaultCategories } from '../../src/domain/defaultRecords';
 import { PROFILE_ID } from '../../src/domain/records/profile';
 import { en } from '../../src/i18n/en';
 import { accountGroupTable, accountTable } from '../../src/repositories/accountRepository';
 import { categoryTable } from '../../src/repositories/categoryRepository';
 import { findProfile, profileTable } from '../../src/repositories/profileRepository';
+import { storeRates } from '../../src/repositories/rateRepository';
 import type { RecordBatch } from '../../src/repositories/recordBatch';
 import { transactionTable } from '../../src/repositories/transactionRepository';
 import {
@@ -14,14 +16,12 @@ import {
   openSession,
 } from '../../src/services/session';
 import { TEST_LOGINS } from '../logins';
+import { listSyntheticRates } from '../providers/syntheticRates';
 import { DEMO_ACCOUNTS, DEMO_COFFEE_CATEGORY, DEMO_GROUPS } from './demoAccounts';
 import { createDemoTransactions } from './demoTransactions';
-import { seedDemoLedger } from './ledgers';
 import { seedDemoHoldings } from './holdings';
+import { seedDemoLedger } from './ledgers';
 import { seedDemoPlanning } from './planning';
-import { addDaysToDate } from '../../src/domain/dates';
-import { storeRates } from '../../src/repositories/rateRepository';
-import { listSyntheticRates } from '../providers/syntheticRates';
 
 const { userId, email } = TEST_LOGINS.demo;
 const DEMO_CURRENCIES = ['SGD', 'USD', 'JPY', 'GBP'];

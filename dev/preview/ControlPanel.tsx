@@ -1,4 +1,5 @@
 import { ControlGroup, Toggle } from './controls';
+import { AppLockControls } from './standIns/appLock';
 import { BillingControls } from './standIns/billing';
 import { CaptureControls } from './standIns/captureDevices';
 import { isOnline } from './standIns/connectivity';
@@ -6,7 +7,6 @@ import { DatabaseControls } from './standIns/databaseFiles';
 import { DeviceControls } from './standIns/device';
 import { ShareSheetControls } from './standIns/fileSharer';
 import { NotifierControls } from './standIns/notifier';
-import { AppLockControls } from './standIns/appLock';
 
 /** The state of the simulated phone. It is rendered beside the frame, never inside the app. */
 export function ControlPanel() {

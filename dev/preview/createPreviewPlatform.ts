@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { systemClock } from '../../src/platform/Clock';
 import type { Platform } from '../../src/platform/Platform';
 import { consoleCrashReporter, emulatorGoogleAuthorizer } from '../vendorStandIns';
+import { appStatus, biometrics } from './standIns/appLock';
 import { billing } from './standIns/billing';
 import { audioRecorder, permissions, photoPicker } from './standIns/captureDevices';
 import { blockRequestsWhileOffline, isOnline } from './standIns/connectivity';
@@ -12,7 +13,6 @@ import { filePicker } from './standIns/filePicker';
 import { fileSharer } from './standIns/fileSharer';
 import { notifier } from './standIns/notifier';
 import { keychain, mediaStore } from './standIns/privateStores';
-import { appStatus, biometrics } from './standIns/appLock';
 
 export function createPreviewPlatform(): Platform {
   blockRequestsWhileOffline();

@@ -1,10 +1,10 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { withDemoData } from '../demo/withDemoData';
 import { createEmulatorCloud } from '../emulatorCloud';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewPlatform } from './createPreviewPlatform';
-import { withDemoData } from '../demo/withDemoData';
 import { loadBenchHistory } from './loadBenchHistory';
 
 function getElement(id: string): HTMLElement {

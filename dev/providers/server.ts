@@ -1,5 +1,5 @@
-import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { once } from 'node:events';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { HOST, PORTS, PROVIDERS_URL } from '../settings';
 import { handleAiRequest } from './ai/aiProvider';
 import { type ProviderHandler, sendJson } from './http';

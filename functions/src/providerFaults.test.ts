@@ -2,9 +2,9 @@
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { fetchQuotes, fetchSymbolMatches } from './quotes/quoteProvider';
 import { findAppStoreSubscription } from './plus/appStore';
 import { findPlayStoreSubscription } from './plus/playStore';
+import { fetchQuotes, fetchSymbolMatches } from './quotes/quoteProvider';
 import { fetchObservations } from './rates/rateProvider';
 
 jest.mock('firebase-functions/logger');

@@ -4,13 +4,13 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useUsageStatistics } from '../hooks/useUsageStatistics';
 import { InAppAlertBanner } from '../screens/Budgets/components/InAppAlertBanner';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/useTheme';
-import { MODAL_SCREENS } from './screens';
 import { renderScreens, NativeStack, STACK_OPTIONS } from './NativeStack';
+import { MODAL_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
-import { useUsageStatistics } from '../hooks/useUsageStatistics';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 const MODAL_OPTIONS = {

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../components/Icon';
-import type { TabRoutes, TabStackRoutes } from './routes';
-import { TAB_STACK_SCREENS } from './screens';
-import { renderScreens, NativeStack, STACK_OPTIONS } from './NativeStack';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
-import { useStyles } from './TabNavigator.styles';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/useTheme';
+import { renderScreens, NativeStack, STACK_OPTIONS } from './NativeStack';
+import type { TabRoutes, TabStackRoutes } from './routes';
+import { TAB_STACK_SCREENS } from './screens';
+import { useStyles } from './TabNavigator.styles';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

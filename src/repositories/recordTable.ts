@@ -1,12 +1,12 @@
 /** Generic storage of synced records, shared by local edits and by sync. */
 import { z } from 'zod';
 import type { SqlReader, SqlWriter } from '../database/Database';
+import { AppError } from '../domain/errors';
 import type { EntityName } from '../domain/records/entities';
 import type { StoredRecord } from '../domain/records/fields';
 import type { SqlRow, SqlValue } from '../platform/SqlDatabase';
 import { type Column, decodeRow, encodeRecord, listColumns } from './columns';
 import { JSON_LIST, upsertRows } from './sql';
-import { AppError } from '../domain/errors';
 
 interface RecordTableDefinition<Fields> {
   entity: EntityName;

@@ -1,3 +1,4 @@
+import { createResult } from '../../test/support/pendingJobs';
 import { addTransaction } from '../../test/support/records';
 import { createTestSession, type TestSession } from '../../test/support/sessions';
 import {
@@ -6,7 +7,6 @@ import {
   findTransaction,
   syncInOrder,
 } from '../../test/support/syncPhones';
-import { createResult } from '../../test/support/pendingJobs';
 import { waitUntil } from '../../test/support/waitUntil';
 import { callFunction } from '../cloud/callFunction';
 import { listUnfinishedJobs } from '../repositories/pendingJobRepository';

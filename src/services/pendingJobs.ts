@@ -1,6 +1,6 @@
+import { toPixelCrop, type CropArea } from '../domain/ai/crop';
 import { MAX_MEDIA_BYTES } from '../domain/ai/limits';
 import type { JobKind, PendingJob } from '../domain/ai/pendingJob';
-import { toPixelCrop, type CropArea } from '../domain/ai/crop';
 import { DAY_MS } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import { createRandomId } from '../domain/ids';

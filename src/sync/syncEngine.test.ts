@@ -1,10 +1,10 @@
+import { createFakeClock } from '../../test/fakes/fakeClock';
 import { addTransaction } from '../../test/support/records';
 import type { TestSession } from '../../test/support/sessions';
 import { createSyncedPhones, findTransaction, waitUntilLive } from '../../test/support/syncPhones';
 import { waitUntil } from '../../test/support/waitUntil';
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
 import { createPollTimer } from './pollTimer';
-import { createFakeClock } from '../../test/fakes/fakeClock';
 
 function waitForState({ sync }: TestSession, expectedState: object) {
   return waitUntil(() => expect(sync.state.getValue()).toMatchObject(expectedState));

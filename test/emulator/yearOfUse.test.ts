@@ -1,5 +1,5 @@
-import { PROFILE_ID } from '../../src/domain/records/profile';
 import { sumAccountValues } from '../../src/domain/netWorth';
+import { PROFILE_ID } from '../../src/domain/records/profile';
 import { computeCashFlow } from '../../src/domain/totals';
 import { listScheduledBills } from '../../src/repositories/billRepository';
 import { listPendingRateKeys } from '../../src/repositories/conversionRepository';

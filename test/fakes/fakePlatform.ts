@@ -1,6 +1,7 @@
 import { createElement } from 'react';
 import { createFakeBilling } from '../../dev/billing/fakeBilling';
 import { createObservable } from '../../src/domain/emitter';
+import type { AuthenticationResult } from '../../src/platform/Biometrics';
 import type { DeviceLocale } from '../../src/platform/Device';
 import type { AppStatus, Platform } from '../../src/platform/Platform';
 import {
@@ -16,7 +17,6 @@ import { createFakeKeychain } from './fakeKeychain';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
-import type { AuthenticationResult } from '../../src/platform/Biometrics';
 
 export const TEST_LOCALE: DeviceLocale = {
   languageTags: ['en-SG'],

@@ -1,6 +1,6 @@
+import { FULL_CROP_AREA } from '../../src/domain/ai/crop';
 import { EMPTY_FIELDS, type ParsedFields } from '../../src/domain/ai/parsing';
 import type { PendingJob } from '../../src/domain/ai/pendingJob';
-import { FULL_CROP_AREA } from '../../src/domain/ai/crop';
 import { updateJob } from '../../src/repositories/pendingJobRepository';
 import { enqueueReceipt } from '../../src/services/pendingJobs';
 import type { Session } from '../../src/services/session';

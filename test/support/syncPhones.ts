@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import type { CloudStore } from '../../src/cloud/CloudStore';
+import { getDefaultAccountId } from '../../src/domain/defaultRecords';
 import { createRandomId } from '../../src/domain/ids';
 import { TRANSACTION_DEFAULTS, type TransactionFields } from '../../src/domain/records/transaction';
-import { getDefaultAccountId } from '../../src/domain/defaultRecords';
 import { conflictTable } from '../../src/repositories/conflictRepository';
 import { findRecord, selectRecords } from '../../src/repositories/recordTable';
 import { transactionTable } from '../../src/repositories/transactionRepository';

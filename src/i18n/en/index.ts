@@ -10,6 +10,7 @@ import { common } from './common';
 import { dashboard } from './dashboard';
 import { dataTransfer } from './dataTransfer';
 import { editor } from './editor';
+import { errors, fieldErrors } from './errors';
 import { invest } from './invest';
 import { ledgers } from './ledgers';
 import { more } from './more';
@@ -19,7 +20,6 @@ import { reports } from './reports';
 import { settings } from './settings';
 import { sync } from './sync';
 import { transactions } from './transactions';
-import { errors, fieldErrors } from './errors';
 
 export const en = {
   accounts,

@@ -4,10 +4,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCountOptions } from '../shared/useCountOptions';
 import { ImportHistory } from './components/ImportHistory';
 import { ImportPreviewStep } from './components/ImportPreviewStep';
 import { ImportProgress } from './components/ImportProgress';
-import { useCountOptions } from '../shared/useCountOptions';
 import { useImportViewModel } from './viewmodel/useImportViewModel';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {

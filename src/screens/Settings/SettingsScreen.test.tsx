@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { mockBackButton } from '../../../test/support/backButton';
 import {
   findButton,
   openFromMore,
@@ -6,7 +7,6 @@ import {
   renderApp,
   selectOption,
 } from '../../../test/support/renderApp';
-import { mockBackButton } from '../../../test/support/backButton';
 import { createTestSession } from '../../../test/support/sessions';
 import { DARK_THEME, LIGHT_THEME } from '../../theme/theme';
 

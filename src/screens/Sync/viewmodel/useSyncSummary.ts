@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorToast } from '../../../components/ToastProvider';
 import type { IconName } from '../../../components/Icon';
+import { useErrorToast } from '../../../components/ToastProvider';
 import type { SyncState } from '../../../domain/syncState';
 import { useIsOnline } from '../../../hooks/appContext';
 import { useSignOut, useSyncState, useUnsentChangeCounts } from '../../../hooks/sync';
