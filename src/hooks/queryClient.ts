@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import type { Unsubscribe } from '../domain/emitter';
 import type { Session } from '../services/session';
 
@@ -26,15 +26,26 @@ export function createQueryClient(): QueryClient {
 }
 
 export function startQueryInvalidation(queryClient: QueryClient, session: Session): Unsubscribe {
-  async function invalidateQueries(isAffected: (sources: QuerySources) => boolean | undefined) {
-    const predicate = ({ meta }: { meta?: QuerySources }) => Boolean(meta && isAffected(meta));
-    // A first fetch that is in flight may have read before the write, and is not restarted by
-    // invalidation alone.
-    await queryClient.cancelQueries({ predicate });
-    await queryClient.invalidateQueries({ predicate });
+  const queryCache = queryClient.getQueryCache();
+  // A read that is in flight may predate the write, so it is repeated when it ends. Cancelling it
+  // instead would leave a screen empty for as long as a sync or an import keeps committing.
+  const outdatedQueries = new WeakSet<Query>();
+
+  function invalidateIfIdle(query: Query): void {
+    if (query.state.fetchStatus === 'idle' && outdatedQueries.delete(query)) {
+      void queryClient.invalidateQueries({ predicate: candidate => candidate === query });
+    }
+  }
+
+  function invalidateQueries(isAffected: (sources: QuerySources) => boolean | undefined): void {
+    for (const query of queryCache.getAll().filter(({ meta }) => meta && isAffected(meta))) {
+      outdatedQueries.add(query);
+      invalidateIfIdle(query);
+    }
   }
 
   const subscriptions = [
+    queryCache.subscribe(({ query }) => invalidateIfIdle(query)),
     session.database.onCommit(writtenTableNames =>
       invalidateQueries(({ tableNames }) => tableNames?.some(name => writtenTableNames.has(name))),
     ),
