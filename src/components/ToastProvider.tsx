@@ -42,11 +42,14 @@ export function useUndoToast(): (message: string, undo: () => Promise<unknown>) 
   const showToast = useToast();
   const showError = useErrorToast();
   const { t } = useTranslation();
-  return (message, undo) =>
-    showToast({
-      message,
-      action: { label: t('common.undo'), onPress: () => undo().catch(showError) },
-    });
+  return useCallback(
+    (message, undo) =>
+      showToast({
+        message,
+        action: { label: t('common.undo'), onPress: () => undo().catch(showError) },
+      }),
+    [showToast, showError, t],
+  );
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {

@@ -1,13 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/Section';
-import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { indexById } from '../../domain/collections';
 import type { TransactionFilter } from '../../domain/transactionFilter';
 import { groupByDay, type TransactionListItem } from '../../domain/transactionList';
@@ -19,8 +15,9 @@ import { useTransactionPages } from '../../hooks/transactions';
 import { useToday } from '../../hooks/useToday';
 import { getDayLabel } from '../../i18n/messages';
 import { useTranslator } from '../../i18n/TranslatorProvider';
-import { describeTransaction, type RowContext } from './describeTransaction';
+import type { RowContext } from './describeTransaction';
 import { useStyles } from './TransactionList.styles';
+import { TransactionRow } from './TransactionRow';
 import { useDeleteTransactionWithUndo } from './useDeleteTransactionWithUndo';
 
 interface TransactionListProps {
@@ -51,7 +48,6 @@ function useRowContext(): RowContext {
 /** Transactions grouped by day. It scrolls itself, so its screen sets `isScrollable={false}`. */
 export function TransactionList({ filter, header, emptyState }: TransactionListProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = useToday();
   const rowContext = useRowContext();
   const { t, formatter } = rowContext.translator;
@@ -74,22 +70,14 @@ export function TransactionList({ filter, header, emptyState }: TransactionListP
         </View>
       );
     }
-    const { id } = item.transaction;
     return (
-      <CardSegment isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
-        <SwipeToDelete itemId={id} onDelete={() => deleteTransaction(id)}>
-          {isSwiping => (
-            <ListRow
-              {...describeTransaction(item.transaction, rowContext)}
-              accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-              onAccessibilityAction={() => deleteTransaction(id)}
-              onPress={() =>
-                isSwiping() || navigation.navigate('TransactionEditor', { transactionId: id })
-              }
-            />
-          )}
-        </SwipeToDelete>
-      </CardSegment>
+      <TransactionRow
+        {...item.transaction}
+        isFirstOfDay={item.isFirstOfDay}
+        isLastOfDay={item.isLastOfDay}
+        context={rowContext}
+        onDelete={deleteTransaction}
+      />
     );
   }
 

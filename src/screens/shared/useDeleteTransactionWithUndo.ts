@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorToast, useUndoToast } from '../../components/ToastProvider';
 import { useDeleteTransaction, useRestoreTransaction } from '../../hooks/transactions';
@@ -10,14 +11,17 @@ export function useDeleteTransactionWithUndo(): (id: string) => Promise<boolean>
   const { mutateAsync: deleteTransaction } = useDeleteTransaction();
   const { mutateAsync: restoreTransaction } = useRestoreTransaction();
 
-  return async id => {
-    try {
-      await deleteTransaction(id);
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-    offerUndo(t('transactions.deleted'), () => restoreTransaction(id));
-    return true;
-  };
+  return useCallback(
+    async id => {
+      try {
+        await deleteTransaction(id);
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+      offerUndo(t('transactions.deleted'), () => restoreTransaction(id));
+      return true;
+    },
+    [deleteTransaction, restoreTransaction, offerUndo, showError, t],
+  );
 }
