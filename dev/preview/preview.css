@@ -89,3 +89,9 @@ body > div[style*='safe-area-inset'] {
   --frame-margin: calc((100vh - var(--phone-height)) / 2);
   padding: calc(var(--frame-margin) + 32px) 0 calc(var(--frame-margin) + 16px) !important;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, FlashList mounts every loaded row. */
+#phone div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
