@@ -1,4 +1,5 @@
-import { addBill, getNextDue, payNextOccurrence, setUpBill } from '../../test/support/planning';
+import { setUpBill } from '../../test/support/billSetup';
+import { addBill, getNextDue, payNextOccurrence } from '../../test/support/planning';
 import { addRates } from '../../test/support/records';
 import { createTestSession, type TestSession } from '../../test/support/sessions';
 import { computeBillForecast } from '../domain/billForecast';

@@ -1,4 +1,5 @@
-import { addBill, getNextDue, payNextOccurrence, setUpBill } from '../../test/support/planning';
+import { setUpBill } from '../../test/support/billSetup';
+import { addBill, getNextDue, payNextOccurrence } from '../../test/support/planning';
 import { listStoredTransactions } from '../../test/support/records';
 import { createSyncedPhones, editTransaction, syncInOrder } from '../../test/support/syncPhones';
 import { getOccurrenceIds } from '../domain/billSchedule';

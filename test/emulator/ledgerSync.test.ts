@@ -30,10 +30,9 @@ import {
   buildEntry,
   getLedger,
   getNets,
-  shareLedger,
 } from '../support/ledgers';
 import type { TestSession } from '../support/sessions';
-import { createSharedLedger } from '../support/sharedLedger';
+import { shareLedger, createSharedLedger } from '../support/sharedLedger';
 import { syncInOrder, waitUntilLive } from '../support/syncPhones';
 import { waitUntil } from '../support/waitUntil';
 

@@ -1,4 +1,4 @@
-/** Builds ledgers: on one offline device, or through the emulators for several users. */
+/** Builds ledgers and their records on one device. */
 import { createRandomId } from '../../src/domain/ids';
 import {
   createMember,
@@ -14,7 +14,6 @@ import { findLedger, storeLedger } from '../../src/repositories/ledgerRepository
 import { toLocalId } from '../../src/repositories/ledgerStreamRepository';
 import { storeRecords } from '../../src/repositories/recordTable';
 import { findLedgerOverview } from '../../src/services/ledgerOverview';
-import { createLedger, joinLedger } from '../../src/services/ledgers';
 import type { Session } from '../../src/services/session';
 import {
   loadNextSettlementId,
@@ -22,7 +21,6 @@ import {
   type SettlementInput,
 } from '../../src/services/settlements';
 import { addTransaction } from './records';
-import { syncInOrder } from './syncPhones';
 
 /** An SGD ledger owned by the first of `userIds`. Each display name is the capitalized id. */
 export function buildLedger(userIds: readonly string[]): LedgerWithMembers {
@@ -135,20 +133,4 @@ export async function addSettlement(
 
 export async function getNets(session: Session, ledgerId: string) {
   return (await findLedgerOverview(session.database, ledgerId))?.balances.netByUserId;
-}
-
-/** Creates an SGD ledger on the server, lets `members` join, and returns its id. */
-export async function shareLedger(owner: Session, ...members: Session[]): Promise<string> {
-  const ledgerId = await createLedger(owner, {
-    name: 'Home',
-    baseCurrency: 'SGD',
-    displayName: 'Owner',
-  });
-  await owner.sync.syncNow();
-  const inviteCode = (await getLedger(owner, ledgerId)).inviteCode ?? '';
-  for (const [index, member] of members.entries()) {
-    await joinLedger(member, { inviteCode, displayName: `Member ${index + 1}` });
-  }
-  await syncInOrder(owner, ...members.slice(0, -1));
-  return ledgerId;
 }

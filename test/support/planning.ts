@@ -10,7 +10,6 @@ import { getScheduledBill, payBill } from '../../src/services/bills';
 import { saveBudget } from '../../src/services/budgets';
 import { getProfile, getToday, type Session } from '../../src/services/session';
 import { addRecord } from './records';
-import { createTestSession } from './sessions';
 
 /** The default is a monthly expense of 50 from the Cash account, due today, without a reminder. */
 export async function addBill(session: Session, fields: Partial<BillFields> = {}) {
@@ -47,13 +46,6 @@ export async function addBudget(session: Session, fields: Partial<BudgetFields> 
     hasRollover: false,
     ...fields,
   });
-}
-
-/** The bill is monthly and first due on 2024-01-31; today is 2024-01-20. */
-export async function setUpBill(fields: Partial<BillFields> = {}) {
-  const session = await createTestSession({ today: '2024-01-20' });
-  const { id: billId, firstDue } = await addBill(session, { firstDue: '2024-01-31', ...fields });
-  return { session, billId, occurrence: { billId, dueDate: firstDue } };
 }
 
 export async function getNextDue(session: Session, billId: string) {

@@ -1,8 +1,27 @@
+/** Builds ledgers of several users through the emulators. */
 import { removeMemberContract } from '../../src/domain/ledgers/contracts';
-import { runLedgerCommand } from '../../src/services/ledgers';
+import { createLedger, joinLedger, runLedgerCommand } from '../../src/services/ledgers';
+import type { Session } from '../../src/services/session';
 import { createOnlineSession } from './emulatorSessions';
-import { addSharedExpense, getNets, shareLedger } from './ledgers';
+import { addSharedExpense, getLedger, getNets } from './ledgers';
 import type { TestSession } from './sessions';
+import { syncInOrder } from './syncPhones';
+
+/** Creates an SGD ledger on the server, lets `members` join, and returns its id. */
+export async function shareLedger(owner: Session, ...members: Session[]): Promise<string> {
+  const ledgerId = await createLedger(owner, {
+    name: 'Home',
+    baseCurrency: 'SGD',
+    displayName: 'Owner',
+  });
+  await owner.sync.syncNow();
+  const inviteCode = (await getLedger(owner, ledgerId)).inviteCode ?? '';
+  for (const [index, member] of members.entries()) {
+    await joinLedger(member, { inviteCode, displayName: `Member ${index + 1}` });
+  }
+  await syncInOrder(owner, ...members.slice(0, -1));
+  return ledgerId;
+}
 
 /** The members have different base currencies. */
 export async function createSharedLedger() {

@@ -11,9 +11,10 @@ import { requestTransfers } from '../../../src/services/settlements';
 import { deleteTransaction, saveTransaction } from '../../../src/services/transactions';
 import { importCsv } from '../csv';
 import { createOnlineSession } from '../emulatorSessions';
-import { addSettlement, addSharedExpense, shareLedger } from '../ledgers';
+import { addSettlement, addSharedExpense } from '../ledgers';
 import { addBill, addBudget, payNextOccurrence } from '../planning';
 import type { TestSession } from '../sessions';
+import { shareLedger } from '../sharedLedger';
 import { syncInOrder } from '../syncPhones';
 import {
   type AccountName,
