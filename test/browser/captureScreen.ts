@@ -33,9 +33,11 @@ const EXTRA_VARIANTS: Variant[] = [
   { ...LIGHT, name: '430', width: 430, height: 932 },
 ];
 
+const DARK: Variant = { ...LIGHT, name: 'dark', colorScheme: 'dark' };
+
 /** `LIGHT` is last, because the test continues in it. */
 const VARIANTS: Variant[] = [
-  { ...LIGHT, name: 'dark', colorScheme: 'dark' },
+  DARK,
   ...(process.env.SCREENSHOT_VARIANTS === 'all' ? EXTRA_VARIANTS : []),
   LIGHT,
 ];
@@ -71,7 +73,7 @@ async function checkAccessibility(page: Page, name: string) {
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Writes the current screen in each variant and checks its accessibility. */
+/** Writes the current screen in each variant and checks its accessibility in both themes. */
 export async function captureScreen(page: Page, name: string) {
   test.setTimeout(test.info().timeout + VARIANTS.length * TIMEOUT_PER_VARIANT_MS);
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
@@ -79,6 +81,8 @@ export async function captureScreen(page: Page, name: string) {
     await applyVariant(page, variant);
     const image = await takeSettledScreenshot(page, variant.fontScale);
     await writeFile(`${OUTPUT_DIRECTORY}/${name}.${variant.name}.png`, image);
+    if (variant === LIGHT || variant === DARK) {
+      await checkAccessibility(page, `${name}.${variant.name}`);
+    }
   }
-  await checkAccessibility(page, name);
 }
