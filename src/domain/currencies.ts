@@ -3,8 +3,6 @@ import { compareStrings } from './text';
 
 interface Currency {
   code: string;
-  /** The English ISO 4217 name. */
-  name: string;
   minorUnits: number;
 }
 
@@ -17,13 +15,11 @@ const EXCLUDED_CODES = new Set(
 );
 
 /** Active currencies that currency-codes 2.2.0 lacks. */
-const ADDITIONAL_CURRENCIES: Currency[] = [
-  { code: 'XCG', name: 'Caribbean Guilder', minorUnits: 2 },
-];
+const ADDITIONAL_CURRENCIES: Currency[] = [{ code: 'XCG', minorUnits: 2 }];
 
 export const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !EXCLUDED_CODES.has(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency, minorUnits: digits }))
+  .map(({ code, digits }) => ({ code, minorUnits: digits }))
   .concat(ADDITIONAL_CURRENCIES)
   .sort((left, right) => compareStrings(left.code, right.code));
 
@@ -33,14 +29,10 @@ export function isCurrencyCode(code: string): boolean {
   return currencyByCode.has(code);
 }
 
-export function getCurrency(code: string): Currency {
+export function getMinorUnits(code: string): number {
   const currency = currencyByCode.get(code);
   if (!currency) {
     throw new RangeError(`code must be an active ISO 4217 currency, received: ${code}`);
   }
-  return currency;
-}
-
-export function getMinorUnits(code: string): number {
-  return getCurrency(code).minorUnits;
+  return currency.minorUnits;
 }

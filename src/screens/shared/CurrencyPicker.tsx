@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FieldFrameProps } from '../../components/FieldFrame';
 import { PickerSheet } from '../../components/PickerSheet';
 import { SelectField } from '../../components/SelectField';
 import { moveToFront } from '../../domain/collections';
-import { CURRENCIES, getCurrency } from '../../domain/currencies';
+import { CURRENCIES } from '../../domain/currencies';
 import { useAccounts } from '../../hooks/accounts';
 import { useApp } from '../../hooks/appContext';
 import { useRecentChoices } from '../../hooks/recentChoices';
+import { getCurrencyName } from '../../i18n/currencyNames';
+import { useTranslator } from '../../i18n/TranslatorProvider';
 
 interface CurrencyPickerProps {
   currency: string;
@@ -21,7 +22,7 @@ export function CurrencyPickerSheet({
   onSelect,
   onDismiss,
 }: CurrencyPickerProps & { onDismiss(): void }) {
-  const { t } = useTranslation();
+  const { t, language } = useTranslator();
   const { platform } = useApp();
   const { data: accounts = [] } = useAccounts();
   const { recentChoices, recordChoice } = useRecentChoices('currency');
@@ -35,10 +36,10 @@ export function CurrencyPickerSheet({
   return (
     <PickerSheet
       title={t('common.currency')}
-      options={moveToFront(CURRENCIES, firstCodes, ({ code }) => code).map(({ code, name }) => ({
+      options={moveToFront(CURRENCIES, firstCodes, ({ code }) => code).map(({ code }) => ({
         value: code,
         title: code,
-        subtitle: name,
+        subtitle: getCurrencyName(language, code),
       }))}
       selectedValue={currency}
       onSelect={code => {
@@ -55,13 +56,13 @@ export function CurrencyField({
   onSelect,
   ...fieldProps
 }: CurrencyPickerProps & Partial<FieldFrameProps> & { isDisabled?: boolean }) {
-  const { t } = useTranslation();
+  const { t, language } = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SelectField
         label={t('common.currency')}
-        value={`${currency} · ${getCurrency(currency).name}`}
+        value={`${currency} · ${getCurrencyName(language, currency)}`}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

@@ -3,7 +3,7 @@ import { ListRow } from '../../../components/ListRow';
 import { DECIMAL_SEPARATORS, listCurrenciesOfMark } from '../../../domain/csv/amountCells';
 import { DATE_ORDERS, parseDateCell } from '../../../domain/csv/dateCells';
 import type { StatementProblem } from '../../../domain/csv/problems';
-import { getCurrency } from '../../../domain/currencies';
+import { getCurrencyName } from '../../../i18n/currencyNames';
 import { getSeparatorLabel } from '../../../i18n/importMessages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { ImportChoices } from '../../../services/importPreview';
@@ -15,7 +15,7 @@ interface AnswerListProps {
 
 /** The answers to an ambiguous file, each with what it makes of the value in question. */
 export function AnswerList({ problem, onChange }: AnswerListProps) {
-  const { t, formatter } = useTranslator();
+  const { t, formatter, language } = useTranslator();
 
   function listDateAnswers(cell: string) {
     const readings = parseDateCell(cell);
@@ -43,7 +43,7 @@ export function AnswerList({ problem, onChange }: AnswerListProps) {
         }));
       case 'ambiguousCurrency':
         return listCurrenciesOfMark(problem.value).map(currency => ({
-          title: getCurrency(currency).name,
+          title: getCurrencyName(language, currency),
           value: currency,
           changes: { currency },
         }));

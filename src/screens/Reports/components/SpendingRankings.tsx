@@ -5,12 +5,12 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { type QueryState, QueryView } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { Skeleton } from '../../../components/Skeleton';
-import { getCurrency } from '../../../domain/currencies';
 import type { DateRange } from '../../../domain/dates';
 import { addShares, type Total } from '../../../domain/totals';
 import type { TransactionFilter } from '../../../domain/transactionFilter';
 import { useProfile } from '../../../hooks/appContext';
 import { useCurrencyTotals, useTopMerchants } from '../../../hooks/totals';
+import { getCurrencyName } from '../../../i18n/currencyNames';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
 import { TotalRow } from './TotalRow';
 
@@ -33,7 +33,7 @@ function Ranking<Item extends Total>({ title, query, children }: RankingProps<It
 
 /** The expenses of `range` by currency and by merchant. */
 export function SpendingRankings({ range }: { range: DateRange }) {
-  const { t, formatter } = useTranslator();
+  const { t, formatter, language } = useTranslator();
   const navigation = useNavigation();
   const { baseCurrency } = useProfile();
 
@@ -50,7 +50,7 @@ export function SpendingRankings({ range }: { range: DateRange }) {
         {totals =>
           addShares(totals).map(total => {
             const { currency, originalAmount, sharePercentage } = total;
-            const { name } = getCurrency(currency);
+            const name = getCurrencyName(language, currency);
             return (
               <TotalRow
                 key={currency}
