@@ -49,7 +49,13 @@ export type TabRoutes = Record<
 /** Screens that cover the tab bar. */
 export type ModalRoutes = {
   TransactionEditor:
-    | { transactionId?: string; draft?: TransactionDraft; capture?: DraftCapture }
+    | {
+        transactionId?: string;
+        draft?: TransactionDraft;
+        capture?: DraftCapture;
+        /** Set by `ReceiptPhoto` when it returns to the editor. */
+        isPhotoRemoved?: boolean;
+      }
     | undefined;
   CategoryEditor: { categoryId?: string; kind?: CategoryKind; parentId?: string };
   AccountEditor: { accountId?: string } | undefined;

@@ -73,6 +73,7 @@ export const capture: Translation['capture'] = {
   photo: {
     title: 'Belegfoto',
     chip: 'Foto',
+    remove: 'Foto entfernen',
     onAnotherDevice:
       'Das Foto liegt auf einem anderen Gerät. Belegfotos bleiben dort, wo sie aufgenommen wurden.',
     zoomIn: 'Vergrößern',

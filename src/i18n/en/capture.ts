@@ -68,6 +68,7 @@ export const capture = {
   photo: {
     title: 'Receipt photo',
     chip: 'Photo',
+    remove: 'Remove photo',
     onAnotherDevice:
       'The photo is on another device. Receipt photos stay on the phone that took them.',
     zoomIn: 'Zoom in',

@@ -71,6 +71,7 @@ export const capture: Translation['capture'] = {
   photo: {
     title: 'Foto del recibo',
     chip: 'Foto',
+    remove: 'Quitar foto',
     onAnotherDevice:
       'La foto está en otro dispositivo. Las fotos de recibos se quedan en el teléfono que las tomó.',
     zoomIn: 'Acercar',

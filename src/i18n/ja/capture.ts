@@ -66,6 +66,7 @@ export const capture: TranslationWithoutSingular['capture'] = {
   photo: {
     title: 'レシート写真',
     chip: '写真',
+    remove: '写真を削除',
     onAnotherDevice: '写真は別の端末にあります。レシート写真は撮影した端末にのみ保存されます。',
     zoomIn: '拡大',
     zoomOut: '縮小',

@@ -65,6 +65,7 @@ export const capture: TranslationWithoutSingular['capture'] = {
   photo: {
     title: '小票照片',
     chip: '照片',
+    remove: '移除照片',
     onAnotherDevice: '照片在另一台设备上。小票照片只保存在拍摄它的手机上。',
     zoomIn: '放大',
     zoomOut: '缩小',

@@ -180,14 +180,44 @@ describe('to review', () => {
   });
 });
 
-test('a photo that another device took is reported as being there', async () => {
-  const session = await createTestSession();
-  await addTransaction(session, { merchant: 'Corner Market', receiptFile: 'elsewhere.jpg' });
-  await renderApp(session);
-  await openTab('Transactions');
+describe('the photo of a transaction', () => {
+  async function openPhoto() {
+    const session = await createTestSession();
+    const { id } = await addTransaction(session, {
+      merchant: 'Corner Market',
+      receiptFile: 'elsewhere.jpg',
+    });
+    await renderApp(session);
+    await openTab('Transactions');
+    await pressButton(/^Corner Market/);
+    await pressButton('Photo');
+    return { session, id };
+  }
 
-  await pressButton(/^Corner Market/);
-  await pressButton('Photo');
+  test('is reported as being on the device that took it', async () => {
+    await openPhoto();
 
-  expect(await screen.findByText(/The photo is on another device/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The photo is on another device/)).toBeOnTheScreen();
+  });
+
+  test('is detached by Remove photo and Save', async () => {
+    const { session, id } = await openPhoto();
+
+    await pressButton('Remove photo');
+    await pressButton('Save');
+
+    await findButton(/^Corner Market/);
+    expect(await findRecord(session.database, transactionTable, id)).toMatchObject({
+      receiptFile: null,
+    });
+  });
+
+  test('counts as an unsaved change once removed', async () => {
+    await openPhoto();
+
+    await pressButton('Remove photo');
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });

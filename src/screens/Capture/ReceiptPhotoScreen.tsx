@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
@@ -31,7 +32,7 @@ function ScaledPhoto({ uri, scale }: { uri: string; scale: number }) {
   );
 }
 
-export function ReceiptPhotoScreen({ route }: ScreenProps<'ReceiptPhoto'>) {
+export function ReceiptPhotoScreen({ navigation, route }: ScreenProps<'ReceiptPhoto'>) {
   const { t } = useTranslation();
   const photoQuery = useReceiptPhoto(route.params.receiptFile);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -48,6 +49,16 @@ export function ReceiptPhotoScreen({ route }: ScreenProps<'ReceiptPhoto'>) {
             onPress={() => setIsZoomed(!isZoomed)}
           />
         ) : null
+      }
+      footer={
+        <Button
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t('capture.photo.remove')}
+          onPress={() =>
+            navigation.popTo('TransactionEditor', { isPhotoRemoved: true }, { merge: true })
+          }
+        />
       }
     >
       <QueryView query={photoQuery} skeleton={null}>

@@ -109,10 +109,11 @@ function TransactionEditor({ input }: { input: EditorInput }) {
 }
 
 export function TransactionEditorScreen({ route }: ScreenProps<'TransactionEditor'>) {
-  const query = useEditorInput(route.params?.transactionId, route.params?.draft);
+  const { transactionId, draft, capture, isPhotoRemoved } = route.params ?? {};
+  const query = useEditorInput(transactionId, draft);
   return (
     <EditorGate title={null} query={query}>
-      {input => <TransactionEditor input={{ ...input, capture: route.params?.capture }} />}
+      {input => <TransactionEditor input={{ ...input, capture, isPhotoRemoved }} />}
     </EditorGate>
   );
 }

@@ -12,6 +12,8 @@ export interface EditorInput {
   draft: TransactionDraft;
   /** Is set when `draft` comes from a recording or a receipt. */
   capture?: DraftCapture;
+  /** Is true once the user has removed the receipt photo; Save stores the removal. */
+  isPhotoRemoved?: boolean;
   accounts: Account[];
   recentAccountIds: string[];
   baseCurrency: string;

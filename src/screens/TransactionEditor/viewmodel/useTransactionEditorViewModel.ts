@@ -12,12 +12,12 @@ import type { EditorInput } from './initialValues';
 import { useTransactionForm } from './useTransactionForm';
 
 export function useTransactionEditorViewModel(input: EditorInput) {
-  const { transaction, draft } = input;
+  const { transaction, draft, isPhotoRemoved = false } = input;
   const { t } = useTranslation();
   const { clock } = useApp().platform;
   const transactionForm = useTransactionForm(input);
   const { form } = transactionForm;
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const leaveScreen = useDiscardGuard(form.formState.isDirty || isPhotoRemoved);
   const requestConfirmation = useConfirm();
   const deleteTransaction = useDeleteTransactionWithUndo();
   const saving = useSaveTransaction();
@@ -34,10 +34,11 @@ export function useTransactionEditorViewModel(input: EditorInput) {
         createdAt: clock.getTime(),
       },
   );
+  const receiptFile = isPhotoRemoved ? null : fixedFields.receiptFile;
 
   function saveFields(fields: TransactionFormOutput): void {
     saving.mutate(
-      { ...fixedFields, ...fields },
+      { ...fixedFields, ...fields, receiptFile },
       {
         onSuccess() {
           leaveScreen();
@@ -64,7 +65,7 @@ export function useTransactionEditorViewModel(input: EditorInput) {
 
   return {
     transactionForm,
-    receiptFile: fixedFields.receiptFile,
+    receiptFile,
     saveError: saving.error,
     isSaving: saving.isPending || saving.isSuccess,
     submitForm: form.handleSubmit(saveFields),
