@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Platform,
   TextInput as NativeTextInput,
@@ -16,10 +17,13 @@ export interface TextInputProps extends NativeProps {
 /** A themed input without a frame; it fills the row that contains it. */
 export function TextInput({ label, style, ...props }: TextInputProps) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <NativeTextInput
       aria-label={label}
+      // iOS number pads have no return key; this adds a bar that closes them.
+      inputAccessoryViewButtonLabel={t('common.done')}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       // Android would paint the selection opaque; its own theme has the same accent color.
