@@ -11,6 +11,7 @@ import { PROFILE_TABLES } from './version1/profiles';
 import { RATE_TABLES } from './version1/rates';
 import { SYNC_TABLES } from './version1/sync';
 import { TRANSACTION_TABLES } from './version1/transactions';
+import { MATCHED_ROW_TABLES } from './version2/matchedRows';
 
 /** The statements of each schema version. Append a version; never edit a released one. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
@@ -29,4 +30,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...SYNC_TABLES,
     ...PENDING_JOB_TABLES,
   ],
+  [...MATCHED_ROW_TABLES],
 ];

@@ -68,10 +68,9 @@ export async function filterMissingTransactions<Item extends { id: string }>(
   return transactions.filter(({ id }) => !storedIds.has(id));
 }
 
+/** Includes deleted transactions. */
 export function listImportedTransactionIds(reader: SqlReader, importId: string): Promise<string[]> {
-  return selectIds(reader, 'SELECT id FROM transactions WHERE deleted = 0 AND import_id = ?', [
-    importId,
-  ]);
+  return selectIds(reader, 'SELECT id FROM transactions WHERE import_id = ?', [importId]);
 }
 
 export function listCreatedAccountIds(reader: SqlReader, importId: string): Promise<string[]> {

@@ -20,6 +20,12 @@ export interface RecordBatch {
     records: readonly NoInfer<WithId<Fields>>[],
     options?: EditOptions,
   ): Promise<void>;
+  /** Stores `records` as deleted, whether or not they exist. */
+  saveDeleted<Fields>(
+    table: RecordTable<Fields>,
+    records: readonly NoInfer<WithId<Fields>>[],
+    options?: EditOptions,
+  ): Promise<void>;
   update<Fields>(
     table: RecordTable<Fields>,
     id: string,
@@ -112,6 +118,9 @@ export function createRecordBatch({ sql, deviceId, nowMs, onChange }: BatchConte
     sql,
     async save(table, records, options) {
       await applyEdits(table, await loadEdits(table, records), options);
+    },
+    async saveDeleted(table, records, options) {
+      await applyEdits(table, await loadEdits(table, records), { ...options, deleted: true });
     },
     async update(table, id, changes) {
       const previous = await getRecord(sql, table, id);

@@ -1,9 +1,15 @@
-import { splitIntoChunks } from '../domain/collections';
+import { removeDuplicates, splitIntoChunks } from '../domain/collections';
 import type { ImportedTransaction } from '../domain/csv/importDrafts';
 import { CHUNK_ROW_COUNT } from '../domain/csv/limits';
+import type { TransferMatch } from '../domain/csv/transferMatching';
 import { createRandomId } from '../domain/ids';
 import { accountTable, isAccountReferenced } from '../repositories/accountRepository';
 import { categoryTable } from '../repositories/categoryRepository';
+import {
+  deleteMatches,
+  listDependentMatches,
+  storeMatches,
+} from '../repositories/importMatchRepository';
 import {
   deleteImport,
   filterMissingTransactions,
@@ -14,7 +20,8 @@ import {
   markImportComplete,
   storeStartedImport,
 } from '../repositories/importRepository';
-import type { RecordBatch } from '../repositories/recordBatch';
+import type { EditOptions, RecordBatch } from '../repositories/recordBatch';
+import { selectRecordsById } from '../repositories/recordTable';
 import { transactionTable } from '../repositories/transactionRepository';
 import { getSettingsEntry, type ImportLayout, type ImportPlan } from './importPreview';
 import type { Session } from './session';
@@ -44,17 +51,46 @@ async function writeInChunks<Item>(
   }
 }
 
+/** Stores the matched rows as deleted, so that no device imports them again. */
+async function saveMatches(
+  batch: RecordBatch,
+  importId: string,
+  matches: readonly TransferMatch[],
+) {
+  const rows = matches.flatMap(({ row, counterpart }) =>
+    counterpart ? [row, counterpart] : [row],
+  );
+  const fileRows = rows.filter(row => row.importId === null);
+  const storedIds = rows.filter(row => row.importId !== null).map(({ id }) => id);
+  const changeId = createRandomId();
+  // The import creates no category for a matched row.
+  const records = fileRows.map(row => ({ ...row, importId, categoryId: null }));
+  await batch.saveDeleted(transactionTable, records, { changeId });
+  await batch.remove(transactionTable, storedIds, { changeId });
+  await storeMatches(batch.sql, matches);
+}
+
+interface InsertRequest extends ProgressListener {
+  importId: string;
+  transactions: readonly ImportedTransaction[];
+  /** The matches whose transfers are among `transactions`. */
+  mergedMatches?: readonly TransferMatch[];
+}
+
 /** Stores `transactions` as one ChangeLog entry. One that is already stored is left unchanged. */
-export function insertTransactions(
-  session: Session,
-  request: ProgressListener & { importId: string; transactions: readonly ImportedTransaction[] },
-): Promise<void> {
-  const { importId, transactions } = request;
+export function insertTransactions(session: Session, request: InsertRequest): Promise<void> {
+  const { importId, transactions, mergedMatches = [] } = request;
+  const matchByTransferId = new Map(mergedMatches.map(match => [match.transfer.id, match]));
 
   async function insertChunk(batch: RecordBatch, chunk: ImportedTransaction[]): Promise<void> {
     const missingTransactions = await filterMissingTransactions(batch.sql, chunk);
     const records = missingTransactions.map(transaction => ({ ...transaction, importId }));
     await batch.save(transactionTable, records, { changeId: importId });
+    await saveMatches(
+      batch,
+      importId,
+      records.flatMap(({ id }) => matchByTransferId.get(id) ?? []),
+    );
     if (chunk[chunk.length - 1] === transactions[transactions.length - 1]) {
       await markImportComplete(batch.sql, importId);
     }
@@ -67,7 +103,7 @@ export function insertTransactions(
 export async function runImport(session: Session, request: ImportRequest): Promise<string> {
   const { database, storage, records, platform } = session;
   const { fileName, layout, plan, onProgress } = request;
-  const { fingerprint, transactions, newAccounts, newCategories } = plan;
+  const { fingerprint, transactions, transferMatches, newAccounts, newCategories } = plan;
   if (layout.table.header) {
     await storage.write(getSettingsEntry(layout.table.header), layout.settings);
   }
@@ -75,14 +111,49 @@ export async function runImport(session: Session, request: ImportRequest): Promi
   await records.write(async batch => {
     await batch.save(accountTable, newAccounts);
     await batch.save(categoryTable, newCategories);
+    await saveMatches(
+      batch,
+      importId,
+      transferMatches.filter(match => !match.counterpart),
+    );
     await storeStartedImport(
       batch.sql,
       { id: importId, fingerprint, fileName, startedAt: platform.clock.getTime() },
       [...newAccounts, ...newCategories].map(({ id }) => id),
     );
   });
-  await insertTransactions(session, { importId, transactions, onProgress });
+  const mergedMatches = transferMatches.filter(match => match.counterpart);
+  await insertTransactions(session, { importId, transactions, mergedMatches, onProgress });
   return importId;
+}
+
+/** Clearing `importId` tells every device that the rows can be imported again. */
+async function revertTransactions(
+  batch: RecordBatch,
+  ids: readonly string[],
+  options: EditOptions,
+) {
+  const records = await selectRecordsById(batch.sql, transactionTable, ids);
+  await batch.saveDeleted(
+    transactionTable,
+    records.map(record => ({ ...record, importId: null })),
+    options,
+  );
+}
+
+/** Replaces each transfer that ends with the import by the rows of other imports that it matched. */
+async function revertMatches(batch: RecordBatch, importId: string, options: EditOptions) {
+  const matches = await listDependentMatches(batch.sql, importId);
+  const transferIds = removeDuplicates(matches.map(({ transferId }) => transferId));
+  await revertTransactions(batch, transferIds, options);
+  await batch.restore(
+    transactionTable,
+    matches.filter(match => match.isRestorable).map(({ rowId }) => rowId),
+  );
+  await deleteMatches(
+    batch.sql,
+    matches.map(({ rowId }) => rowId),
+  );
 }
 
 /** Deletes the import's transactions, and the accounts and categories that only they used. */
@@ -92,10 +163,11 @@ export async function undoImport(
 ): Promise<void> {
   const { importId } = request;
   const changeId = createRandomId();
+  await session.records.write(batch => revertMatches(batch, importId, { changeId }));
   await writeInChunks(
     session,
     await listImportedTransactionIds(session.database, importId),
-    (batch, ids) => batch.remove(transactionTable, ids, { changeId }),
+    (batch, ids) => revertTransactions(batch, ids, { changeId }),
     request,
   );
   await session.records.write(async batch => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { splitIntoChunks } from '../domain/collections';
 import type { YieldControl } from '../domain/csv/chunks';
 import { DEFAULT_ENCODING } from '../domain/csv/decoding';
+import { findExportKind } from '../domain/csv/exportFormat';
 import {
   computeImportTotals,
   createTransactionDrafter,
@@ -30,8 +31,9 @@ import type { Account } from '../domain/records/account';
 import { normalizeSearchText } from '../domain/text';
 import { listAccounts } from '../repositories/accountRepository';
 import { listCategories } from '../repositories/categoryRepository';
-import { filterMissingTransactions } from '../repositories/importRepository';
+import { listRowStates, type RowState } from '../repositories/importMatchRepository';
 import type { StorageEntry } from '../repositories/userStorage';
+import { type RowChoices, type RowSelection, selectRows } from './importMatching';
 import { getProfile, type Session } from './session';
 
 const importSettingsSchema = statementSettingsSchema.extend({ accountId: z.string() });
@@ -39,7 +41,7 @@ const importSettingsSchema = statementSettingsSchema.extend({ accountId: z.strin
 type ImportSettings = z.infer<typeof importSettingsSchema>;
 
 /** What the user has changed in the preview. */
-export type ImportChoices = Partial<ImportSettings> & { encoding?: string };
+export type ImportChoices = Partial<ImportSettings> & RowChoices & { encoding?: string };
 
 export interface ImportFile {
   /** Differs each time a file is picked. */
@@ -55,12 +57,9 @@ export interface ImportLayout {
   account: Account;
 }
 
-export interface ImportPlan extends Omit<Statement, 'rows'> {
+export interface ImportPlan extends Omit<Statement, 'rows'>, RowSelection {
   /** Is the same for the same rows, so that an interrupted import can be resumed. */
   fingerprint: string;
-  /** Oldest first, without those that are already stored. */
-  transactions: ImportedTransaction[];
-  duplicateCount: number;
   totals: ImportTotal[];
   newAccounts: AccountDraft[];
   newCategories: CategoryDraft[];
@@ -108,7 +107,7 @@ export function getSettingsEntry(header: readonly string[]): StorageEntry<Import
 async function loadLayout(
   session: Session,
   table: Table,
-  { encoding, ...choices }: ImportChoices,
+  { encoding, includesDeletedRows, unmatchedRowIds, ...choices }: ImportChoices,
 ): Promise<ImportLayout> {
   const storedSettings =
     table.header && (await session.storage.read(getSettingsEntry(table.header)));
@@ -132,7 +131,7 @@ async function loadLayout(
 async function planImport(
   { database, platform }: Session,
   { table, settings, account }: ImportLayout,
-  { onProgress }: PreviewRequest,
+  { choices, onProgress }: PreviewRequest,
   yieldControl: YieldControl,
 ): Promise<ImportPlan> {
   const accounts = await listAccounts(database);
@@ -152,23 +151,33 @@ async function planImport(
     firstCreatedAt: platform.clock.getTime() - rows.length,
   });
 
-  const transactions: ImportedTransaction[] = [];
+  const drafts: ImportedTransaction[] = [];
+  const stateById = new Map<string, RowState>();
   const chunks = splitIntoChunks(sortOldestFirst(rows), CHUNK_ROW_COUNT);
   let fingerprint = '';
   for (const [chunkIndex, chunk] of chunks.entries()) {
     onProgress?.(READING_FRACTION + ((1 - READING_FRACTION) * chunkIndex) / chunks.length);
-    const drafts = chunk.map(draftTransaction);
-    fingerprint = createDeterministicId(fingerprint, drafts[0]?.id ?? '', drafts.length);
-    transactions.push(...(await filterMissingTransactions(database, drafts)));
+    const chunkDrafts = chunk.map(draftTransaction);
+    const ids = chunkDrafts.map(({ id }) => id);
+    fingerprint = createDeterministicId(fingerprint, ids[0] ?? '', ids.length);
+    drafts.push(...chunkDrafts);
+    (await listRowStates(database, ids)).forEach(({ id, state }) => stateById.set(id, state));
     await yieldControl();
   }
+  const selection = await selectRows(database, {
+    ...choices,
+    rows: drafts,
+    stateById,
+    accounts: [...accounts, ...listNewTargets(drafts).newAccounts],
+    // Crossrate's own export names its transfers.
+    canMatchTransfers: !findExportKind(table.header),
+  });
   return {
     ...statement,
-    ...listNewTargets(transactions),
+    ...selection,
+    ...listNewTargets(selection.transactions),
     fingerprint,
-    transactions,
-    duplicateCount: rows.length - transactions.length,
-    totals: computeImportTotals(transactions),
+    totals: computeImportTotals(selection.transactions),
   };
 }
 

@@ -67,3 +67,17 @@ test('import problems and progress', async ({ page }) => {
   await expect(getButton(page, 'Change')).toBeHidden();
   await captureScreen(page, 'import-progress');
 });
+
+test('import of transfers', async ({ page }) => {
+  const lines = [
+    'Date,Description,Amount,Account',
+    '2024-07-01,Credit card bill,-812.40,Everyday',
+    '2024-07-03,Payment received,812.40,Visa',
+    '2024-07-05,Transfer to savings,-300.00,Everyday',
+    '2024-07-05,Transfer from everyday,300.00,Savings',
+    '2024-07-06,Corner Market,-93.77,Visa',
+  ];
+  await pickFile(page, 'Choose a file', lines.join('\n'));
+  await page.getByRole('switch', { name: 'Transfer to savings' }).click();
+  await captureWithText(page, 'Not a transfer', 'import-transfers');
+});

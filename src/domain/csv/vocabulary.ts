@@ -83,6 +83,27 @@ export function findCellMeaning(cell: string): CellMeaning | undefined {
   return cell === '' ? undefined : MEANING_BY_WORD.get(normalizeWords(cell));
 }
 
+/** Matched inside longer words too, because some languages have no spaces or join their nouns. */
+const TRANSFER_WORDS = {
+  /** How a card's statement describes a repayment. */
+  repayment: defineWords(`payment, pymt, pmt, autopay, thank you, direct debit, giro, zahlung,
+    lastschrift, ausgleich, paiement, prélèvement, règlement, pago, pagamento, betaling, 支払, 入金,
+    还款`),
+  /** How a bank's statement describes one. */
+  card: defineWords(`credit card, credit crd, card repayment, card bill, card autopay, kreditkarte,
+    carte de crédit, tarjeta de crédito, carta di credito, cartão de crédito, creditcard, クレジット,
+    信用卡`),
+  transfer: defineWords(`transfer, xfer, trf, umbuchung, übertrag, überweisung, virement, traspaso,
+    giroconto, bonifico, overboeking, перевод, 振替, 振込, 转账`),
+};
+
+export type TransferWordKind = keyof typeof TRANSFER_WORDS;
+
+export function containsTransferWord(text: string, kinds: readonly TransferWordKind[]): boolean {
+  const normalizedText = normalizeWords(text);
+  return kinds.some(kind => TRANSFER_WORDS[kind].some(word => normalizedText.includes(word)));
+}
+
 export function isDirection(meaning: CellMeaning | undefined): boolean {
   return meaning === 'debit' || meaning === 'credit' || meaning === 'refund';
 }

@@ -1,16 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { importCsv, readFixture } from '../../../test/support/csv';
-import { listStoredTransactions } from '../../../test/support/records';
+import { addAccount, addTransaction, listStoredTransactions } from '../../../test/support/records';
 import {
   openFromMore,
   pressButton,
   renderApp,
   selectOption,
 } from '../../../test/support/renderApp';
-import { createTestSession } from '../../../test/support/sessions';
+import { createTestSession, type TestSession } from '../../../test/support/sessions';
 
-async function openPreview(content: string | Uint8Array) {
-  const session = await createTestSession();
+async function openPreview(content: string | Uint8Array, existingSession?: TestSession) {
+  const session = existingSession ?? (await createTestSession());
   session.platform.filePicker.selectFile(content);
   await renderApp(session);
   await openFromMore('Import');
@@ -58,6 +58,20 @@ test('the user maps an amount column that was not recognized', async () => {
   await importOneTransaction();
 
   expect(await listStoredTransactions(session)).toMatchObject([{ amount: '2.20' }]);
+});
+
+test('a row that matches a transfer is imported once the user rejects the match', async () => {
+  const session = await createTestSession();
+  const { id: toAccountId } = await addAccount(session);
+  const transfer = { type: 'transfer', toAccountId, toAmount: '10.00' } as const;
+  await addTransaction(session, { ...transfer, date: '2024-07-01' });
+  await openPreview('Date,Payee,Amount\n2024-07-02,Gift,10.00', session);
+
+  await screen.findByText(/Already recorded from Cash to Everyday/);
+  fireEvent(screen.getByRole('switch', { name: 'Gift' }), 'valueChange', false);
+  await importOneTransaction();
+
+  expect(await listStoredTransactions(session)).toMatchObject([transfer, { merchant: 'Gift' }]);
 });
 
 test('a failed write is shown and the import can be repeated', async () => {

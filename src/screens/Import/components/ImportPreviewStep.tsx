@@ -7,6 +7,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { findExportKind } from '../../../domain/csv/exportFormat';
 import { getProblemMessage } from '../../../i18n/importMessages';
 import type { ImportRequest } from '../../../services/import';
@@ -19,6 +20,7 @@ import { ColumnList } from './ColumnList';
 import { EncodingField, FormatFields } from './FormatFields';
 import { ImportProgress } from './ImportProgress';
 import { LatestRows } from './LatestRows';
+import { MatchedRows } from './MatchedRows';
 import { PlanSummary } from './PlanSummary';
 import { SkippedRows } from './SkippedRows';
 
@@ -71,6 +73,23 @@ export function ImportPreviewStep(props: ImportPreviewStepProps) {
             }
             accountId={statementLayout.settings.accountId}
             onSelect={({ id }) => updateChoices({ accountId: id })}
+          />
+        )}
+        {plan && plan.deletedCount > 0 && (
+          <Card>
+            <SwitchRow
+              title={t('dataTransfer.import.includeDeleted')}
+              subtitle={t('dataTransfer.import.deleted', getCountOptions(plan.deletedCount))}
+              isOn={viewModel.includesDeletedRows}
+              onChange={includesDeletedRows => updateChoices({ includesDeletedRows })}
+            />
+          </Card>
+        )}
+        {plan && (
+          <MatchedRows
+            plan={plan}
+            unmatchedRowIds={viewModel.unmatchedRowIds}
+            onChange={viewModel.setRowMatched}
           />
         )}
         {plan && <LatestRows plan={plan} />}

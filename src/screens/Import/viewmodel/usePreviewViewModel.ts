@@ -18,12 +18,22 @@ export function usePreviewViewModel(file: ImportFile) {
     setChoices({ ...choices, ...changes });
   }
 
+  const { includesDeletedRows = false, unmatchedRowIds = [] } = choices;
+
+  function setRowMatched(rowId: string, isMatched: boolean): void {
+    const otherIds = unmatchedRowIds.filter(id => id !== rowId);
+    updateChoices({ unmatchedRowIds: isMatched ? otherIds : [...otherIds, rowId] });
+  }
+
   return {
     query,
     progress,
     layout,
     encoding: choices.encoding ?? DEFAULT_ENCODING,
+    includesDeletedRows,
+    unmatchedRowIds,
     updateChoices,
+    setRowMatched,
     /** Another encoding can reveal another header, so the other choices are dropped. */
     selectEncoding: (encoding: string) => setChoices({ encoding }),
     assignRole: (columnIndex: number, role: ColumnRole | null) =>
