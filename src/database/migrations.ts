@@ -11,7 +11,11 @@ import { PROFILE_TABLES } from './version1/profiles';
 import { RATE_TABLES } from './version1/rates';
 import { SYNC_TABLES } from './version1/sync';
 import { TRANSACTION_TABLES } from './version1/transactions';
+import { LEDGER_TOTAL_TABLES } from './version2/ledgerTotals';
 import { MATCHED_ROW_TABLES } from './version2/matchedRows';
+import { ATTACHED_JOB_TABLES } from './version2/pendingJobs';
+import { PROJECTION_QUEUE_TABLES } from './version2/projectionQueue';
+import { TOTAL_TABLES } from './version2/totals';
 
 /** The statements of each schema version. Append a version; never edit a released one. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
@@ -30,5 +34,11 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...SYNC_TABLES,
     ...PENDING_JOB_TABLES,
   ],
-  [...MATCHED_ROW_TABLES],
+  [
+    ...TOTAL_TABLES,
+    ...LEDGER_TOTAL_TABLES,
+    ...PROJECTION_QUEUE_TABLES,
+    ...ATTACHED_JOB_TABLES,
+    ...MATCHED_ROW_TABLES,
+  ],
 ];

@@ -12,7 +12,7 @@ const EARLIEST_RATE_DATE = '1948-01-01';
 /** The time after which a rate that is pending or missing is requested again. */
 export const RATE_RETRY_INTERVAL_MS = 60 * 60_000;
 
-const MAX_DAY_COUNT = 366;
+export const MAX_RATE_DAY_COUNT = 366;
 /** The limit of days times currencies in one request. */
 const MAX_RATE_COUNT = 4000;
 
@@ -23,7 +23,9 @@ export interface RateRequest extends DateRange {
 function isWithinRequestLimits({ startDate, endDate, currencies }: RateRequest): boolean {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   return (
-    dayCount >= 1 && dayCount <= MAX_DAY_COUNT && dayCount * currencies.length <= MAX_RATE_COUNT
+    dayCount >= 1 &&
+    dayCount <= MAX_RATE_DAY_COUNT &&
+    dayCount * currencies.length <= MAX_RATE_COUNT
   );
 }
 

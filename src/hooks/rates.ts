@@ -34,7 +34,7 @@ export function useRateLookup(currencies: readonly string[], dates: readonly str
 export function useRecomputationProgress() {
   return useLocalQuery({
     queryKey: ['recomputationProgress'],
-    tableNames: ['transactions'],
+    tableNames: ['transactions', 'profiles'],
     load: ({ database }) => findRecomputationProgress(database),
   });
 }

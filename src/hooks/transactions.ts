@@ -17,8 +17,8 @@ import { useLocalQuery } from './useLocalQuery';
 import { useSessionMutation } from './useSessionMutation';
 import { useSnapshotQuery } from './useSnapshotQuery';
 
-/** The category filter reads `categories`, for a category's children. */
-const LIST_TABLE_NAMES = ['transactions', 'categories'];
+/** A list reads `categories` for a category's children, and `profiles` for the base currency. */
+const LIST_TABLE_NAMES = ['transactions', 'categories', 'profiles'];
 
 export function useTransactionPages(filter: TransactionFilter) {
   const session = useSession();

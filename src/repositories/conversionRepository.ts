@@ -1,15 +1,18 @@
-/** Recomputes pending conversions. No sync column changes, so a recomputation is not an edit. */
+/** Recomputes pending and stale conversions. No sync column changes, so a recomputation is not an edit. */
 import type { SqlReader, SqlWriter } from '../database/Database';
 import type { DateRange } from '../domain/dates';
 import { negateAmount, sumAmounts } from '../domain/money';
+import { MAX_RATE_DAY_COUNT } from '../domain/rateRequests';
 import type { RateKey } from '../domain/rates';
 import type { CashFlow } from '../domain/totals';
+import type { SqlValue } from '../platform/SqlDatabase';
 import { selectRecords } from './recordTable';
 import {
   type ConversionColumns,
   type ConversionInput,
   deriveConversionColumns,
   findBaseCurrency,
+  IS_IN_BASE_CURRENCY,
   loadConversionContext,
 } from './transactionDerivation';
 import { transactionTable } from './transactionRepository';
@@ -24,7 +27,7 @@ interface RecomputationProgress {
   totalCount: number;
 }
 
-type PendingRow = Omit<ConversionInput, 'isRefund'> &
+type ConvertibleRow = Omit<ConversionInput, 'isRefund'> &
   ConversionColumns & { id: string; isRefund: number };
 
 /** Sorts after every transaction. */
@@ -50,21 +53,14 @@ const UPDATE_CONVERSIONS = `UPDATE transactions
   FROM json_each(?) AS changed
   WHERE transactions.id = changed.value ->> ${CONVERSION_COLUMN_NAMES.length}`;
 
-/**
- * Converts up to `rowCount` pending transactions older than `cursor`, and writes only those whose
- * values change. Returns the next cursor, or null after the last chunk.
- */
-export async function convertPendingChunk(
-  writer: SqlWriter,
-  cursor: PendingCursor,
-  rowCount: number,
-): Promise<PendingCursor | null> {
-  const rows = await writer.query<PendingRow>(
+/** Writes only the rows whose values change. `clauses` is the SQL after `FROM`. */
+async function convertRows(writer: SqlWriter, clauses: string, parameters: SqlValue[]) {
+  const rows = await writer.query<ConvertibleRow>(
     `SELECT id, type, amount, currency, date, account_id AS accountId, is_refund AS isRefund,
        charged_amount AS chargedAmount, manual_rate AS manualRate,
        manual_rate_currency AS manualRateCurrency, ${CONVERSION_COLUMN_NAMES}
-     FROM ${PENDING_ROWS} AND (date, id) < (?, ?) ORDER BY date DESC, id DESC LIMIT ?`,
-    [cursor.date, cursor.id, rowCount],
+     FROM ${clauses}`,
+    parameters,
   );
   const transactions = rows.map(row => ({ ...row, isRefund: row.isRefund === 1 }));
   const context = await loadConversionContext(writer, transactions, await findBaseCurrency(writer));
@@ -77,19 +73,62 @@ export async function convertPendingChunk(
   if (changedRows.length > 0) {
     await writer.execute(UPDATE_CONVERSIONS, [JSON.stringify(changedRows)]);
   }
+  return rows;
+}
+
+/**
+ * Converts up to `rowCount` pending transactions older than `cursor`. Returns the next cursor, or
+ * null after the last chunk.
+ */
+export async function convertPendingChunk(
+  writer: SqlWriter,
+  cursor: PendingCursor,
+  rowCount: number,
+): Promise<PendingCursor | null> {
+  const rows = await convertRows(
+    writer,
+    `${PENDING_ROWS} AND (date, id) < (?, ?) ORDER BY date DESC, id DESC LIMIT ?`,
+    [cursor.date, cursor.id, rowCount],
+  );
   const lastRow = rows[rowCount - 1];
   return lastRow ? { date: lastRow.date, id: lastRow.id } : null;
 }
 
-/** Returns the currencies and dates that the pending transactions can depend on. */
-export function listPendingRateKeys(reader: SqlReader): Promise<RateKey[]> {
+/**
+ * Converts the newest `rowCount` transactions that are in an earlier base currency. Returns whether
+ * more can remain.
+ */
+export async function convertStaleChunk(writer: SqlWriter, rowCount: number): Promise<boolean> {
+  const rows = await convertRows(
+    writer,
+    `transactions INDEXED BY transactions_totals
+     WHERE deleted = 0 AND (${IS_IN_BASE_CURRENCY}) IS NOT TRUE
+       AND date <= (SELECT max(month) FROM monthly_totals WHERE NOT ${IS_IN_BASE_CURRENCY}) || '-31'
+     ORDER BY date DESC LIMIT ?`,
+    [rowCount],
+  );
+  return rows.length === rowCount;
+}
+
+/**
+ * Returns the currencies and dates that the pending transactions before `beforeDate` can depend on,
+ * oldest first, for the `MAX_RATE_DAY_COUNT` days that end with the latest of them.
+ */
+export function listPendingRateKeys(
+  reader: SqlReader,
+  beforeDate = FIRST_PENDING_CURSOR.date,
+): Promise<RateKey[]> {
   return reader.query<RateKey>(
-    `WITH pending AS MATERIALIZED (
-       SELECT DISTINCT date, currency, manual_rate_currency, account_id FROM ${PENDING_ROWS})
+    `WITH latest AS (SELECT max(date) AS end_date FROM ${PENDING_ROWS} AND date < ?),
+     pending AS MATERIALIZED (
+       SELECT date, currency, manual_rate_currency, account_id FROM latest CROSS JOIN ${PENDING_ROWS}
+         AND date > date(end_date, '-${MAX_RATE_DAY_COUNT} days') AND date <= end_date)
      SELECT currency, date FROM pending
      UNION SELECT manual_rate_currency, date FROM pending WHERE manual_rate_currency IS NOT NULL
      UNION SELECT accounts.currency, date FROM pending JOIN accounts ON accounts.id = account_id
-     UNION SELECT base_currency, date FROM pending, profiles`,
+     UNION SELECT base_currency, date FROM pending, profiles
+     ORDER BY date, currency`,
+    [beforeDate],
   );
 }
 
@@ -97,15 +136,12 @@ export function listPendingRateKeys(reader: SqlReader): Promise<RateKey[]> {
 export async function findRecomputationProgress(
   reader: SqlReader,
 ): Promise<RecomputationProgress | null> {
-  // One statement, because the commit of the next chunk cancels a query between two statements.
-  const [row] = await reader.query<{ remainingCount: number; totalCount: number }>(
-    `SELECT count(*) AS remainingCount,
-       (SELECT count(*) FROM transactions WHERE deleted = 0) AS totalCount
-     FROM transactions WHERE deleted = 0 AND base_currency IS NULL HAVING count(*) > 0`,
+  const [progress] = await reader.query<RecomputationProgress>(
+    `SELECT sum(iif(NOT ${IS_IN_BASE_CURRENCY}, 0, row_count)) AS convertedCount,
+       sum(row_count) AS totalCount
+     FROM monthly_totals HAVING convertedCount < totalCount`,
   );
-  return row
-    ? { convertedCount: row.totalCount - row.remainingCount, totalCount: row.totalCount }
-    : null;
+  return progress ?? null;
 }
 
 export type CashFlowPreview = Pick<CashFlow, 'income' | 'expenses' | 'unconvertedCount'>;

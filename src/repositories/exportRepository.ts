@@ -1,6 +1,15 @@
 import type { SqlReader } from '../database/Database';
 import type { ExportRow } from '../domain/csv/exportLines';
 import type { DateRange } from '../domain/dates';
+import { maskStaleColumn } from './transactionDerivation';
+
+const CONVERSION_COLUMNS = [
+  maskStaleColumn('base_amount'),
+  maskStaleColumn('base_currency'),
+  maskStaleColumn('fx_rate'),
+  maskStaleColumn('rate_date'),
+  maskStaleColumn('rate_status', "'pending'"),
+];
 
 /**
  * Returns the rows after `previousRow`, oldest first. The page is one JSON value, because the
@@ -16,8 +25,8 @@ export async function listExportRows(
   const [page] = await reader.query<{ rowsJson: string }>(
     `SELECT json_group_array(json_array(
        date, created_at, id, iif(is_refund, 'refund', type), amount, currency, merchant, note,
-       category_id, account_id, to_account_id, to_amount, base_amount, base_currency, fx_rate,
-       rate_date, rate_status, charged_amount, manual_rate, manual_rate_currency
+       category_id, account_id, to_account_id, to_amount, ${CONVERSION_COLUMNS},
+       charged_amount, manual_rate, manual_rate_currency
      )) AS rowsJson
      FROM (
        SELECT * FROM transactions INDEXED BY transactions_list

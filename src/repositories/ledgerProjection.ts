@@ -11,6 +11,7 @@ import { categoryTable } from './categoryRepository';
 import { ledgerEntryTable } from './ledgerEntryRepository';
 import { toLocalId } from './ledgerStreamRepository';
 import { selectRecords, selectRecordsById, storeRecords } from './recordTable';
+import { JSON_LIST } from './sql';
 import { transactionTable } from './transactionRepository';
 
 interface StaleEntry {
@@ -24,27 +25,35 @@ const IS_SHARED = `(txn.deleted = 0 AND txn.source != 'settlement' AND txn.split
 const IS_LATER = '(txn.updated_at, txn.device_id) > (entry.updated_at, entry.device_id)';
 
 /** A charged amount has its account's currency, so such a transaction waits for its account. */
-function listEntriesToDerive(reader: SqlReader, userId: string): Promise<StaleEntry[]> {
+function listEntriesToDerive(
+  reader: SqlReader,
+  userId: string,
+  idList: string,
+): Promise<StaleEntry[]> {
   return reader.query(
     `SELECT txn.ledger_id AS ledgerId, txn.id AS transactionId
-     FROM ledgers CROSS JOIN transactions AS txn ON txn.ledger_id = ledgers.id
+     FROM json_each(?) AS queued CROSS JOIN transactions AS txn ON txn.id = queued.value
+     CROSS JOIN ledgers ON ledgers.id = txn.ledger_id
      LEFT JOIN ledger_entries AS entry
        ON entry.author_id = ? AND entry.transaction_id = txn.id AND entry.ledger_id = ledgers.id
      WHERE ${IS_SHARED} AND (entry.updated_at IS NULL OR ${IS_LATER})
-       AND (txn.charged_amount IS NULL OR txn.account_id IN (SELECT id FROM accounts))
-     LIMIT ${CHUNK_SIZE}`,
-    [userId],
+       AND (txn.charged_amount IS NULL OR txn.account_id IN (SELECT id FROM accounts))`,
+    [idList, userId],
   );
 }
 
-function listEntriesToDelete(reader: SqlReader, userId: string): Promise<StaleEntry[]> {
+function listEntriesToDelete(
+  reader: SqlReader,
+  userId: string,
+  idList: string,
+): Promise<StaleEntry[]> {
   return reader.query(
     `SELECT entry.ledger_id AS ledgerId, txn.id AS transactionId
-     FROM ledger_entries AS entry CROSS JOIN transactions AS txn ON txn.id = entry.transaction_id
+     FROM json_each(?) AS queued CROSS JOIN transactions AS txn ON txn.id = queued.value
+     CROSS JOIN ledger_entries AS entry ON entry.transaction_id = txn.id
      WHERE entry.author_id = ? AND entry.deleted = 0 AND ${IS_LATER}
-       AND NOT (${IS_SHARED} AND txn.ledger_id IS entry.ledger_id)
-     LIMIT ${CHUNK_SIZE}`,
-    [userId],
+       AND NOT (${IS_SHARED} AND txn.ledger_id IS entry.ledger_id)`,
+    [idList, userId],
   );
 }
 
@@ -128,19 +137,31 @@ async function rewriteEntries(
   await storeRecords(writer, ledgerEntryTable, entries);
 }
 
+/** Returns whether more transactions can be queued. */
+async function projectChunk(writer: SqlWriter, userId: string): Promise<boolean> {
+  const queuedRows = await writer.query<{ id: string }>(
+    `SELECT transaction_id AS id FROM projection_queue LIMIT ${CHUNK_SIZE}`,
+  );
+  if (queuedRows.length === 0) {
+    return false;
+  }
+  const idList = JSON.stringify(queuedRows.map(row => row.id));
+  await rewriteEntries(writer, userId, await listEntriesToDerive(writer, userId, idList), false);
+  await rewriteEntries(writer, userId, await listEntriesToDelete(writer, userId, idList), true);
+  // Last, because rewriting an entry queues its transaction again.
+  await writer.execute(`DELETE FROM projection_queue WHERE transaction_id IN ${JSON_LIST}`, [
+    idList,
+  ]);
+  return queuedRows.length === CHUNK_SIZE;
+}
+
 /**
- * Rewrites the entries that are missing or older than their transaction. It is idempotent, so a
- * crash between a save and this step loses no entry.
+ * Rewrites the entries that are missing or older than their transaction. A save queues its
+ * transaction in the same commit, so a crash between the save and this step loses no entry.
  */
 export async function projectEntries(database: Database, userId: string): Promise<void> {
   let hasMore = true;
   while (hasMore) {
-    hasMore = await database.transact(async writer => {
-      const entriesToDerive = await listEntriesToDerive(writer, userId);
-      await rewriteEntries(writer, userId, entriesToDerive, false);
-      const entriesToDelete = await listEntriesToDelete(writer, userId);
-      await rewriteEntries(writer, userId, entriesToDelete, true);
-      return [entriesToDerive, entriesToDelete].some(entries => entries.length === CHUNK_SIZE);
-    });
+    hasMore = await database.transact(writer => projectChunk(writer, userId));
   }
 }

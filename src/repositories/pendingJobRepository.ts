@@ -19,7 +19,7 @@ async function selectJobs(reader: SqlReader, clauses: string, parameters: SqlVal
 export function listUnfinishedJobs(reader: SqlReader): Promise<PendingJob[]> {
   return selectJobs(
     reader,
-    `WHERE NOT EXISTS (SELECT 1 FROM transactions WHERE id = job.id)
+    `WHERE is_attached = 0 AND NOT EXISTS (SELECT 1 FROM transactions WHERE id = job.id)
      ORDER BY captured_at DESC, rowid DESC`,
   );
 }
@@ -32,7 +32,7 @@ export function listJobsWithUnusedMedia(
   return selectJobs(
     reader,
     `CROSS JOIN transactions USING (id)
-     WHERE receipt_file IS NULL OR (deleted = 1 AND updated_at < ?)`,
+     WHERE is_attached = 0 AND (receipt_file IS NULL OR (deleted = 1 AND updated_at < ?))`,
     [deletedBeforeMs],
   );
 }

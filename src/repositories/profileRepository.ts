@@ -1,17 +1,11 @@
 import type { SqlReader } from '../database/Database';
 import { type Profile, PROFILE_ID, profileSchema } from '../domain/records/profile';
 import { defineRecordTable, findRecord } from './recordTable';
-import { clearConversionsOfOtherBases } from './transactionDerivation';
 
 export const profileTable = defineRecordTable({
   entity: 'profile',
   tableName: 'profiles',
   schema: profileSchema,
-  async onStored(writer, [profile]) {
-    if (profile) {
-      await clearConversionsOfOtherBases(writer, profile.baseCurrency);
-    }
-  },
 });
 
 /** Returns null until onboarding or the first sync has stored the profile. */

@@ -14,8 +14,6 @@ interface RecordTableDefinition<Fields> {
   schema: z.ZodType<Fields> & { shape: z.ZodRawShape };
   /** Returns the local, unsynced columns of each record, keyed by column name. */
   deriveColumns?(reader: SqlReader, records: readonly Fields[]): Promise<SqlRow[]>;
-  /** Updates dependent local data in the SQLite transaction that stores `records`. */
-  onStored?(writer: SqlWriter, records: readonly StoredRecord<Fields>[]): Promise<void>;
 }
 
 export interface RecordTable<Fields = object> extends RecordTableDefinition<Fields> {
@@ -121,5 +119,4 @@ export async function storeRecords<Fields>(
     { tableName: table.tableName, columnNames, keyColumnNames: ['id'] },
     rows,
   );
-  await table.onStored?.(writer, records);
 }

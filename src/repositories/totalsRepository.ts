@@ -1,4 +1,7 @@
-/** Income and expense totals in the base currency. Transfers count as neither. */
+/**
+ * Income and expense totals in the base currency. Transfers count as neither, and a transaction
+ * that is still in an earlier base currency counts as unconverted.
+ */
 import type { SqlReader } from '../database/Database';
 import { getPeriodOfMonth } from '../domain/budgetPeriod';
 import { addMonthsToMonth, type DateRange } from '../domain/dates';
@@ -11,33 +14,52 @@ import type {
   PeriodTotal,
   Total,
 } from '../domain/totals';
+import { buildTotalRows } from './totalRows';
 
 const TREND_MONTH_COUNT = 12;
 const TOP_MERCHANT_COUNT = 10;
 
-const TOTAL_COLUMNS = `CAST(ifnull(sum(base_amount_minor), 0) AS TEXT) AS amount,
-  count(*) AS transactionCount, count(*) - count(base_amount_minor) AS unconvertedCount`;
-
 /** Has no GROUP BY, so it needs no sort and returns one row for an empty period too. */
-const PERIOD_TOTAL_QUERY = `SELECT ? AS month,
-    CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'income'), 0) AS TEXT) AS income,
-    CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'expense'), 0) AS TEXT) AS expenses,
-    count(*) FILTER (WHERE base_amount_minor IS NULL AND type <> 'transfer') AS unconvertedCount
-  FROM transactions INDEXED BY transactions_totals WHERE deleted = 0 AND date BETWEEN ? AND ?`;
+const PERIOD_TOTAL_COLUMNS = `? AS month,
+  CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'income' AND base_currency = ?), 0)
+    AS TEXT) AS income,
+  CAST(ifnull(sum(base_amount_minor) FILTER (WHERE type = 'expense' AND base_currency = ?), 0)
+    AS TEXT) AS expenses,
+  ifnull(sum(row_count - iif(base_currency = ?, converted_count, 0)), 0) AS unconvertedCount`;
 
-/** `clauses` continues the `WHERE` clause and groups the rows. */
+interface TotalsQuery {
+  columns: string;
+  /** Selects `base_currency`, `base_amount_minor`, `row_count` and `converted_count`. */
+  rows: { sql: string; parameters: string[] };
+  /** The SQL after `FROM`, which groups the rows. */
+  clauses: string;
+}
+
 async function selectTotals<Row extends Total>(
   reader: SqlReader,
-  { startDate, endDate }: DateRange,
   baseCurrency: string,
-  { columns, clauses }: { columns: string; clauses: string },
+  { columns, rows, clauses }: TotalsQuery,
 ): Promise<Row[]> {
-  const rows = await reader.query<Row>(
-    `SELECT ${columns}, ${TOTAL_COLUMNS} FROM transactions INDEXED BY transactions_totals
-     WHERE deleted = 0 AND date BETWEEN ? AND ? ${clauses}`,
-    [startDate, endDate],
+  const totals = await reader.query<Row>(
+    `SELECT ${columns},
+       CAST(ifnull(sum(base_amount_minor) FILTER (WHERE base_currency = ?), 0) AS TEXT) AS amount,
+       sum(row_count) AS transactionCount,
+       sum(row_count - iif(base_currency = ?, converted_count, 0)) AS unconvertedCount
+     FROM (${rows.sql}) ${clauses}`,
+    [baseCurrency, baseCurrency, ...rows.parameters],
   );
-  return rows.map(row => ({ ...row, amount: fromMinorUnits(row.amount, baseCurrency) }));
+  return totals.map(total => ({ ...total, amount: fromMinorUnits(total.amount, baseCurrency) }));
+}
+
+/** `monthly_totals` has no currency or merchant, so totals by those read each expense. */
+function buildExpenseRows({ startDate, endDate }: DateRange): TotalsQuery['rows'] {
+  return {
+    sql: `SELECT currency, amount_minor, merchant, merchant_key, base_currency, base_amount_minor,
+        1 AS row_count, base_amount_minor IS NOT NULL AS converted_count
+      FROM transactions INDEXED BY transactions_totals
+      WHERE deleted = 0 AND date BETWEEN ? AND ? AND type = 'expense'`,
+    parameters: [startDate, endDate],
+  };
 }
 
 /** Returns one total per type and category; a child is not added to its parent. */
@@ -46,9 +68,10 @@ export function getCategoryTotals(
   range: DateRange,
   baseCurrency: string,
 ): Promise<CategoryTotal[]> {
-  return selectTotals(reader, range, baseCurrency, {
+  return selectTotals(reader, baseCurrency, {
     columns: 'type, category_id AS categoryId',
-    clauses: "AND type <> 'transfer' GROUP BY category_id, type",
+    rows: buildTotalRows(range),
+    clauses: "WHERE type <> 'transfer' GROUP BY category_id, type",
   });
 }
 
@@ -58,10 +81,10 @@ export async function getCurrencyTotals(
   range: DateRange,
   baseCurrency: string,
 ): Promise<CurrencyTotal[]> {
-  const totals = await selectTotals<CurrencyTotal>(reader, range, baseCurrency, {
+  const totals = await selectTotals<CurrencyTotal>(reader, baseCurrency, {
     columns: 'currency, CAST(sum(amount_minor) AS TEXT) AS originalAmount',
-    clauses: `AND type = 'expense' GROUP BY currency
-      ORDER BY sum(base_amount_minor) DESC, currency`,
+    rows: buildExpenseRows(range),
+    clauses: 'GROUP BY currency ORDER BY CAST(amount AS INTEGER) DESC, currency',
   });
   return totals.map(total => ({
     ...total,
@@ -75,10 +98,11 @@ export function getTopMerchants(
   range: DateRange,
   baseCurrency: string,
 ): Promise<MerchantTotal[]> {
-  return selectTotals(reader, range, baseCurrency, {
+  return selectTotals(reader, baseCurrency, {
     columns: 'min(merchant) AS merchant',
-    clauses: `AND type = 'expense' AND merchant_key IS NOT NULL GROUP BY merchant_key
-      ORDER BY sum(base_amount_minor) DESC, merchant_key LIMIT ${TOP_MERCHANT_COUNT}`,
+    rows: buildExpenseRows(range),
+    clauses: `WHERE merchant_key IS NOT NULL GROUP BY merchant_key
+      ORDER BY CAST(amount AS INTEGER) DESC, merchant_key LIMIT ${TOP_MERCHANT_COUNT}`,
   });
 }
 
@@ -88,13 +112,17 @@ export async function getTwelveMonthTrend(
   lastMonth: string,
   { baseCurrency, monthStartDay }: Pick<ProfileFields, 'baseCurrency' | 'monthStartDay'>,
 ): Promise<PeriodTotal[]> {
-  const periods = Array.from({ length: TREND_MONTH_COUNT }, (_, index) => {
+  const queries = Array.from({ length: TREND_MONTH_COUNT }, (_, index) => {
     const month = addMonthsToMonth(lastMonth, index + 1 - TREND_MONTH_COUNT);
-    return { month, ...getPeriodOfMonth(month, monthStartDay) };
+    const { sql, parameters } = buildTotalRows(getPeriodOfMonth(month, monthStartDay));
+    return {
+      sql: `SELECT ${PERIOD_TOTAL_COLUMNS} FROM (${sql}) WHERE type <> 'transfer'`,
+      parameters: [month, baseCurrency, baseCurrency, baseCurrency, ...parameters],
+    };
   });
   const rows = await reader.query<Omit<PeriodTotal, 'range'>>(
-    `${periods.map(() => PERIOD_TOTAL_QUERY).join(' UNION ALL ')} ORDER BY month`,
-    periods.flatMap(({ month, startDate, endDate }) => [month, startDate, endDate]),
+    `${queries.map(query => query.sql).join(' UNION ALL ')} ORDER BY month`,
+    queries.flatMap(query => query.parameters),
   );
   return rows.map(({ month, income, expenses, unconvertedCount }) => ({
     month,

@@ -1,5 +1,5 @@
 /** The columns of `transactions` that each device computes from the entry and its rate cache. */
-import type { SqlReader, SqlWriter } from '../database/Database';
+import type { SqlReader } from '../database/Database';
 import { isWithinAmountLimit, toMinorUnits } from '../domain/money';
 import type { Conversion, RateLookup } from '../domain/rates';
 import type { TransactionFields } from '../domain/records/transaction';
@@ -9,7 +9,7 @@ import { loadRateLookup } from './rateRepository';
 
 /** The derived columns that depend on the rate cache, the account or the base currency. */
 export type ConversionColumns = {
-  /** The currency of `base_amount`. Null while the row awaits recomputation for a new base. */
+  /** The currency of `base_amount`. The row is stale while it differs from the profile's. */
   base_currency: string | null;
   /** Null when the entry is not converted yet. */
   base_amount: string | null;
@@ -39,6 +39,14 @@ interface ConversionContext {
   baseCurrency: string | null;
   currencyByAccountId: Map<string, string>;
   findRate: RateLookup;
+}
+
+/** The SQL condition that a row is not stale; it is null while there is no profile. */
+export const IS_IN_BASE_CURRENCY = 'base_currency = (SELECT base_currency FROM profiles)';
+
+/** Returns the SQL for `columnName`, or for `staleValue` in a row of an earlier base currency. */
+export function maskStaleColumn(columnName: keyof ConversionColumns, staleValue = 'NULL'): string {
+  return `iif(${IS_IN_BASE_CURRENCY}, ${columnName}, ${staleValue})`;
 }
 
 export async function findBaseCurrency(reader: SqlReader): Promise<string | null> {
@@ -120,24 +128,4 @@ export async function deriveTransactionColumns(
 ): Promise<DerivedColumns[]> {
   const context = await loadConversionContext(reader, transactions, await findBaseCurrency(reader));
   return transactions.map(transaction => deriveColumns(transaction, context));
-}
-
-/**
- * Runs in the SQLite transaction that stores the profile, so no total can mix two base currencies.
- * The cleared rows are pending, and `convertPendingTransactions` converts them again.
- */
-export async function clearConversionsOfOtherBases(
-  writer: SqlWriter,
-  baseCurrency: string,
-): Promise<void> {
-  // All converted rows share one base currency, so the first row decides.
-  const [convertedRow] = await writer.query<{ baseCurrency: string }>(
-    'SELECT base_currency AS baseCurrency FROM transactions WHERE base_currency IS NOT NULL LIMIT 1',
-  );
-  if (convertedRow && convertedRow.baseCurrency !== baseCurrency) {
-    await writer.execute(
-      `UPDATE transactions SET base_currency = NULL, base_amount = NULL, base_amount_minor = NULL,
-         fx_rate = NULL, rate_date = NULL, rate_status = 'pending'`,
-    );
-  }
 }

@@ -6,13 +6,15 @@ import type { TransactionFilter } from '../domain/transactionFilter';
 import type { DayTotal, ListCursor, TransactionSummary } from '../domain/transactionList';
 import type { SqlValue } from '../platform/SqlDatabase';
 import { escapeLikePattern } from './sql';
+import { maskStaleColumn } from './transactionDerivation';
 
 export const PAGE_SIZE = 50;
 
 const SUMMARY_COLUMNS = `id, type, amount, currency, date, created_at AS createdAt,
   account_id AS accountId, to_account_id AS toAccountId, to_amount AS toAmount,
   category_id AS categoryId, merchant, note, is_refund AS isRefund, ledger_id AS ledgerId,
-  base_amount AS baseAmount, rate_status AS rateStatus`;
+  ${maskStaleColumn('base_amount')} AS baseAmount,
+  ${maskStaleColumn('rate_status', "'pending'")} AS rateStatus`;
 
 type Condition = [sql: string, ...parameters: SqlValue[]];
 
@@ -115,12 +117,13 @@ export async function getDayTotals(
   filter: TransactionFilter,
   baseCurrency: string,
 ): Promise<DayTotal[]> {
-  const { sql, parameters } = buildSelect('date, type, base_amount_minor', filter);
+  const { sql, parameters } = buildSelect('date, type, base_currency, base_amount_minor', filter);
   const rows = await reader.query<DayTotal>(
     `SELECT date, CAST(sum(CASE type WHEN 'income' THEN base_amount_minor
-       WHEN 'expense' THEN -base_amount_minor END) AS TEXT) AS netAmount
+       WHEN 'expense' THEN -base_amount_minor END) FILTER (WHERE base_currency = ?) AS TEXT)
+       AS netAmount
      FROM (${sql}) GROUP BY date`,
-    parameters,
+    [baseCurrency, ...parameters],
   );
   return rows.map(({ date, netAmount }) => ({
     date,

@@ -1,7 +1,8 @@
 import type { SqlReader } from '../database/Database';
-import type { DateRange } from '../domain/dates';
+import { ALL_DATES } from '../domain/csv/exportFormat';
 import { transactionSchema } from '../domain/records/transaction';
 import { defineRecordTable } from './recordTable';
+import { buildTotalRows } from './totalRows';
 import { deriveTransactionColumns } from './transactionDerivation';
 
 export const transactionTable = defineRecordTable({
@@ -11,11 +12,11 @@ export const transactionTable = defineRecordTable({
   deriveColumns: deriveTransactionColumns,
 });
 
-export async function countTransactions(reader: SqlReader, range?: DateRange): Promise<number> {
-  const rangeCondition = range ? 'AND date BETWEEN ? AND ?' : '';
-  const [row] = await reader.query<{ rowCount: number }>(
-    `SELECT count(*) AS rowCount FROM transactions WHERE deleted = 0 ${rangeCondition}`,
-    range ? [range.startDate, range.endDate] : [],
+export async function countTransactions(reader: SqlReader, range = ALL_DATES): Promise<number> {
+  const { sql, parameters } = buildTotalRows(range);
+  const [row] = await reader.query<{ rowCount: number | null }>(
+    `SELECT sum(row_count) AS rowCount FROM (${sql})`,
+    parameters,
   );
   return row?.rowCount ?? 0;
 }

@@ -3,7 +3,8 @@ import type { Translator } from '../i18n/translator';
 import { startBillReminders } from './billReminders';
 import { startBudgetAlerts } from './budgetAlerts';
 import { startJobQueue, startMediaCleanup } from './jobQueue';
-import { startEntryProjection, startLedgerRateRefresh } from './ledgers';
+import { startEntryFinalization, startLedgerRateRefresh } from './ledgerRates';
+import { startEntryProjection } from './ledgers';
 import { startEntitlementRefresh } from './plus';
 import { startQuoteRefresh } from './quotes';
 import { startRateTasks } from './rates';
@@ -20,6 +21,7 @@ const BACKGROUND_TASKS: readonly BackgroundTask[] = [
   startEntitlementRefresh,
   startEntryProjection,
   startLedgerRateRefresh,
+  startEntryFinalization,
   startBudgetAlerts,
   startBillReminders,
 ];

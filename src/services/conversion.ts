@@ -1,5 +1,6 @@
 import {
   convertPendingChunk,
+  convertStaleChunk,
   FIRST_PENDING_CURSOR,
   type PendingCursor,
 } from '../repositories/conversionRepository';
@@ -7,7 +8,10 @@ import type { Session } from './session';
 
 export const CONVERSION_CHUNK_ROW_COUNT = 500;
 
-/** Converts all pending transactions from the rate cache, newest first. Needs no connection. */
+/**
+ * Converts the pending transactions from the rate cache and then those in an earlier base currency,
+ * each newest first. Needs no connection.
+ */
 export async function convertPendingTransactions(
   { database, platform }: Session,
   signal?: AbortSignal,
@@ -17,6 +21,13 @@ export async function convertPendingTransactions(
     const cursor: PendingCursor = nextCursor;
     nextCursor = await database.transact(writer =>
       convertPendingChunk(writer, cursor, CONVERSION_CHUNK_ROW_COUNT),
+    );
+    await platform.clock.yieldToUi();
+  }
+  let hasStaleRows = true;
+  while (hasStaleRows && !signal?.aborted) {
+    hasStaleRows = await database.transact(writer =>
+      convertStaleChunk(writer, CONVERSION_CHUNK_ROW_COUNT),
     );
     await platform.clock.yieldToUi();
   }

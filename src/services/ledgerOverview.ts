@@ -1,22 +1,12 @@
 import type { SqlReader } from '../database/Database';
-import {
-  computeBalances,
-  type ConvertibleEntry,
-  convertEntry,
-  type LedgerBalances,
-  listRequiredRates,
-} from '../domain/ledgers/balances';
+import { computeBalances, convertEntry, type LedgerBalances } from '../domain/ledgers/balances';
 import type { Ledger, LedgerWithMembers } from '../domain/ledgers/ledger';
 import { listEffectiveSettlements } from '../domain/ledgers/settlements';
 import type { Conversion } from '../domain/rates';
 import type { LedgerEntry, Settlement } from '../domain/records/ledgerEntry';
-import {
-  listEntryTotals,
-  listRecentEntries,
-  listSettlements,
-} from '../repositories/ledgerEntryRepository';
+import { listRecentEntries, listSettlements } from '../repositories/ledgerEntryRepository';
 import { findLedger, listLedgers } from '../repositories/ledgerRepository';
-import { loadRateLookup } from '../repositories/rateRepository';
+import { listEntryTotals, loadEntryRates } from '../repositories/ledgerTotalsRepository';
 
 export interface LedgerOverview {
   ledger: LedgerWithMembers;
@@ -31,11 +21,6 @@ export interface EntryActivity {
 }
 
 export type Activity = EntryActivity | { kind: 'settlement'; record: Settlement };
-
-function loadEntryRates(reader: SqlReader, entries: readonly ConvertibleEntry[], ledger: Ledger) {
-  const { currencies, dates } = listRequiredRates(entries, ledger.baseCurrency);
-  return loadRateLookup(reader, currencies, dates);
-}
 
 async function loadOverview(reader: SqlReader, ledger: LedgerWithMembers): Promise<LedgerOverview> {
   const entries = await listEntryTotals(reader, ledger);

@@ -2,7 +2,6 @@ import { callFunction } from '../cloud/callFunction';
 import type { Unsubscribe } from '../domain/emitter';
 import type { FunctionContract } from '../domain/functionContract';
 import { createRandomId } from '../domain/ids';
-import { listRequiredRates } from '../domain/ledgers/balances';
 import {
   deleteLedgerContract,
   joinLedgerContract,
@@ -11,15 +10,11 @@ import {
 } from '../domain/ledgers/contracts';
 import { createMember, type Ledger } from '../domain/ledgers/ledger';
 import { requireConnection } from '../platform/connectivity';
-import { listEntryRateInputs } from '../repositories/ledgerEntryRepository';
 import { projectEntries } from '../repositories/ledgerProjection';
 import { deleteLedgerNotice, listLedgers, storeLedger } from '../repositories/ledgerRepository';
 import { updateProfile } from './profile';
-import { ensureRates } from './rates';
 import { getProfile, type Session } from './session';
 import { startTriggeredTask } from './triggeredTask';
-
-const RATE_REFRESH_INTERVAL_MS = 5 * 60_000;
 
 async function storeDisplayName(session: Session, displayName: string): Promise<void> {
   if ((await getProfile(session)).displayName !== displayName) {
@@ -100,28 +95,6 @@ export async function exitLedger(
   const contract = method === 'leave' ? leaveLedgerContract : deleteLedgerContract;
   await runLedgerCommand(session, contract, { ledgerId });
   await dismissLedgerNotice(session, ledgerId);
-}
-
-/** Fetches the rates that convert every member's entries to their ledger's currency. */
-export async function refreshLedgerRates(session: Session): Promise<void> {
-  for (const { id, baseCurrency } of await listLedgers(session.database)) {
-    const rateInputs = await listEntryRateInputs(session.database, id);
-    const { currencies, dates } = listRequiredRates(rateInputs, baseCurrency);
-    await ensureRates(session, currencies, dates);
-  }
-}
-
-export function startLedgerRateRefresh(session: Session): Unsubscribe {
-  return startTriggeredTask(
-    session,
-    {
-      tableNames: ['ledger_entries'],
-      onForeground: true,
-      onOnline: true,
-      intervalMs: RATE_REFRESH_INTERVAL_MS,
-    },
-    () => refreshLedgerRates(session),
-  );
 }
 
 /** Sync projects entries too; this task shows them in the ledger while the device is offline. */

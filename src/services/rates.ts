@@ -17,11 +17,14 @@ import { startTriggeredTask } from './triggeredTask';
 
 const REFRESH_INTERVAL_MS = 5 * 60_000;
 
-/** A future date has no rate yet, so it is replaced by today, whose rate it uses meanwhile. */
-async function fetchMissingRates(session: Session, keys: readonly RateKey[]): Promise<void> {
+/**
+ * Returns false when the device is offline or a request fails. A future date has no rate yet, so it
+ * is replaced by today, whose rate it uses meanwhile.
+ */
+async function fetchMissingRates(session: Session, keys: readonly RateKey[]): Promise<boolean> {
   const { database, platform } = session;
   if (!platform.isOnline.getValue()) {
-    return;
+    return false;
   }
   const today = getToday(session);
   const missingKeys = await filterKeysToFetch(
@@ -34,7 +37,7 @@ async function fetchMissingRates(session: Session, keys: readonly RateKey[]): Pr
   for (const request of planRateRequests(missingKeys)) {
     const response = await fetchMarketData(session, fxRatesContract, request);
     if (response === null) {
-      return;
+      return false;
     }
     const nowMs = platform.clock.getTime();
     await database.transact(async writer => {
@@ -45,18 +48,19 @@ async function fetchMissingRates(session: Session, keys: readonly RateKey[]): Pr
       });
     });
   }
+  return true;
 }
 
 /**
  * Fetches the rates of `currencies` on `dates` that are not final yet. Resolves without them when
  * the device is offline or the request fails.
  */
-export function ensureRates(
+export async function ensureRates(
   session: Session,
   currencies: readonly string[],
   dates: readonly string[],
 ): Promise<void> {
-  return fetchMissingRates(session, listRateKeys(currencies, dates));
+  await fetchMissingRates(session, listRateKeys(currencies, dates));
 }
 
 /** Fetches today's rate of every currency, for offline entry, and those of pending transactions. */
@@ -64,7 +68,11 @@ export async function refreshRates(session: Session): Promise<void> {
   if (session.platform.isOnline.getValue()) {
     const allCurrencies = CURRENCIES.map(({ code }) => code);
     await ensureRates(session, allCurrencies, [getToday(session)]);
-    await fetchMissingRates(session, await listPendingRateKeys(session.database));
+    let keys = await listPendingRateKeys(session.database);
+    while (keys[0] && (await fetchMissingRates(session, keys))) {
+      await session.platform.clock.yieldToUi();
+      keys = await listPendingRateKeys(session.database, keys[0].date);
+    }
   }
 }
 

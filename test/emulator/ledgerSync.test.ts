@@ -5,11 +5,11 @@ import { countUnsentRecords } from '../../src/repositories/ledgerEntryRepository
 import { listLedgerNotices } from '../../src/repositories/ledgerRepository';
 import { findRecord } from '../../src/repositories/recordTable';
 import { transactionTable } from '../../src/repositories/transactionRepository';
+import { refreshLedgerRates } from '../../src/services/ledgerRates';
 import {
   changeDisplayName,
   createLedger,
   joinLedger,
-  refreshLedgerRates,
   runLedgerCommand,
 } from '../../src/services/ledgers';
 import {

@@ -8,7 +8,7 @@ import { listQuoteResults } from '../../src/repositories/quoteRepository';
 import { getCategoryTotals, getTwelveMonthTrend } from '../../src/repositories/totalsRepository';
 import { getBudgetOverview } from '../../src/services/budgets';
 import { convertPendingTransactions } from '../../src/services/conversion';
-import { refreshLedgerRates } from '../../src/services/ledgers';
+import { refreshLedgerRates } from '../../src/services/ledgerRates';
 import { getAccountOverview } from '../../src/services/netWorth';
 import { getPortfolio } from '../../src/services/portfolio';
 import { refreshQuotes } from '../../src/services/quotes';
