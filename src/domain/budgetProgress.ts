@@ -1,7 +1,7 @@
 import { getPeriodOfMonth } from './budgetPeriod';
 import { getSubtreeIds } from './categoryTree';
 import { groupItems } from './collections';
-import { addMonthsToMonth, type DateRange } from './dates';
+import { addMonthsToMonth, type DateRange, getClampedDate } from './dates';
 import { Decimal, sumDecimals } from './decimal';
 import { createDeterministicId } from './ids';
 import { getAmountSign, type Money, roundAmount, subtractAmounts, sumAmounts } from './money';
@@ -17,7 +17,7 @@ export interface BudgetPlan extends BudgetKey {
   /** As typed, in the base currency of that time. */
   limit: Money;
   hasRollover: boolean;
-  /** The earlier periods whose remainders carry into `month`. */
+  /** The consecutive earlier periods whose remainders carry into `month`, latest first. */
   rolloverPeriods: { month: string; limit: Money }[];
 }
 
@@ -52,7 +52,8 @@ interface BudgetContext {
   baseCurrency: string;
   monthStartDay: number;
   categories: readonly Category[];
-  totalsByMonth: ReadonlyMap<string, readonly CategoryTotal[]>;
+  /** Returns the totals of a period, or of the range of `findRolloverRange`. */
+  getTotals(range: DateRange): readonly CategoryTotal[];
   findRate: RateLookup;
 }
 
@@ -102,6 +103,21 @@ export function listPlanPeriods({ month, limit, rolloverPeriods }: BudgetPlan) {
   return [{ month, limit }, ...rolloverPeriods];
 }
 
+/** Returns the dates of all periods that roll over into `plan`, or null when none does. */
+export function findRolloverRange(
+  { month, rolloverPeriods }: BudgetPlan,
+  monthStartDay: number,
+): DateRange | null {
+  const firstPeriod = rolloverPeriods.at(-1);
+  if (!firstPeriod) {
+    return null;
+  }
+  return {
+    startDate: getClampedDate(firstPeriod.month, monthStartDay),
+    endDate: getPeriodOfMonth(addMonthsToMonth(month, -1), monthStartDay).endDate,
+  };
+}
+
 /** Sums the expenses of `categoryId` and its children, or all expenses when it is null. */
 function sumSpending(
   totals: readonly CategoryTotal[],
@@ -126,11 +142,11 @@ function computePercentage(spent: string, available: string): number {
 function computeUsage(
   plan: BudgetPlan,
   spent: string,
-  earlierAmounts: readonly string[],
+  earlierSpent: string,
   { baseCurrency, monthStartDay, findRate }: BudgetContext,
 ): BudgetUsage | null {
   const conversions = listPlanPeriods(plan).map(({ month, limit }) =>
-    convertMoney(limit, baseCurrency, getPeriodOfMonth(month, monthStartDay).startDate, findRate),
+    convertMoney(limit, baseCurrency, getClampedDate(month, monthStartDay), findRate),
   );
   const [limit, ...earlierLimits] = conversions.flatMap(conversion => conversion?.amount ?? []);
   if (limit === undefined || conversions.includes(null)) {
@@ -138,7 +154,7 @@ function computeUsage(
   }
   const rollover = subtractAmounts(
     sumAmounts(earlierLimits, baseCurrency),
-    sumAmounts(earlierAmounts, baseCurrency),
+    earlierSpent,
     baseCurrency,
   );
   const available = sumAmounts([limit, rollover], baseCurrency);
@@ -160,23 +176,23 @@ export function computeBudgetProgress(
 ): BudgetProgress {
   const plan =
     plans.find(entry => entry.categoryId === categoryId && entry.month === month) ?? null;
-  const getSpending = (periodMonth: string) =>
-    sumSpending(context.totalsByMonth.get(periodMonth) ?? [], categoryId, context);
-  const { spent, unconvertedCount } = getSpending(month);
-  const earlierSpending = (plan?.rolloverPeriods ?? []).map(period => getSpending(period.month));
-  const earlierAmounts = earlierSpending.map(spending => spending.spent);
+  const period = getPeriodOfMonth(month, context.monthStartDay);
+  const rolloverRange = plan && findRolloverRange(plan, context.monthStartDay);
+  const { spent, unconvertedCount } = sumSpending(context.getTotals(period), categoryId, context);
+  const earlier = sumSpending(
+    rolloverRange ? context.getTotals(rolloverRange) : [],
+    categoryId,
+    context,
+  );
   return {
     categoryId,
     month,
-    period: getPeriodOfMonth(month, context.monthStartDay),
+    period,
     plan,
     category: context.categories.find(category => category.id === categoryId) ?? null,
     spent,
-    unconvertedCount: earlierSpending.reduce(
-      (count, spending) => count + spending.unconvertedCount,
-      unconvertedCount,
-    ),
-    usage: plan && computeUsage(plan, spent, earlierAmounts, context),
+    unconvertedCount: unconvertedCount + earlier.unconvertedCount,
+    usage: plan && computeUsage(plan, spent, earlier.spent, context),
   };
 }
 

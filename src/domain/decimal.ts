@@ -1,7 +1,7 @@
 import DecimalJs from 'decimal.js';
 
 /**
- * The only decimal.js constructor in the project. 50 significant digits keep the product of an
+ * The source of every decimal.js constructor in the project. 50 significant digits keep the product of an
  * amount and a rate exact, and `toString` never uses exponent notation.
  */
 export const Decimal = DecimalJs.clone({

@@ -1,7 +1,7 @@
 import { removeDuplicates } from './collections';
 import { addDaysToDate, addMonthsToDate } from './dates';
 import { getAmountSign, type Money, sumAmounts } from './money';
-import { convertMoney, type ValuationContext } from './rates';
+import { convertAtTodaysRate, type ValuationContext } from './rates';
 import type { Account } from './records/account';
 
 /** The opening balance plus the transactions, in the account's currency. */
@@ -33,10 +33,6 @@ export interface AccountValue {
   baseTotal: ConvertedSum;
 }
 
-export interface AccountValuationContext extends ValuationContext {
-  holdingValuesByAccountId: ReadonlyMap<string, readonly Money[]>;
-}
-
 function mergeSums(sums: readonly ConvertedSum[], currency: string): ConvertedSum {
   return {
     amount: sumAmounts(
@@ -51,33 +47,40 @@ function mergeSums(sums: readonly ConvertedSum[], currency: string): ConvertedSu
 function sumConverted(
   values: readonly Money[],
   currency: string,
-  { today, findRate }: ValuationContext,
+  context: ValuationContext,
 ): ConvertedSum {
   const sums = values
     .filter(value => getAmountSign(value.amount) !== 0)
     .map(value => {
-      const conversion = convertMoney(value, currency, today, findRate);
-      return conversion
-        ? { amount: conversion.amount, omittedCurrencies: [] }
+      const amount = convertAtTodaysRate(value, currency, context);
+      return amount
+        ? { amount, omittedCurrencies: [] }
         : { amount: '0', omittedCurrencies: [value.currency] };
     });
   return mergeSums(sums, currency);
 }
 
-export function computeAccountValue(
+/** Converts `holdingValues` once, and returns the function that adds a balance to them. */
+export function createAccountValuer(
   account: Account,
-  balance: AccountBalance,
-  context: AccountValuationContext,
-): AccountValue {
-  const holdingValues = context.holdingValuesByAccountId.get(account.id);
-  const values = [balance, ...(holdingValues ?? [])];
-  return {
+  holdingValues: readonly Money[],
+  context: ValuationContext,
+): (balance: AccountBalance) => AccountValue {
+  const { currency } = account;
+  const { baseCurrency } = context;
+  const holdings = sumConverted(holdingValues, currency, context);
+  const baseHoldings =
+    currency === baseCurrency ? holdings : sumConverted(holdingValues, baseCurrency, context);
+  return balance => ({
     account,
     balance,
-    holdings: holdingValues ? sumConverted(holdingValues, account.currency, context) : null,
-    total: sumConverted(values, account.currency, context),
-    baseTotal: sumConverted(values, context.baseCurrency, context),
-  };
+    holdings: holdingValues.length > 0 ? holdings : null,
+    total: mergeSums([{ amount: balance.amount, omittedCurrencies: [] }, holdings], currency),
+    baseTotal: mergeSums(
+      [sumConverted([balance], baseCurrency, context), baseHoldings],
+      baseCurrency,
+    ),
+  });
 }
 
 /** Returns the net worth of `values`, or the subtotal of a group. */

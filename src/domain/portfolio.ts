@@ -2,7 +2,7 @@ import { groupItems } from './collections';
 import { Decimal } from './decimal';
 import { roundAmount, subtractAmounts, sumAmounts } from './money';
 import { getListingKey, type Quote, type QuoteError, type QuoteResult } from './quotes';
-import { convertMoney, type ValuationContext } from './rates';
+import { convertAtTodaysRate, type ValuationContext } from './rates';
 import type { WithId } from './records/fields';
 import type { HoldingFields } from './records/holding';
 
@@ -19,11 +19,14 @@ type Pricing = { price: string; prevClose: string } & (
   | { priceSource: 'typed' | 'cost'; quote: null }
 );
 
-export type Position = Pricing & {
+type PricedHolding = Pricing & {
   holding: WithId<HoldingFields>;
   quoteError: QuoteError | null;
   /** In the holding's currency. */
   metrics: HoldingMetrics;
+};
+
+export type Position = PricedHolding & {
   /** Null when the holding's currency or the base currency has no cached rate. */
   baseMetrics: HoldingMetrics | null;
 };
@@ -106,10 +109,11 @@ function selectPricing(
 function convertMetrics(
   metrics: HoldingMetrics,
   currency: string,
-  { baseCurrency, today, findRate }: ValuationContext,
+  context: ValuationContext,
 ): HoldingMetrics | null {
+  const { baseCurrency } = context;
   const convertToBase = (amount: string) =>
-    convertMoney({ amount, currency }, baseCurrency, today, findRate)?.amount;
+    convertAtTodaysRate({ amount, currency }, baseCurrency, context);
   const value = convertToBase(metrics.value);
   const costBasis = convertToBase(metrics.costBasis);
   const dailyProfitLoss = convertToBase(metrics.dailyProfitLoss);
@@ -120,28 +124,36 @@ function convertMetrics(
   return { value, costBasis, totalReturn, dailyProfitLoss };
 }
 
-function sumMetrics(positions: readonly Position[], baseCurrency: string): HoldingMetrics {
-  const sumMetric = (name: keyof HoldingMetrics) =>
-    sumAmounts(
-      positions.flatMap(({ baseMetrics }) => baseMetrics?.[name] ?? []),
-      baseCurrency,
-    );
-  return {
-    value: sumMetric('value'),
-    costBasis: sumMetric('costBasis'),
-    totalReturn: sumMetric('totalReturn'),
-    dailyProfitLoss: sumMetric('dailyProfitLoss'),
-  };
+function sumMetric(positions: Position[], name: keyof HoldingMetrics, baseCurrency: string) {
+  return sumAmounts(
+    positions.flatMap(({ baseMetrics }) => baseMetrics?.[name] ?? []),
+    baseCurrency,
+  );
 }
 
 function computeAllocation(positions: Position[], totalValue: string, baseCurrency: string) {
   return [...groupItems(positions, ({ holding }) => holding.currency)]
     .map(([currency, group]) => ({
       currency,
-      percentage: (100 * Number(sumMetrics(group, baseCurrency).value)) / Number(totalValue),
+      percentage: (100 * Number(sumMetric(group, 'value', baseCurrency))) / Number(totalValue),
     }))
     .filter(({ percentage }) => percentage > 0)
     .sort((left, right) => right.percentage - left.percentage);
+}
+
+/** Values each holding in its own currency. */
+export function priceHoldings(
+  holdings: readonly WithId<HoldingFields>[],
+  quoteResults: readonly QuoteResult[],
+  context: ValuationContext,
+): PricedHolding[] {
+  const resultByKey = new Map(quoteResults.map(result => [getListingKey(result), result]));
+  return holdings.map(holding => {
+    const result = resultByKey.get(getListingKey(holding));
+    const pricing = selectPricing(holding, result?.quote ?? null, context);
+    const metrics = computeHoldingMetrics({ ...holding, ...pricing });
+    return { ...pricing, holding, quoteError: result?.error ?? null, metrics };
+  });
 }
 
 export function computePortfolio(
@@ -150,18 +162,19 @@ export function computePortfolio(
   context: ValuationContext,
 ): Portfolio {
   const { baseCurrency } = context;
-  const resultByKey = new Map(quoteResults.map(result => [getListingKey(result), result]));
   const getSortValue = ({ baseMetrics }: Position) => Number(baseMetrics?.value ?? 0);
-  const positions = holdings
-    .map((holding): Position => {
-      const result = resultByKey.get(getListingKey(holding));
-      const pricing = selectPricing(holding, result?.quote ?? null, context);
-      const metrics = computeHoldingMetrics({ ...holding, ...pricing });
-      const baseMetrics = convertMetrics(metrics, holding.currency, context);
-      return { ...pricing, holding, quoteError: result?.error ?? null, metrics, baseMetrics };
-    })
+  const positions = priceHoldings(holdings, quoteResults, context)
+    .map(priced => ({
+      ...priced,
+      baseMetrics: convertMetrics(priced.metrics, priced.holding.currency, context),
+    }))
     .sort((left, right) => getSortValue(right) - getSortValue(left));
-  const totals = sumMetrics(positions, baseCurrency);
+  const totals = {
+    value: sumMetric(positions, 'value', baseCurrency),
+    costBasis: sumMetric(positions, 'costBasis', baseCurrency),
+    totalReturn: sumMetric(positions, 'totalReturn', baseCurrency),
+    dailyProfitLoss: sumMetric(positions, 'dailyProfitLoss', baseCurrency),
+  };
   const fetchTimes = positions.flatMap(({ quote }) => quote?.fetchedAt ?? []);
   return {
     baseCurrency,

@@ -4,7 +4,8 @@ import { convertAmount, type Money } from './money';
 /** Every rate is cached as units of its currency per one unit of this currency. */
 export const PIVOT_CURRENCY = 'EUR';
 
-const CROSS_RATE_DIGIT_COUNT = 12;
+/** A cross rate has 12 significant digits; dividing to 50 first takes twice as long. */
+const CrossRateDecimal = Decimal.clone({ precision: 12 });
 
 export interface Rate {
   /** Units per EUR. */
@@ -59,10 +60,21 @@ export function createRateLookup(
 }
 
 export function computeCrossRate(fromValue: string, toValue: string): string {
-  return new Decimal(toValue)
-    .dividedBy(fromValue)
-    .toSignificantDigits(CROSS_RATE_DIGIT_COUNT)
-    .toString();
+  return new CrossRateDecimal(toValue).dividedBy(fromValue).toString();
+}
+
+/** Returns only the amount of `convertMoney`, which saves the division for the cross rate. */
+export function convertAtTodaysRate(
+  { amount, currency }: Money,
+  toCurrency: string,
+  { today, findRate }: ValuationContext,
+): string | null {
+  if (currency === toCurrency) {
+    return amount;
+  }
+  const from = findRate(currency, today);
+  const to = findRate(toCurrency, today);
+  return from && to && convertAmount({ amount, fromRate: from.rate, toRate: to.rate, toCurrency });
 }
 
 /** Returns null when either currency has no cached rate. */

@@ -1,12 +1,14 @@
 import { addDaysToDate, listDates } from '../domain/dates';
 import { roundAmount } from '../domain/money';
 import { convertMoney } from '../domain/rates';
+import { computeCashFlow } from '../domain/totals';
 import {
   listUsedCurrencies,
   previewCashFlow,
   type CashFlowPreview,
 } from '../repositories/conversionRepository';
 import { loadRateLookup } from '../repositories/rateRepository';
+import { getCategoryTotals } from '../repositories/totalsRepository';
 import { countTransactions } from '../repositories/transactionRepository';
 import { getProfile, getToday, type Session } from './session';
 
@@ -34,10 +36,11 @@ export async function previewBaseCurrency(
   const range = { startDate: addDaysToDate(today, 1 - PREVIEW_DAY_COUNT), endDate: today };
   const findRate = await loadRateLookup(database, [baseCurrency, newCurrency], [today]);
   const oneUnit = { amount: roundAmount(1, baseCurrency), currency: baseCurrency };
+  const currentTotals = await getCategoryTotals(database, range, baseCurrency);
   return {
     rate: convertMoney(oneUnit, newCurrency, today, findRate)?.rate ?? null,
     transactionCount: await countTransactions(database),
-    currentCashFlow: await previewCashFlow(database, range, baseCurrency),
+    currentCashFlow: computeCashFlow(currentTotals, baseCurrency),
     newCashFlow: await previewCashFlow(database, range, newCurrency),
     currencies: [baseCurrency, newCurrency, ...(await listUsedCurrencies(database, range))],
     dates: listDates(range),

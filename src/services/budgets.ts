@@ -5,13 +5,14 @@ import {
   type BudgetPlan,
   type BudgetProgress,
   computeBudgetProgress,
+  findRolloverRange,
   getBudgetId,
   listBudgetPlans,
   listPlanPeriods,
 } from '../domain/budgetProgress';
 import { listSelectableCategories } from '../domain/categoryTree';
 import { removeDuplicates } from '../domain/collections';
-import { addMonthsToMonth } from '../domain/dates';
+import { addMonthsToMonth, type DateRange, getClampedDate } from '../domain/dates';
 import type { Budget, BudgetFields } from '../domain/records/budget';
 import { type Profile, PROFILE_ID } from '../domain/records/profile';
 import type { CategoryTotal } from '../domain/totals';
@@ -51,9 +52,13 @@ function listLimitRates(plans: readonly BudgetPlan[], profile: Profile): Require
       periods.flatMap(({ limit }) => [limit.currency, profile.baseCurrency]),
     ),
     dates: removeDuplicates(
-      periods.map(({ month }) => getPeriodOfMonth(month, profile.monthStartDay).startDate),
+      periods.map(({ month }) => getClampedDate(month, profile.monthStartDay)),
     ),
   };
+}
+
+function getRangeKey({ startDate, endDate }: DateRange): string {
+  return `${startDate}/${endDate}`;
 }
 
 /** Loads what `plans` depend on, and the totals of `months`. */
@@ -64,17 +69,19 @@ async function loadContext(
   months: readonly string[],
 ) {
   const { baseCurrency, monthStartDay } = profile;
-  const planMonths = plans.flatMap(listPlanPeriods).map(period => period.month);
-  const totalsByMonth = new Map<string, CategoryTotal[]>();
-  for (const month of removeDuplicates([...months, ...planMonths])) {
-    const period = getPeriodOfMonth(month, monthStartDay);
-    totalsByMonth.set(month, await getCategoryTotals(reader, period, baseCurrency));
+  const ranges = [
+    ...months.map(month => getPeriodOfMonth(month, monthStartDay)),
+    ...plans.flatMap(plan => findRolloverRange(plan, monthStartDay) ?? []),
+  ];
+  const totalsByRangeKey = new Map<string, CategoryTotal[]>();
+  for (const [key, range] of new Map(ranges.map(item => [getRangeKey(item), item]))) {
+    totalsByRangeKey.set(key, await getCategoryTotals(reader, range, baseCurrency));
   }
   const requiredRates = listLimitRates(plans, profile);
   return {
     baseCurrency,
     monthStartDay,
-    totalsByMonth,
+    getTotals: (range: DateRange) => totalsByRangeKey.get(getRangeKey(range)) ?? [],
     requiredRates,
     categories: await listCategories(reader),
     findRate: await loadRateLookup(reader, requiredRates.currencies, requiredRates.dates),

@@ -11,7 +11,7 @@ import {
 import { createMember, type Ledger } from '../domain/ledgers/ledger';
 import { requireConnection } from '../platform/connectivity';
 import { projectEntries } from '../repositories/ledgerProjection';
-import { deleteLedgerNotice, listLedgers, storeLedger } from '../repositories/ledgerRepository';
+import { deleteLedgerNotice, storeLedger } from '../repositories/ledgerRepository';
 import { updateProfile } from './profile';
 import { getProfile, type Session } from './session';
 import { startTriggeredTask } from './triggeredTask';

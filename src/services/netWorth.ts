@@ -1,10 +1,8 @@
-import { indexById } from '../domain/collections';
 import {
   type AccountValue,
   type BalancePoint,
-  computeAccountValue,
+  createAccountValuer,
   sumAccountValues,
-  type AccountValuationContext,
 } from '../domain/netWorth';
 import { listAccounts } from '../repositories/accountRepository';
 import { getAccountBalances } from '../repositories/balanceRepository';
@@ -13,7 +11,7 @@ import { getHoldingValuesByAccount } from './portfolio';
 import { getProfile, getToday, type Session } from './session';
 
 /** Reads the accounts, holdings and latest rates once, for balances at any number of dates. */
-async function createAccountValuer(session: Session) {
+async function loadValuation(session: Session) {
   const { database } = session;
   const today = getToday(session);
   const { baseCurrency } = await getProfile(session);
@@ -22,19 +20,17 @@ async function createAccountValuer(session: Session) {
   const holdingValues = [...holdingValuesByAccountId.values()].flat();
   const currencies = [baseCurrency, ...[...accounts, ...holdingValues].map(item => item.currency)];
   const findRate = await loadRateLookup(database, currencies, [today]);
-  const context: AccountValuationContext = {
-    baseCurrency,
-    today,
-    findRate,
-    holdingValuesByAccountId,
-  };
-  const accountById = indexById(accounts);
+  const context = { baseCurrency, today, findRate };
+  const valuerByAccountId = new Map(
+    accounts.map(account => [
+      account.id,
+      createAccountValuer(account, holdingValuesByAccountId.get(account.id) ?? [], context),
+    ]),
+  );
 
   async function getValues(date: string): Promise<AccountValue[]> {
-    return (await getAccountBalances(database, date)).flatMap(balance => {
-      const account = accountById.get(balance.accountId);
-      return account ? [computeAccountValue(account, balance, context)] : [];
-    });
+    const balances = await getAccountBalances(database, date);
+    return balances.flatMap(balance => valuerByAccountId.get(balance.accountId)?.(balance) ?? []);
   }
 
   return { baseCurrency, getValues };
@@ -47,7 +43,7 @@ export interface AccountOverview {
 }
 
 export async function getAccountOverview(session: Session): Promise<AccountOverview> {
-  const { baseCurrency, getValues } = await createAccountValuer(session);
+  const { baseCurrency, getValues } = await loadValuation(session);
   return { baseCurrency, values: await getValues(getToday(session)) };
 }
 
@@ -56,7 +52,7 @@ export async function getNetWorthTrend(
   session: Session,
   dates: readonly string[],
 ): Promise<BalancePoint[]> {
-  const { baseCurrency, getValues } = await createAccountValuer(session);
+  const { baseCurrency, getValues } = await loadValuation(session);
   return Promise.all(
     dates.map(async date => ({
       date,
