@@ -5,7 +5,7 @@ import { withDemoData } from '../demo/withDemoData';
 import { createEmulatorCloud } from '../emulatorCloud';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewPlatform } from './createPreviewPlatform';
-import { loadBenchHistory } from './loadBenchHistory';
+import { loadBenchData } from './loadBenchData';
 
 function getElement(id: string): HTMLElement {
   const element = document.getElementById(id);
@@ -18,7 +18,7 @@ function getElement(id: string): HTMLElement {
 const cloud = createEmulatorCloud(browserLocalPersistence);
 const dependencies = withDemoData({ cloud, platform: createPreviewPlatform() });
 
-void loadBenchHistory(dependencies).then(() =>
+void loadBenchData(dependencies).then(() =>
   createRoot(getElement('phone')).render(<App dependencies={dependencies} />),
 );
 createRoot(getElement('controls')).render(<ControlPanel />);
