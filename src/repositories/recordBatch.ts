@@ -31,7 +31,12 @@ export interface RecordBatch {
     id: string,
     changes: NoInfer<Partial<Fields>>,
   ): Promise<void>;
-  remove(table: RecordTable, ids: readonly string[], options?: EditOptions): Promise<void>;
+  /** `options.changes` also apply to the records that are deleted already. */
+  remove<Fields>(
+    table: RecordTable<Fields>,
+    ids: readonly string[],
+    options?: EditOptions & { changes?: NoInfer<Partial<Fields>> },
+  ): Promise<void>;
   restore(table: RecordTable, ids: readonly string[]): Promise<void>;
   /** Creates the missing `records` with `updatedAt` 0, so that any remote version replaces them. */
   seed<Fields>(
@@ -102,15 +107,15 @@ export function createRecordBatch({ sql, deviceId, nowMs, onChange }: BatchConte
     return records.map(record => ({ record, previous: previousById.get(record.id) }));
   }
 
-  async function setDeleted(
-    table: RecordTable,
+  async function setDeleted<Fields>(
+    table: RecordTable<Fields>,
     ids: readonly string[],
-    options: EditOptions & { deleted: boolean },
+    { changes, ...options }: EditOptions & { deleted: boolean; changes?: Partial<Fields> },
   ) {
     const records = await selectRecordsById(sql, table, ids);
     const edits = records
-      .filter(record => record.deleted !== options.deleted)
-      .map(record => ({ record, previous: record }));
+      .filter(record => record.deleted !== options.deleted || changes)
+      .map(record => ({ record: { ...record, ...changes }, previous: record }));
     await applyEdits(table, edits, options);
   }
 

@@ -21,7 +21,6 @@ import {
   storeStartedImport,
 } from '../repositories/importRepository';
 import type { EditOptions, RecordBatch } from '../repositories/recordBatch';
-import { selectRecordsById } from '../repositories/recordTable';
 import { transactionTable } from '../repositories/transactionRepository';
 import { getSettingsEntry, type ImportLayout, type ImportPlan } from './importPreview';
 import type { Session } from './session';
@@ -128,17 +127,8 @@ export async function runImport(session: Session, request: ImportRequest): Promi
 }
 
 /** Clearing `importId` tells every device that the rows can be imported again. */
-async function revertTransactions(
-  batch: RecordBatch,
-  ids: readonly string[],
-  options: EditOptions,
-) {
-  const records = await selectRecordsById(batch.sql, transactionTable, ids);
-  await batch.saveDeleted(
-    transactionTable,
-    records.map(record => ({ ...record, importId: null })),
-    options,
-  );
+function revertTransactions(batch: RecordBatch, ids: readonly string[], options: EditOptions) {
+  return batch.remove(transactionTable, ids, { ...options, changes: { importId: null } });
 }
 
 /** Replaces each transfer that ends with the import by the rows of other imports that it matched. */
