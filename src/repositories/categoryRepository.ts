@@ -8,7 +8,20 @@ export const categoryTable = defineRecordTable({
   schema: categorySchema,
 });
 
-/** Includes archived categories. */
-export function listCategories(reader: SqlReader): Promise<Category[]> {
-  return selectRecords(reader, categoryTable, 'WHERE deleted = 0 ORDER BY sort, id');
+/**
+ * Includes archived categories. A child becomes top-level when an import's undo on another device
+ * has deleted its parent.
+ */
+export async function listCategories(reader: SqlReader): Promise<Category[]> {
+  const categories = await selectRecords(
+    reader,
+    categoryTable,
+    'WHERE deleted = 0 ORDER BY sort, id',
+  );
+  const categoryIds = new Set(categories.map(({ id }) => id));
+  return categories.map(category =>
+    category.parentId === null || categoryIds.has(category.parentId)
+      ? category
+      : { ...category, parentId: null },
+  );
 }

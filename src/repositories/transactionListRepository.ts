@@ -18,10 +18,16 @@ const SUMMARY_COLUMNS = `id, type, amount, currency, date, created_at AS created
 
 type Condition = [sql: string, ...parameters: SqlValue[]];
 
+const CATEGORY_IDS = 'SELECT id FROM categories WHERE deleted = 0';
+
+/** As in the totals, a transaction whose category is deleted has no category. */
 function getCategoryCondition(categoryId: string | null, excludesSubcategories = false): Condition {
-  return categoryId === null || excludesSubcategories
-    ? ['category_id IS ?', categoryId]
-    : ['category_id IN (SELECT id FROM categories WHERE ? IN (id, parent_id))', categoryId];
+  if (categoryId === null) {
+    return [`(category_id IS NULL OR category_id NOT IN (${CATEGORY_IDS}))`];
+  }
+  return excludesSubcategories
+    ? ['category_id = ?', categoryId]
+    : [`category_id IN (${CATEGORY_IDS} AND ? IN (id, parent_id))`, categoryId];
 }
 
 /** Each word must occur in the merchant or the note. */

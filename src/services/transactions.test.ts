@@ -1,6 +1,7 @@
 import { addAccount, addCategory, addTransaction } from '../../test/support/records';
 import { createTestSession } from '../../test/support/sessions';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
+import { categoryTable, listCategories } from '../repositories/categoryRepository';
 import { PAGE_SIZE } from '../repositories/transactionListRepository';
 import { deleteTransaction, loadTransactionPage, restoreTransaction } from './transactions';
 
@@ -65,6 +66,42 @@ test('the category filter includes child categories', async () => {
   await addTransaction(session, { merchant: 'Taxi' });
 
   expect(await listMerchants(session, { categoryId })).toEqual(['Kopi']);
+});
+
+describe('when another device has deleted the category of a transaction', () => {
+  const parentId = getDefaultCategoryId('food');
+
+  async function createSessionWithoutCategory() {
+    const session = await createTestSession();
+    const { id: categoryId } = await addCategory(session, { parentId });
+    await addTransaction(session, { merchant: 'Kopi', categoryId });
+    await session.records.write(batch => batch.remove(categoryTable, [categoryId]));
+    return session;
+  }
+
+  test('it is listed as uncategorized', async () => {
+    const session = await createSessionWithoutCategory();
+
+    expect(await listMerchants(session, { categoryId: null })).toEqual(['Kopi']);
+  });
+
+  test('it is not listed under the former parent', async () => {
+    const session = await createSessionWithoutCategory();
+
+    expect(await listMerchants(session, { categoryId: parentId })).toEqual([]);
+  });
+});
+
+test('a category whose parent another device has deleted is top-level', async () => {
+  const session = await createTestSession();
+  const parent = await addCategory(session, { name: 'Drinks' });
+  const { id } = await addCategory(session, { parentId: parent.id });
+
+  await session.records.write(batch => batch.remove(categoryTable, [parent.id]));
+
+  expect(await listCategories(session.database)).toContainEqual(
+    expect.objectContaining({ id, parentId: null }),
+  );
 });
 
 test('pages of rows with equal sort times neither skip nor repeat a row', async () => {
