@@ -4,20 +4,29 @@ import { errorDetailsSchema, type FunctionContract } from '../domain/functionCon
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
 import type { Cloud } from './Cloud';
 
-/** Failures without details come from the SDK, which reports a network failure as `internal`. */
+/** A failure without details comes from the SDK or the platform, not from a function's handler. */
 const ERROR_CODE_BY_SDK_CODE: Record<string, ErrorCode> = {
   'functions/deadline-exceeded': 'timeout',
   'functions/unauthenticated': 'signInRequired',
-  'functions/internal': 'offline',
-  'functions/unavailable': 'offline',
+  'functions/internal': 'providerUnavailable',
+  'functions/unavailable': 'providerUnavailable',
 };
 
-function toAppError(functionName: string, error: unknown): AppError {
-  const code =
-    error instanceof FunctionsError
-      ? errorDetailsSchema.safeParse(error.details).data?.code ?? ERROR_CODE_BY_SDK_CODE[error.code]
-      : undefined;
-  return new AppError(code ?? 'unknown', `Function ${functionName} failed: ${error}`, error);
+/**
+ * The SDK reports both a crashed function and a failed connection as `internal`. Only the HTTP
+ * status at the end of its message differs, which is 0 without a response.
+ */
+const NO_RESPONSE_SUFFIX = '[0]';
+
+function classifyError(error: unknown): ErrorCode {
+  if (!(error instanceof FunctionsError)) {
+    return 'unknown';
+  }
+  if (error.message.endsWith(NO_RESPONSE_SUFFIX)) {
+    return 'offline';
+  }
+  const details = errorDetailsSchema.safeParse(error.details).data;
+  return details?.code ?? ERROR_CODE_BY_SDK_CODE[error.code] ?? 'unknown';
 }
 
 /** Calls a callable function and validates its response. Rejects with an `AppError`. */
@@ -35,6 +44,6 @@ export async function callFunction<Request, Response>(
     const response = await sendRequest(request);
     return contract.responseSchema.parse(response.data);
   } catch (error) {
-    throw toAppError(contract.name, error);
+    throw new AppError(classifyError(error), `Function ${contract.name} failed: ${error}`, error);
   }
 }
