@@ -15,6 +15,7 @@ import {
 import { MAX_LEDGER_MEMBER_COUNT } from '../../src/domain/limits';
 import { createOnlineSession, deleteFirebaseApps } from '../support/emulatorSessions';
 import { grantPlus } from '../support/plus';
+import { setQuotaCount } from '../support/quotas';
 import type { TestSession } from '../support/sessions';
 
 afterAll(deleteFirebaseApps);
@@ -175,6 +176,15 @@ describe('managing', () => {
 
     await expect(callFunction(member.cloud, settleUpContract, { ledgerId })).rejects.toMatchObject({
       code: 'ledgerNotFound',
+    });
+  });
+
+  test('a member over the quota is refused the suggested transfers', async () => {
+    const { owner, ledgerId } = await createInvitation();
+    await setQuotaCount(owner, 'settleUpCalls', 60);
+
+    await expect(callFunction(owner.cloud, settleUpContract, { ledgerId })).rejects.toMatchObject({
+      code: 'tooManyAttempts',
     });
   });
 

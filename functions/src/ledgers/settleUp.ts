@@ -13,6 +13,7 @@ import { ledgerEntrySchema, settlementSchema } from '../../../src/domain/records
 import { suggestTransfers } from '../../../src/domain/settleUp';
 import { getRateLookup } from '../rates';
 import { defineCallable } from '../shared/callable';
+import { requireQuota } from '../shared/quotas';
 import { getStreamReference, readLedger, requireMember } from './ledgerStore';
 
 /** Reads the records of every stream and their rates. As in the app, invalid ones are skipped. */
@@ -52,6 +53,7 @@ export const settleUp = defineCallable(settleUpContract, async ({ ledgerId }, { 
     }),
     userId,
   );
+  await requireQuota(userId, 'settleUpCalls');
   const { records, findRate } = await loadBalanceInputs(ledger);
   return { transfers: suggestTransfers(computeBalances(ledger, records, findRate).netByUserId) };
 });

@@ -17,6 +17,7 @@ const QUOTAS = {
   purchaseVerifications: { limit: 100, period: 'hour' },
   quotedSymbols: { limit: 5000, period: 'day' },
   rateRequests: { limit: 200, period: 'hour' },
+  settleUpCalls: { limit: 60, period: 'hour' },
   symbolSearches: { limit: 200, period: 'hour' },
 } as const;
 
