@@ -1,8 +1,18 @@
 import { createStyles } from '../theme/createStyles';
 
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.fill },
-  touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+  touchTarget: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { TRANSACTION_TYPES } from '../../domain/records/transaction';
 import type { ScreenProps } from '../../navigation/routes';
 import { AmountDisplay } from './components/AmountDisplay';
@@ -28,9 +29,19 @@ function TransactionEditor({ input }: { input: EditorInput }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortScreen = useIsShortScreen();
   const viewModel = useTransactionEditorViewModel(input);
   const { transactionForm } = viewModel;
   const { values } = transactionForm;
+  const textFields = <TextFields key="textFields" transactionForm={transactionForm} />;
+  const detailChips = (
+    <DetailChips
+      key="detailChips"
+      transactionForm={transactionForm}
+      isSettlement={input.transaction?.source === 'settlement'}
+      receiptFile={viewModel.receiptFile}
+    />
+  );
 
   return (
     <Screen
@@ -86,12 +97,8 @@ function TransactionEditor({ input }: { input: EditorInput }) {
               onSelect={transactionForm.selectCategory}
             />
           )}
-          <TextFields transactionForm={transactionForm} />
-          <DetailChips
-            transactionForm={transactionForm}
-            isSettlement={input.transaction?.source === 'settlement'}
-            receiptFile={viewModel.receiptFile}
-          />
+          {/* On a short screen, the account and date stay above the keypad. */}
+          {isShortScreen ? [detailChips, textFields] : [textFields, detailChips]}
           {values.accountId === null && (
             <Notice
               tone="warning"

@@ -5,6 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { FieldError } from '../../../components/FieldFrame';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { isOperator, splitExpression } from '../../../domain/calculator';
 import { getFieldErrorMessage } from '../../../i18n/messages';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
@@ -14,16 +15,20 @@ import type { TransactionForm } from '../viewmodel/useTransactionForm';
 import { useStyles } from './AmountDisplay.styles';
 import { ConversionLine } from './ConversionLine';
 
-function getVariant(characterCount: number): TextVariant {
+function getVariant(characterCount: number, isCompact: boolean): TextVariant {
   if (characterCount <= 9) {
-    return 'display';
+    return isCompact ? 'headline' : 'display';
   }
-  return characterCount <= 12 ? 'headline' : 'title';
+  if (characterCount <= 12) {
+    return isCompact ? 'title' : 'headline';
+  }
+  return isCompact ? 'figure' : 'title';
 }
 
 export function AmountDisplay({ transactionForm }: { transactionForm: TransactionForm }) {
   const styles = useStyles();
   const { t, formatter } = useTranslator();
+  const isCompact = useIsShortScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { values, preview, form } = transactionForm;
   const isAmountAiFilled = transactionForm.isAiFilled('amount');
@@ -34,39 +39,41 @@ export function AmountDisplay({ transactionForm }: { transactionForm: Transactio
 
   return (
     <View style={styles.container}>
-      {values.type === 'transfer' ? (
-        <View style={styles.fixedCurrency}>
-          <Text variant="label" color="muted">
-            {values.currency}
-          </Text>
-        </View>
-      ) : (
-        <Chip
-          label={values.currency}
-          accessibilityLabel={`${t('common.currency')}, ${values.currency}`}
-          hasMenu
-          isAiFilled={transactionForm.isAiFilled('currency')}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
-      {/* Hiding the system keyboard brings the keypad back. */}
-      <Touchable
-        aria-label={labelAiField(t, `${t('common.amount')}, ${amountText}`, isAmountAiFilled)}
-        aria-live="polite"
-        style={styles.amount}
-        onPress={Keyboard.dismiss}
-      >
-        <Text
-          variant={getVariant(amountText.length)}
-          color={tokens.length === 0 ? 'muted' : 'text'}
-          align="center"
-          maxFontSizeMultiplier={1}
-          style={styles.amountText}
+      <View style={isCompact ? styles.moneyRow : styles.moneyColumn}>
+        {values.type === 'transfer' ? (
+          <View style={styles.fixedCurrency}>
+            <Text variant="label" color="muted">
+              {values.currency}
+            </Text>
+          </View>
+        ) : (
+          <Chip
+            label={values.currency}
+            accessibilityLabel={`${t('common.currency')}, ${values.currency}`}
+            hasMenu
+            isAiFilled={transactionForm.isAiFilled('currency')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+        {/* Hiding the system keyboard brings the keypad back. */}
+        <Touchable
+          aria-label={labelAiField(t, `${t('common.amount')}, ${amountText}`, isAmountAiFilled)}
+          aria-live="polite"
+          style={[styles.amount, isCompact ? styles.amountInRow : styles.amountInColumn]}
+          onPress={Keyboard.dismiss}
         >
-          {amountText}
-        </Text>
-        {isAmountAiFilled && <AiMark />}
-      </Touchable>
+          <Text
+            variant={getVariant(amountText.length, isCompact)}
+            color={tokens.length === 0 ? 'muted' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={1}
+            style={styles.amountText}
+          >
+            {amountText}
+          </Text>
+          {isAmountAiFilled && <AiMark />}
+        </Touchable>
+      </View>
       {preview && tokens.length > 2 && (
         <Text variant="subheading">{`= ${formatter.formatAmount(preview.amount)}`}</Text>
       )}

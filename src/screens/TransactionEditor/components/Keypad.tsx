@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { isOperator, type KeypadKey } from '../../../domain/calculator';
 import { getMinorUnits } from '../../../domain/currencies';
 import { useFormatter } from '../../../i18n/TranslatorProvider';
 import { useStyles } from './Keypad.styles';
 
 const MAX_KEY_FONT_SCALE = 1.3;
-/** On a shorter screen, smaller keys leave room for the categories. */
-const MIN_REGULAR_SCREEN_HEIGHT = 750;
 
 export function Keypad({ currency, onPress }: { currency: string; onPress(key: KeypadKey): void }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter();
-  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const isCompact = useIsShortScreen();
   const rows: KeypadKey[][] = [
     ['1', '2', '3', '÷'],
     ['4', '5', '6', '×'],
