@@ -33,7 +33,7 @@ export const plus = {
   manage: 'Manage subscription',
   offline: 'You’re offline. Connect to buy or restore Plus.',
   outcomes: {
-    cancelled: 'The purchase was cancelled. You have not been charged.',
+    cancelled: 'The purchase was canceled. You have not been charged.',
     pending:
       'Your purchase is waiting for approval or payment. Plus turns on once it goes through.',
     nothingToRestore: 'No active subscription was found for this store account.',

@@ -2,5 +2,4 @@ import { createStyles } from '../../theme/createStyles';
 
 export const useStyles = createStyles(({ spacing }) => ({
   header: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  actions: { flexGrow: 1, justifyContent: 'flex-end' },
 }));

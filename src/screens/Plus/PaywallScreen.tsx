@@ -8,11 +8,14 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useApp } from '../../hooks/appContext';
 import { useHasPlus } from '../../hooks/plus';
 import type { ScreenProps } from '../../navigation/routes';
 import { PurchasePanel } from './components/PurchasePanel';
+import { SubscriptionTerms } from './components/SubscriptionTerms';
 import { useStyles } from './PaywallScreen.styles';
+import { usePurchaseViewModel } from './viewmodel/usePurchaseViewModel';
 import { useSubscriptionStatus } from './viewmodel/useSubscriptionStatus';
 
 const BENEFITS = [
@@ -27,11 +30,40 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { billing } = useApp().platform;
   const hasPlus = useHasPlus();
   const status = useSubscriptionStatus();
+  const viewModel = usePurchaseViewModel();
+  const isShortScreen = useIsShortScreen();
+
+  const restoreButton = (
+    <Button
+      variant="text"
+      isCompact
+      label={t('plus.restore')}
+      isLoading={viewModel.pendingMethod === 'restore'}
+      isDisabled={!viewModel.canRestore}
+      onPress={viewModel.restorePlus}
+    />
+  );
+  const subscriberButtons = (
+    <>
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      <Button
+        variant="text"
+        label={t('plus.manage')}
+        onPress={() => billing.openSubscriptionSettings()}
+      />
+    </>
+  );
 
   return (
-    <Screen kind="modal" title={null}>
+    <Screen
+      kind="modal"
+      title={null}
+      actions={!hasPlus && restoreButton}
+      hasFooterPanel
+      footer={hasPlus ? subscriberButtons : <PurchasePanel viewModel={viewModel} />}
+    >
       <View style={styles.header}>
-        <Logo />
+        {!isShortScreen && <Logo />}
         <Text role="heading" variant="title" align="center">
           {hasPlus ? t('plus.activeTitle') : t('plus.title')}
         </Text>
@@ -55,20 +87,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           {t('plus.alwaysFree')}
         </Text>
       </Stack>
-      <View style={styles.actions}>
-        {hasPlus ? (
-          <Stack gap="xs">
-            <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-            <Button
-              variant="text"
-              label={t('plus.manage')}
-              onPress={() => billing.openSubscriptionSettings()}
-            />
-          </Stack>
-        ) : (
-          <PurchasePanel />
-        )}
-      </View>
+      {!hasPlus && <SubscriptionTerms viewModel={viewModel} />}
     </Screen>
   );
 }

@@ -1,16 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ErrorNotice, Notice } from '../../../components/Notice';
-import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { PrivacyNotice } from '../../shared/PrivacyNotice';
-import { usePurchaseViewModel } from '../viewmodel/usePurchaseViewModel';
-import { useStyles } from './PurchasePanel.styles';
-
-type PurchaseViewModel = ReturnType<typeof usePurchaseViewModel>;
+import type { PurchaseViewModel } from '../viewmodel/usePurchaseViewModel';
 
 function PurchaseNotice({ isOnline, error, outcome, retryRequests }: PurchaseViewModel) {
   const { t } = useTranslation();
@@ -30,61 +22,30 @@ function PurchaseNotice({ isOnline, error, outcome, retryRequests }: PurchaseVie
   return <ErrorNotice error={error} action={retryAction} />;
 }
 
-export function PurchasePanel() {
-  const styles = useStyles();
+/** The price and Purchase, with the outcome of the last attempt, for the screen's footer. */
+export function PurchasePanel({ viewModel }: { viewModel: PurchaseViewModel }) {
   const { t } = useTranslation();
-  const viewModel = usePurchaseViewModel();
-  const { price, pendingMethod } = viewModel;
-  const [isPrivacyOpen, setIsPrivacyOpen] = useState(false);
+  const { price } = viewModel;
 
   return (
-    <View style={styles.panel}>
+    <>
       <PurchaseNotice {...viewModel} />
-      <Stack gap="xs">
-        {price !== undefined && (
-          <Text variant="figure" align="center">
-            {t('plus.price', { price })}
-          </Text>
-        )}
-        {viewModel.isPriceLoading && (
-          <Text variant="subheading" color="muted" align="center">
-            {t('plus.priceLoading')}
-          </Text>
-        )}
-        <Text variant="caption" color="muted" align="center">
-          {t(`plus.renewalTerms.${viewModel.store}`)}
+      {price !== undefined && (
+        <Text variant="figure" align="center">
+          {t('plus.price', { price })}
         </Text>
-      </Stack>
-      <Stack gap="xs">
-        <Button
-          label={t('plus.purchase')}
-          isLoading={pendingMethod === 'purchase'}
-          isDisabled={!viewModel.canPurchase}
-          onPress={viewModel.purchasePlus}
-        />
-        <View style={styles.links}>
-          <Button
-            variant="text"
-            isCompact
-            label={t('plus.restore')}
-            isLoading={pendingMethod === 'restore'}
-            isDisabled={!viewModel.canRestore}
-            onPress={viewModel.restorePlus}
-          />
-          <Button variant="text" isCompact label={t('plus.terms')} onPress={viewModel.openTerms} />
-          <Button
-            variant="text"
-            isCompact
-            label={t('plus.privacy')}
-            onPress={() => setIsPrivacyOpen(true)}
-          />
-        </View>
-      </Stack>
-      {isPrivacyOpen && (
-        <BottomSheet title={t('plus.privacy')} onDismiss={() => setIsPrivacyOpen(false)}>
-          <PrivacyNotice />
-        </BottomSheet>
       )}
-    </View>
+      {viewModel.isPriceLoading && (
+        <Text variant="subheading" color="muted" align="center">
+          {t('plus.priceLoading')}
+        </Text>
+      )}
+      <Button
+        label={t('plus.purchase')}
+        isLoading={viewModel.pendingMethod === 'purchase'}
+        isDisabled={!viewModel.canPurchase}
+        onPress={viewModel.purchasePlus}
+      />
+    </>
   );
 }

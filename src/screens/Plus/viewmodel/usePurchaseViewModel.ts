@@ -1,6 +1,8 @@
 import { useApp, useIsOnline } from '../../../hooks/appContext';
 import { useActivatePlus, usePlusPrice } from '../../../hooks/plus';
 
+export type PurchaseViewModel = ReturnType<typeof usePurchaseViewModel>;
+
 export function usePurchaseViewModel() {
   const { billing } = useApp().platform;
   const isOnline = useIsOnline();
