@@ -1,5 +1,6 @@
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
 import type { SyncStatus } from '../../../domain/changeLog';
 import { toCalendarDate } from '../../../domain/dates';
 import { useTranslator } from '../../../i18n/TranslatorProvider';
@@ -7,6 +8,7 @@ import type { HistoryRow } from '../../../services/syncHistory';
 import type { ColorName } from '../../../theme/theme';
 import { useCountOptions } from '../../shared/useCountOptions';
 import { ENTITY_APPEARANCES, getRecordLabel, isUnsent } from '../viewmodel/historyItems';
+import { useStyles } from './ChangeRow.styles';
 
 const STATUS_COLORS: Record<SyncStatus, ColorName> = {
   pending: 'primary',
@@ -24,6 +26,7 @@ interface ChangeRowProps {
 }
 
 export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: ChangeRowProps) {
+  const styles = useStyles();
   const translator = useTranslator();
   const { t, formatter } = translator;
   const getCountOptions = useCountOptions();
@@ -37,19 +40,16 @@ export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: C
   const statusLabel = t(`sync.statuses.${syncStatus}`);
   // Retry takes the position of a failed change's status, which moves to the subtitle.
   const isFailed = syncStatus === 'failed';
-  const details = [
-    isFailed && statusLabel,
-    recordLabel && entityLabel,
-    t(`sync.actions.${row.action}`),
-  ].filter(Boolean);
   // The section of unsent changes has no date in its heading.
   const hasDate = isUnsent(row) && toCalendarDate(row.at) !== today;
   const time = formatter.formatInstant(row.at, hasDate ? 'dayMonthTime' : 'time');
+  const details = [isFailed && statusLabel, t(`sync.actions.${row.action}`), time];
+  const originDetails = [recordLabel && entityLabel, row.deviceName];
 
   return (
     <ListRow
       title={title}
-      subtitle={`${details.join(' · ')}\n${time} · ${row.deviceName}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       subtitleColor={isFailed ? STATUS_COLORS.failed : undefined}
       isMultiline
       appearance={ENTITY_APPEARANCES[row.entity]}
@@ -57,6 +57,11 @@ export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: C
       valueColor={STATUS_COLORS[syncStatus]}
       hasChevron={syncStatus === 'conflict'}
       onPress={syncStatus === 'conflict' ? () => onOpenConflict(row.id) : undefined}
+      footer={
+        <Text variant="caption" color="muted" style={styles.origin}>
+          {originDetails.filter(Boolean).join(' · ')}
+        </Text>
+      }
       trailing={
         isFailed && (
           <Button
