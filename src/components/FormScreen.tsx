@@ -34,6 +34,7 @@ export function FormScreen({
     <Screen
       title={title}
       kind={kind}
+      hasFooterPanel
       footer={
         <>
           <ErrorNotice error={error} />

@@ -22,6 +22,7 @@ export function AccountOrderScreen() {
     <Screen
       title={t('accounts.order.title')}
       isScrollable={false}
+      hasFooterPanel
       footer={
         <Button
           variant="secondary"

@@ -15,6 +15,7 @@ export function BaseCurrencyScreen() {
   return (
     <Screen
       title={t('baseCurrency.title')}
+      hasFooterPanel
       footer={
         hasChange && (
           <>

@@ -62,7 +62,7 @@ export function ExportScreen() {
   );
 
   return (
-    <Screen title={t('dataTransfer.export.title')} footer={footer}>
+    <Screen title={t('dataTransfer.export.title')} hasFooterPanel footer={footer}>
       <SegmentedControl
         label={t('dataTransfer.export.period')}
         options={EXPORT_PERIODS.map(value => ({

@@ -34,7 +34,7 @@ function Step({
   const stepCount = ONBOARDING_STEPS.length;
   const stepLabel = t('auth.onboarding.step', { step: stepIndex + 1, stepCount });
   return (
-    <Screen title={stepLabel} footer={footer} onBack={onBack}>
+    <Screen title={stepLabel} hasFooterPanel footer={footer} onBack={onBack}>
       <ProgressBar label={stepLabel} fraction={(stepIndex + 1) / stepCount} />
       <Stack gap="xs">
         <Text role="heading" variant="title">

@@ -125,7 +125,7 @@ export function ImportPreviewStep(props: ImportPreviewStepProps) {
   );
 
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen {...frame} hasFooterPanel footer={footer}>
       <Card>
         <ListRow
           title={file.name}
