@@ -11,9 +11,14 @@ export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  compact: {
+  compactTouchTarget: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+  compact: {
+    minHeight: sizes.chip,
+    paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
   label: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { ColorName } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import { useStyles } from './Button.styles';
@@ -37,19 +37,21 @@ export function Button(props: ButtonProps) {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], isCompact && styles.compact]}
+      style={isCompact && styles.compactTouchTarget}
       onPress={() => onPress()}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} color={labelColor} />}
-      <Text
-        variant={isCompact ? 'label' : 'bodyStrong'}
-        color={labelColor}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <View style={[styles.button, styles[variant], isCompact && styles.compact]}>
+        {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+        {icon && !isLoading && <Icon name={icon} color={labelColor} />}
+        <Text
+          variant={isCompact ? 'label' : 'bodyStrong'}
+          color={labelColor}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }

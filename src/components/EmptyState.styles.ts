@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
     padding: spacing.xl,
     gap: spacing.lg,
   },
-  action: { minWidth: '60%' },
+  action: { minWidth: '70%' },
   progress: { alignSelf: 'stretch', marginTop: spacing.sm },
   iconCircle: {
     padding: spacing.lg + spacing.xs,

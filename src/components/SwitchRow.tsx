@@ -19,7 +19,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
           aria-label={rowProps.title}
           value={isOn}
           disabled={rowProps.isDisabled}
-          trackColor={{ false: colors.muted, true: colors.primary }}
+          trackColor={{ false: colors.switchTrack, true: colors.primary }}
           thumbColor={colors.switchThumb}
           onValueChange={onChange}
         />

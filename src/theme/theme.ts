@@ -22,6 +22,7 @@ const LIGHT_COLORS = {
   backdrop: '#0b0d1273',
   pressed: '#11182714',
   shadow: '#11182740',
+  switchTrack: '#8b93a1',
   switchThumb: '#ffffff',
 };
 
@@ -45,6 +46,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   backdrop: '#000000a6',
   pressed: '#f3f4f61a',
   shadow: '#00000080',
+  switchTrack: '#636b7b',
   switchThumb: '#ffffff',
 };
 

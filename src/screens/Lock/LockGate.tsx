@@ -34,12 +34,14 @@ export function LockGate({ isEnabled, children }: PropsWithChildren<{ isEnabled:
                   {t('settings.lock.failed')}
                 </Text>
               )}
-              <Button
-                icon="lock-open-outline"
-                label={t('settings.lock.unlock')}
-                isLoading={isPrompting}
-                onPress={requestUnlock}
-              />
+              <View style={styles.action}>
+                <Button
+                  icon="lock-open-outline"
+                  label={t('settings.lock.unlock')}
+                  isLoading={isPrompting}
+                  onPress={requestUnlock}
+                />
+              </View>
             </>
           )}
         </View>

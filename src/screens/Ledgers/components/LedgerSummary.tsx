@@ -13,6 +13,7 @@ import { useTranslator } from '../../../i18n/TranslatorProvider';
 import type { LedgerOverview } from '../../../services/ledgerOverview';
 import { MemberAvatar } from '../../shared/MemberAvatar';
 import { useMemberLabels } from '../../shared/useMemberLabels';
+import { useOwnBalance } from '../viewmodel/useOwnBalance';
 import { BalanceHeadline } from './BalanceHeadline';
 
 function BalanceRow({ overview, member }: { overview: LedgerOverview; member: LedgerMember }) {
@@ -41,18 +42,20 @@ export function LedgerSummary(props: { overview: LedgerOverview; onInvite(): voi
   const { userId } = useSession();
   const members = moveToFront(ledger.members, [userId], member => member.userId);
   const draft = { ledgerId: ledger.id, splitWeights: getEqualWeights(ledger) };
+  const isSettled = useOwnBalance(overview).direction === 'settled';
 
   return (
     <Stack>
       <BalanceHeadline overview={overview} />
       <Columns>
         <Button
+          variant={isSettled ? 'secondary' : 'primary'}
           label={t('ledgers.settle.title')}
           onPress={() => navigation.navigate('SettleUp', { ledgerId: ledger.id })}
         />
 
         <Button
-          variant="secondary"
+          variant={isSettled ? 'primary' : 'secondary'}
           label={t('ledgers.detail.addExpense')}
           onPress={() => navigation.navigate('TransactionEditor', { draft })}
         />
