@@ -30,6 +30,7 @@ const EXTRA_VARIANTS: Variant[] = [
   { ...LIGHT, name: 'large-text', fontScale: 1.5 },
   { ...LIGHT, name: 'german', width: 360, height: 780, language: 'de' },
   { ...LIGHT, name: '320', width: 320, height: 568 },
+  { ...LIGHT, name: 'german-320', width: 320, height: 568, language: 'de' },
   { ...LIGHT, name: '430', width: 430, height: 932 },
 ];
 

@@ -55,6 +55,7 @@ test('a year of transactions', async ({ page }) => {
 
 test('no transactions', async ({ page }) => {
   await startAsNewUser(page);
+  await expect(getButton(page, /^Set a monthly budget/)).toBeVisible();
   await captureScreen(page, 'dashboard-empty');
   await openTab(page, 'Transactions');
   await captureScreen(page, 'transactions-empty');
