@@ -11,7 +11,7 @@ import { transactionTable } from './transactionRepository';
 
 async function createFixture() {
   const session = await createTestSession();
-  const { id: ledgerId } = await addPulledLedger(session, ['ben']);
+  const { id: ledgerId } = await addPulledLedger(session, ['member']);
   return {
     session,
     ledgerId,
@@ -76,7 +76,7 @@ test('a transaction made personal before its entry was sent leaves a tombstone w
 
 test('a transaction moved to another ledger counts only there', async () => {
   const { session, ledgerId, editTransaction, listEntries } = await createFixture();
-  const otherLedger = await addPulledLedger(session, ['ben']);
+  const otherLedger = await addPulledLedger(session, ['member']);
   const { id } = await addSharedExpense(session, ledgerId);
 
   await editTransaction(id, { ledgerId: otherLedger.id });
@@ -106,11 +106,11 @@ test('a settlement transaction is never projected', async () => {
 
 test('more transactions than one chunk are all projected', async () => {
   const { session, ledgerId, listEntries } = await createFixture();
-  const transaction = await addTransaction(session, { ledgerId, splitWeights: { ben: '1' } });
+  const transaction = await addTransaction(session, { ledgerId, splitWeights: { member: '1' } });
   const copies = Array.from({ length: 600 }, (_, index) => ({ ...transaction, id: `${index}` }));
   await session.records.write(batch => batch.save(transactionTable, copies));
 
   await listEntries();
 
-  expect((await getNets(session, ledgerId))?.ben).toBe('-6010.00');
+  expect((await getNets(session, ledgerId))?.member).toBe('-6010.00');
 });

@@ -14,17 +14,17 @@ import { listPayments, postSettlement, requestTransfers, undoSettlement } from '
 
 const posting = { accountId: getDefaultAccountId('SGD'), merchant: 'Settlement' };
 
-/** The user paid `ownAmount` and Ben paid `otherAmount`, both split equally. */
+/** The user paid `ownAmount` and the member paid `otherAmount`, both split equally. */
 async function createFixture(ownAmount = '90.00', otherAmount = '30.00') {
   const session = await createTestSession();
-  const ledger = await addPulledLedger(session, ['ben']);
+  const ledger = await addPulledLedger(session, ['member']);
   await addSharedExpense(session, ledger.id, { amount: ownAmount });
-  await addEntryRows(session, [buildEntry(ledger, { authorId: 'ben', amount: otherAmount })]);
+  await addEntryRows(session, [buildEntry(ledger, { authorId: 'member', amount: otherAmount })]);
   const range = { startDate: getToday(session), endDate: getToday(session) };
   return {
     session,
     ledgerId: ledger.id,
-    transfer: { fromUserId: 'ben', toUserId: session.userId, amount: '30.00' },
+    transfer: { fromUserId: 'member', toUserId: session.userId, amount: '30.00' },
     getNetSpending: async () =>
       (await getDayTotals(session.database, { range }, 'SGD'))[0]?.netAmount,
   };
@@ -40,7 +40,7 @@ test('after posting, the spending of the payee equals their share', async () => 
 
 test('after posting, the spending of the payer equals their share', async () => {
   const { session, ledgerId, getNetSpending } = await createFixture('30.00', '90.00');
-  const transfer = { fromUserId: session.userId, toUserId: 'ben', amount: '30.00' };
+  const transfer = { fromUserId: session.userId, toUserId: 'member', amount: '30.00' };
 
   await addSettlement(session, { ledgerId, transfer, posting });
 
@@ -63,7 +63,7 @@ test('two partial payments both count', async () => {
   await addSettlement(session, partial);
   await addSettlement(session, partial);
 
-  expect((await getNets(session, ledgerId))?.ben).toBe('-10.00');
+  expect((await getNets(session, ledgerId))?.member).toBe('-10.00');
 });
 
 test('undoing a payment restores the balance and deletes its posting', async () => {
@@ -72,7 +72,7 @@ test('undoing a payment restores the balance and deletes its posting', async () 
 
   await undoSettlement(session, settlement);
 
-  expect((await getNets(session, ledgerId))?.ben).toBe('-30.00');
+  expect((await getNets(session, ledgerId))?.member).toBe('-30.00');
   expect(await getNetSpending()).toBe('-90.00');
 });
 

@@ -15,7 +15,10 @@ interface FunctionCase {
 const LONG_TEXT = 'A'.repeat(100_000);
 const ledgerId = createRandomId();
 const LEDGER_CASE = { request: { ledgerId }, oversized: { ledgerId: LONG_TEXT } };
-const MEMBER_CASE = { request: { ledgerId, memberId: 'ben' }, oversized: { memberId: LONG_TEXT } };
+const MEMBER_CASE = {
+  request: { ledgerId, memberId: 'member' },
+  oversized: { memberId: LONG_TEXT },
+};
 
 function createParseCase(maxByteCount: number): FunctionCase {
   return {
@@ -34,7 +37,7 @@ const LISTING = { symbol: 'FIXED', exchange: 'US' };
 
 const CASE_BY_FUNCTION_NAME: Record<string, FunctionCase> = {
   accountStatus: {
-    request: { userId: 'ben', epoch: null },
+    request: { userId: 'member', epoch: null },
     oversized: { userId: LONG_TEXT },
     signedOutStatus: 200,
   },
@@ -48,7 +51,7 @@ const CASE_BY_FUNCTION_NAME: Record<string, FunctionCase> = {
     oversized: { question: LONG_TEXT },
   },
   createLedger: {
-    request: { ledgerId, name: 'Home', baseCurrency: 'SGD', displayName: 'Ana' },
+    request: { ledgerId, name: 'Home', baseCurrency: 'SGD', displayName: 'Owner' },
     oversized: { name: LONG_TEXT },
   },
   deleteAccount: { request: {}, oversized: { note: LONG_TEXT } },
@@ -58,7 +61,7 @@ const CASE_BY_FUNCTION_NAME: Record<string, FunctionCase> = {
     oversized: { currencies: Array(4001).fill('USD') },
   },
   joinLedger: {
-    request: { inviteCode: 'ABCD2345', displayName: 'Ana' },
+    request: { inviteCode: 'ABCD2345', displayName: 'Owner' },
     oversized: { inviteCode: LONG_TEXT },
   },
   leaveLedger: LEDGER_CASE,
@@ -71,7 +74,7 @@ const CASE_BY_FUNCTION_NAME: Record<string, FunctionCase> = {
     request: { ledgerId, inviteCode: 'ABCD2345' },
     oversized: { inviteCode: LONG_TEXT },
   },
-  setDisplayName: { request: { displayName: 'Ana' }, oversized: { displayName: LONG_TEXT } },
+  setDisplayName: { request: { displayName: 'Owner' }, oversized: { displayName: LONG_TEXT } },
   settleUp: LEDGER_CASE,
   symbolSearch: { request: { query: 'shell' }, oversized: { query: LONG_TEXT } },
   transferLedgerOwnership: MEMBER_CASE,

@@ -190,11 +190,11 @@ test('a new name reaches the other member', async () => {
 test('a new display name reaches the other member', async () => {
   const { owner, member, ledgerId } = await createSharedLedger();
 
-  await changeDisplayName(member, 'Benjamin');
+  await changeDisplayName(member, 'Renamed member');
   await owner.sync.syncNow();
 
   const { members } = await getLedger(owner, ledgerId);
-  expect(members).toMatchObject([{ displayName: 'Owner' }, { displayName: 'Benjamin' }]);
+  expect(members).toMatchObject([{ displayName: 'Owner' }, { displayName: 'Renamed member' }]);
 });
 
 describe('a ledger created offline', () => {

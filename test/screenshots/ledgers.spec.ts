@@ -29,7 +29,7 @@ test('ledger forms', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Create a ledger');
   await fillField(page, 'Ledger name', 'Home');
-  await fillField(page, 'Your name', 'Ana');
+  await fillField(page, 'Your name', 'Owner');
   await captureScreen(page, 'ledger-create');
 
   await pressButton(page, 'Create ledger');
@@ -40,12 +40,12 @@ test('ledger forms', async ({ page }) => {
 test('a shared ledger', async ({ page, browser }) => {
   const otherPage = await openPhone(browser);
   await Promise.all([startAsNewUser(page), startAsNewUser(otherPage, 'EUR')]);
-  const inviteCode = await createLedger(page, 'Ana');
+  const inviteCode = await createLedger(page, 'Owner');
   await captureScreen(page, 'ledger-invite');
 
   await pressButton(page, 'Close');
-  await joinLedger(otherPage, inviteCode, 'Ben');
-  await expect(getText(page, 'Ben')).toBeVisible();
+  await joinLedger(otherPage, inviteCode, 'Member');
+  await expect(getText(page, /^Member$/)).toBeVisible();
   await addSharedExpense(page, { amount: '300', category: 'Groceries', merchant: 'Weekly shop' });
   await addSharedExpense(otherPage, {
     amount: '90',
@@ -67,7 +67,7 @@ test('a shared ledger', async ({ page, browser }) => {
   await captureScreen(page, 'ledger-split');
 
   await selectOption(page, 'By amounts');
-  await fillField(page, 'Part for Ben', '100');
+  await fillField(page, 'Part for Member', '100');
   await pressButton(page, 'Done');
   await expect(getText(page, 'must add up')).toBeVisible();
   await captureScreen(page, 'ledger-split-amounts');
@@ -75,12 +75,12 @@ test('a shared ledger', async ({ page, browser }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Close');
   await pressButton(page, 'Settle up');
-  await pressButton(page, /^Ben pays you/);
+  await pressButton(page, /^Member pays you/);
   await fillField(page, 'Amount', '20');
   await captureScreen(page, 'settle-up-record');
 
   await pressButton(page, 'Record payment');
-  await expect(getText(page, 'Ben paid you')).toBeVisible();
+  await expect(getText(page, 'Member paid you')).toBeVisible();
   await captureScreen(page, 'settle-up');
 
   await pressButton(page, 'Back');
@@ -89,12 +89,12 @@ test('a shared ledger', async ({ page, browser }) => {
   await captureScreen(page, 'ledger-settings');
 
   await pressButton(page, /Your name$/);
-  await fillField(page, 'Your name', 'Ana Tan');
+  await fillField(page, 'Your name', 'Ledger owner');
   await captureScreen(page, 'ledger-display-name');
   await pressButton(page, 'Save');
-  await expect(getText(otherPage, 'Ana Tan')).toBeVisible();
+  await expect(getText(otherPage, 'Ledger owner')).toBeVisible();
 
-  await pressButton(page, 'Ben');
+  await pressButton(page, 'Member');
   await pressButton(page, 'Remove from ledger');
   await confirmDialog(page, 'Remove from ledger');
   await expect(getText(otherPage, 'You are no longer in')).toBeVisible();

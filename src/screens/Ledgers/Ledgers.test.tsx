@@ -19,13 +19,13 @@ import {
 import { createTestSession } from '../../../test/support/sessions';
 import { storeLedgerNotice } from '../../repositories/ledgerRepository';
 
-/** The user paid 90 and Ben paid 30, both split equally. */
+/** The user paid 90 and the member paid 30, both split equally. */
 async function createFixture() {
   const session = await createTestSession();
-  const ledger = await addPulledLedger(session, ['ben']);
+  const ledger = await addPulledLedger(session, ['member']);
   await addSharedExpense(session, ledger.id, { amount: '90.00', merchant: 'Weekly shop' });
   await addEntryRows(session, [
-    buildEntry(ledger, { authorId: 'ben', amount: '30.00', merchant: 'Train tickets' }),
+    buildEntry(ledger, { authorId: 'member', amount: '30.00', merchant: 'Train tickets' }),
   ]);
   return { session, ledger };
 }
@@ -41,7 +41,7 @@ async function openLedger() {
 async function openPaymentForm() {
   await openLedger();
   await pressButton('Settle up');
-  await pressButton(/^Ben pays you.*30\.00/);
+  await pressButton(/^Member pays you.*30\.00/);
 }
 
 test('a ledger created offline opens at once', async () => {
@@ -50,7 +50,7 @@ test('a ledger created offline opens at once', async () => {
 
   await pressButton('Create a ledger');
   await fillField('Ledger name', 'Flat');
-  await fillField('Your name', 'Ana');
+  await fillField('Your name', 'Owner');
   await pressButton('Create ledger');
 
   expect(await screen.findByRole('heading', { name: 'Flat' })).toBeOnTheScreen();
@@ -91,9 +91,9 @@ test('a second owned ledger opens the paywall without Plus', async () => {
 test('the entry of another member opens read-only', async () => {
   await openLedger();
 
-  await pressButton(/^Train tickets, Ben · added/);
+  await pressButton(/^Train tickets, Member · added/);
 
-  expect(await screen.findByText('Only Ben can change this entry.')).toBeOnTheScreen();
+  expect(await screen.findByText('Only Member can change this entry.')).toBeOnTheScreen();
 });
 
 test('the invite code goes to the share sheet', async () => {
@@ -112,7 +112,7 @@ test('a partial payment leaves the rest as a suggestion', async () => {
   await fillField('Amount', '12.5');
   await pressButton('Record payment');
 
-  expect(await findButton(/^Ben pays you.*17\.50/)).toBeOnTheScreen();
+  expect(await findButton(/^Member pays you.*17\.50/)).toBeOnTheScreen();
 });
 
 test('a payment above what is owed gets a field error', async () => {
@@ -131,14 +131,14 @@ test('undoing a full payment brings the suggestion back', async () => {
 
   await pressButton('Undo');
 
-  expect(await findButton(/^Ben pays you.*30\.00/)).toBeOnTheScreen();
+  expect(await findButton(/^Member pays you.*30\.00/)).toBeOnTheScreen();
 });
 
 test('a recorded payment can be posted to an account later', async () => {
   await openPaymentForm();
   await pressButton('Record payment');
 
-  await pressButton(/^Ben paid you/);
+  await pressButton(/^Member paid you/);
   await pressButton(/^Post to an account/);
   await selectOption(/^Cash/);
 
@@ -153,12 +153,12 @@ test('an uneven split from the editor changes the balance by the typed amount', 
   await pressButton('Ledger, Home · 2 people');
   await selectOption('By amounts');
   await fillField('Part for You', '2');
-  await fillField('Part for Ben', '7');
+  await fillField('Part for Member', '7');
   await pressButton('Done');
   await pressButton('Save');
 
   await screen.findByText('−37.00');
-  expect((await getNets(session, ledger.id))?.ben).toBe('-37.00');
+  expect((await getNets(session, ledger.id))?.member).toBe('-37.00');
 });
 
 test('the ledger filter hides personal transactions', async () => {
