@@ -1,52 +1,44 @@
 /** The stored transactions that the rows of a statement can match, and the matches made. */
 import type { SqlReader, SqlWriter } from '../database/Database';
-import type { TransferLeg, TransferMatch } from '../domain/csv/transferMatching';
+import type { RowMatch } from '../domain/csv/rowMatching';
 import type { DateRange } from '../domain/dates';
 import type { Transaction } from '../domain/records/transaction';
 import { selectRecords } from './recordTable';
 import { JSON_LIST, upsertRows } from './sql';
 import { transactionTable } from './transactionRepository';
 
-/** `stored` includes a row that a transfer stands for. `deleted` means deleted by the user. */
+/** `stored` includes a row that another transaction stands for. `deleted` means deleted by the user. */
 export type RowState = 'stored' | 'deleted';
 
 /** Omits an id that is unknown, or whose import was undone, which clears its `import_id`. */
 export function listRowStates(reader: SqlReader, ids: readonly string[]) {
   return reader.query<{ id: string; state: RowState }>(
-    `SELECT entry.id, iif(entry.deleted = 0 OR transfer.deleted = 0, 'stored', 'deleted') AS state
+    `SELECT entry.id, iif(entry.deleted = 0 OR matched.deleted = 0, 'stored', 'deleted') AS state
      FROM transactions AS entry
      LEFT JOIN matched_rows ON row_id = entry.id
-     LEFT JOIN transactions AS transfer ON transfer.id = transfer_id
+     LEFT JOIN transactions AS matched ON matched.id = transaction_id
      WHERE entry.id IN ${JSON_LIST}
        AND NOT (entry.deleted = 1 AND entry.source = 'import' AND entry.import_id IS NULL)`,
     [JSON.stringify(ids)],
   );
 }
 
-/** Returns both legs of each transfer in `range`, except those that a row has matched. */
-export async function listUnmatchedLegs(
-  reader: SqlReader,
-  { startDate, endDate }: DateRange,
-): Promise<TransferLeg[]> {
-  const transfers = await selectRecords(
+export function listTransfers(reader: SqlReader, { startDate, endDate }: DateRange) {
+  return selectRecords(
     reader,
     transactionTable,
     `INDEXED BY transactions_by_to_account
      WHERE deleted = 0 AND to_account_id IS NOT NULL AND date BETWEEN ? AND ?`,
     [startDate, endDate],
   );
-  const matchedLegs = await reader.query<{ key: string }>(
-    `SELECT transfer_id || '/' || account_id AS key
+}
+
+/** Returns the legs that the row of an earlier import has matched. */
+export function listMatchedLegs(reader: SqlReader) {
+  return reader.query<{ transactionId: string; accountId: string }>(
+    `SELECT transaction_id AS transactionId, account_id AS accountId
      FROM matched_rows CROSS JOIN transactions ON id = row_id
      WHERE deleted = 1 AND import_id IS NOT NULL`,
-  );
-  const matchedKeys = new Set(matchedLegs.map(({ key }) => key));
-  return transfers.flatMap(transfer =>
-    [transfer.accountId, transfer.toAccountId].flatMap(accountId =>
-      accountId === null || matchedKeys.has(`${transfer.id}/${accountId}`)
-        ? []
-        : [{ transfer, accountId }],
-    ),
   );
 }
 
@@ -63,9 +55,16 @@ export async function listStatementAccountIds(
   return rows.map(({ accountId }) => accountId);
 }
 
-/** Returns the imported, unshared income and expenses that move a balance by one of the deltas. */
-export function listImportedRowsByDelta(
+const CONDITION_BY_ORIGIN = {
+  entered: 'import_id IS NULL',
+  /** An import may replace these, so it leaves out those that a ledger shares. */
+  imported: 'import_id IS NOT NULL AND ledger_id IS NULL',
+};
+
+/** Returns the income and expenses that change a balance by one of `minorUnitDeltas`. */
+export function listEntriesByDelta(
   reader: SqlReader,
+  origin: keyof typeof CONDITION_BY_ORIGIN,
   { startDate, endDate }: DateRange,
   minorUnitDeltas: readonly number[],
 ): Promise<Transaction[]> {
@@ -75,24 +74,24 @@ export function listImportedRowsByDelta(
     `INDEXED BY transactions_by_account
      WHERE deleted = 0 AND account_id IN (SELECT id FROM accounts) AND date BETWEEN ? AND ?
        AND +account_delta_minor IN ${JSON_LIST}
-       AND import_id IS NOT NULL AND type <> 'transfer' AND ledger_id IS NULL
+       AND type <> 'transfer' AND ${CONDITION_BY_ORIGIN[origin]}
      ORDER BY date, created_at`,
     [startDate, endDate, JSON.stringify(minorUnitDeltas)],
   );
 }
 
-export function storeMatches(writer: SqlWriter, matches: readonly TransferMatch[]): Promise<void> {
+export function storeMatches(writer: SqlWriter, matches: readonly RowMatch[]): Promise<void> {
   return upsertRows(
     writer,
     {
       tableName: 'matched_rows',
-      columnNames: ['row_id', 'transfer_id', 'is_merged'],
+      columnNames: ['row_id', 'transaction_id', 'is_merged'],
       keyColumnNames: ['row_id'],
     },
-    matches.flatMap(({ row, transfer, counterpart }) =>
+    matches.flatMap(({ row, transaction, counterpart }) =>
       counterpart
-        ? [row, counterpart].map(({ id }) => [id, transfer.id, 1])
-        : [[row.id, transfer.id, 0]],
+        ? [row, counterpart].map(({ id }) => [id, transaction.id, 1])
+        : [[row.id, transaction.id, 0]],
     ),
   );
 }
@@ -104,16 +103,16 @@ export function storeMatches(writer: SqlWriter, matches: readonly TransferMatch[
 export async function listDependentMatches(reader: SqlReader, importId: string) {
   const rows = await reader.query<{ rowId: string; transferId: string; isRestorable: number }>(
     `WITH matches AS MATERIALIZED (
-       SELECT row_id, transfer_id, is_merged, entry.deleted AS is_row_deleted,
+       SELECT row_id, transaction_id, is_merged, entry.deleted AS is_row_deleted,
          entry.import_id AS row_import_id, transfer.import_id AS transfer_import_id
        FROM matched_rows
        CROSS JOIN transactions AS entry ON entry.id = row_id
-       CROSS JOIN transactions AS transfer ON transfer.id = transfer_id
+       CROSS JOIN transactions AS transfer ON transfer.id = transaction_id
      )
-     SELECT row_id AS rowId, transfer_id AS transferId,
+     SELECT row_id AS rowId, transaction_id AS transferId,
        is_row_deleted = 1 AND row_import_id <> ? AS isRestorable
-     FROM matches WHERE transfer_id IN (
-       SELECT transfer_id FROM matches
+     FROM matches WHERE transaction_id IN (
+       SELECT transaction_id FROM matches
        WHERE transfer_import_id = ? OR (is_merged = 1 AND row_import_id = ?)
      )`,
     [importId, importId, importId],

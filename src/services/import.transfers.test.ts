@@ -91,7 +91,7 @@ describe('with a transfer that the user entered', () => {
 
   test('a row whose match the user rejects is imported', async () => {
     const { plan } = await previewCsv(session, BANK_FILE, bank);
-    const unmatchedRowIds = plan.transferMatches.map(({ row }) => row.id);
+    const unmatchedRowIds = plan.matches.map(({ row }) => row.id);
 
     await importCsv(session, BANK_FILE, { ...bank, unmatchedRowIds });
 

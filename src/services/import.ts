@@ -1,7 +1,7 @@
 import { removeDuplicates, splitIntoChunks } from '../domain/collections';
 import type { ImportedTransaction } from '../domain/csv/importDrafts';
 import { CHUNK_ROW_COUNT } from '../domain/csv/limits';
-import type { TransferMatch } from '../domain/csv/transferMatching';
+import type { RowMatch } from '../domain/csv/rowMatching';
 import { createRandomId } from '../domain/ids';
 import { accountTable, isAccountReferenced } from '../repositories/accountRepository';
 import { categoryTable } from '../repositories/categoryRepository';
@@ -51,11 +51,7 @@ async function writeInChunks<Item>(
 }
 
 /** Stores the matched rows as deleted, so that no device imports them again. */
-async function saveMatches(
-  batch: RecordBatch,
-  importId: string,
-  matches: readonly TransferMatch[],
-) {
+async function saveMatches(batch: RecordBatch, importId: string, matches: readonly RowMatch[]) {
   const rows = matches.flatMap(({ row, counterpart }) =>
     counterpart ? [row, counterpart] : [row],
   );
@@ -73,13 +69,13 @@ interface InsertRequest extends ProgressListener {
   importId: string;
   transactions: readonly ImportedTransaction[];
   /** The matches whose transfers are among `transactions`. */
-  mergedMatches?: readonly TransferMatch[];
+  mergedMatches?: readonly RowMatch[];
 }
 
 /** Stores `transactions` as one ChangeLog entry. One that is already stored is left unchanged. */
 export function insertTransactions(session: Session, request: InsertRequest): Promise<void> {
   const { importId, transactions, mergedMatches = [] } = request;
-  const matchByTransferId = new Map(mergedMatches.map(match => [match.transfer.id, match]));
+  const matchByTransferId = new Map(mergedMatches.map(match => [match.transaction.id, match]));
 
   async function insertChunk(batch: RecordBatch, chunk: ImportedTransaction[]): Promise<void> {
     const missingTransactions = await filterMissingTransactions(batch.sql, chunk);
@@ -102,7 +98,7 @@ export function insertTransactions(session: Session, request: InsertRequest): Pr
 export async function runImport(session: Session, request: ImportRequest): Promise<string> {
   const { database, storage, records, platform } = session;
   const { fileName, layout, plan, onProgress } = request;
-  const { fingerprint, transactions, transferMatches, newAccounts, newCategories } = plan;
+  const { fingerprint, transactions, matches, newAccounts, newCategories } = plan;
   if (layout.table.header) {
     await storage.write(getSettingsEntry(layout.table.header), layout.settings);
   }
@@ -110,18 +106,20 @@ export async function runImport(session: Session, request: ImportRequest): Promi
   await records.write(async batch => {
     await batch.save(accountTable, newAccounts);
     await batch.save(categoryTable, newCategories);
-    await saveMatches(
-      batch,
-      importId,
-      transferMatches.filter(match => !match.counterpart),
-    );
     await storeStartedImport(
       batch.sql,
       { id: importId, fingerprint, fileName, startedAt: platform.clock.getTime() },
       [...newAccounts, ...newCategories].map(({ id }) => id),
     );
   });
-  const mergedMatches = transferMatches.filter(match => match.counterpart);
+  const legMatches = matches.filter(match => !match.counterpart);
+  await writeInChunks(
+    session,
+    legMatches,
+    (batch, chunk) => saveMatches(batch, importId, chunk),
+    {},
+  );
+  const mergedMatches = matches.filter(match => match.counterpart);
   await insertTransactions(session, { importId, transactions, mergedMatches, onProgress });
   return importId;
 }

@@ -1,28 +1,32 @@
-/** Decides which rows of a statement are new, and which of them are transfers. Writes no record. */
+/** Decides which rows of a statement are new, and which match other transactions. Writes no record. */
 import type { SqlReader } from '../database/Database';
 import { indexById, removeDuplicates } from '../domain/collections';
 import type { ImportedTransaction } from '../domain/csv/importDrafts';
 import type { AccountDraft } from '../domain/csv/importTargets';
 import {
   getSignedAmount,
-  matchTransferLegs,
+  listLegs,
+  matchLegs,
   MAX_BOOKING_DELAY_DAY_COUNT,
   mergeOppositeRows,
-  type TransferLeg,
-  type TransferMatch,
-} from '../domain/csv/transferMatching';
+  type Leg,
+  type RowMatch,
+} from '../domain/csv/rowMatching';
 import { addDaysToDate, type DateRange } from '../domain/dates';
 import { toMinorUnits } from '../domain/money';
 import {
-  listImportedRowsByDelta,
+  listEntriesByDelta,
+  listMatchedLegs,
   listStatementAccountIds,
-  listUnmatchedLegs,
+  listTransfers,
   type RowState,
 } from '../repositories/importMatchRepository';
 
+type AccountIndex = ReadonlyMap<string, AccountDraft>;
+
 export interface RowChoices {
   includesDeletedRows?: boolean;
-  /** The rows that the user does not want matched with a transfer. */
+  /** The rows that the user does not want matched. */
   unmatchedRowIds?: readonly string[];
 }
 
@@ -33,17 +37,17 @@ interface SelectionRequest extends RowChoices {
   stateById: ReadonlyMap<string, RowState>;
   /** Includes the accounts that the import creates. */
   accounts: readonly AccountDraft[];
-  canMatchTransfers: boolean;
+  canMatchRows: boolean;
 }
 
 export interface RowSelection {
   /** What the import adds, in the order of the rows. */
   transactions: ImportedTransaction[];
-  /** Includes the rows that match a stored transfer. */
+  /** Includes the rows that match a stored transaction. */
   duplicateCount: number;
   /** The rows that the user has deleted, whether or not they are included. */
   deletedCount: number;
-  transferMatches: TransferMatch[];
+  matches: RowMatch[];
   /** The rows of `unmatchedRowIds`. */
   unmatchedRows: ImportedTransaction[];
 }
@@ -60,70 +64,89 @@ function getBookingRange(rows: readonly ImportedTransaction[]): DateRange | null
     : null;
 }
 
+function listDeltas(rows: readonly ImportedTransaction[]): number[] {
+  return removeDuplicates(rows.map(getSignedAmount)).map(toMinorUnits);
+}
+
+function excludeLegs(
+  legs: readonly Leg[],
+  excludedLegs: { transactionId: string; accountId: string }[],
+): Leg[] {
+  const keys = new Set(excludedLegs.map(leg => `${leg.transactionId}/${leg.accountId}`));
+  return legs.filter(leg => !keys.has(`${leg.transaction.id}/${leg.accountId}`));
+}
+
 /** A row that was edited into a transfer already is the leg in its own statement's account. */
-async function excludeStatementLegs(reader: SqlReader, legs: readonly TransferLeg[]) {
+async function excludeStatementLegs(reader: SqlReader, legs: readonly Leg[]): Promise<Leg[]> {
   const accountIdsByImportId = new Map<string | null, string[]>();
-  for (const importId of removeDuplicates(legs.map(({ transfer }) => transfer.importId))) {
+  for (const importId of removeDuplicates(legs.map(leg => leg.transaction.importId))) {
     accountIdsByImportId.set(
       importId,
       importId ? await listStatementAccountIds(reader, importId) : [],
     );
   }
   return legs.filter(
-    ({ transfer, accountId }) => !accountIdsByImportId.get(transfer.importId)?.includes(accountId),
+    leg => !accountIdsByImportId.get(leg.transaction.importId)?.includes(leg.accountId),
   );
 }
 
-/** Matches rows to stored transfers first, and merges the others with their opposite rows. */
-async function findTransferMatches(
+/** Returns the unmatched legs of the transfers, and of the entered transactions, near `rows`. */
+async function loadLegs(
   reader: SqlReader,
-  request: Pick<SelectionRequest, 'rows' | 'accounts'>,
-): Promise<TransferMatch[]> {
-  const accountById = indexById(request.accounts);
-  const hasAccountCurrency = (row: ImportedTransaction) =>
-    row.currency === accountById.get(row.accountId)?.currency;
-  const rows = request.rows.filter(hasAccountCurrency);
+  rows: readonly ImportedTransaction[],
+  accountById: AccountIndex,
+): Promise<Leg[]> {
   const range = getBookingRange(rows);
   if (!range) {
     return [];
   }
-  const legs = await excludeStatementLegs(reader, await listUnmatchedLegs(reader, range));
-  const legMatches = matchTransferLegs(rows, legs);
-
-  const matchedRows = new Set(legMatches.map(({ row }) => row));
-  const otherRows = rows.filter(row => !matchedRows.has(row));
-  const oppositeDeltas = removeDuplicates(otherRows.map(getSignedAmount)).map(
-    amount => -toMinorUnits(amount),
-  );
-  const storedRows = await listImportedRowsByDelta(reader, range, oppositeDeltas);
-  return [
-    ...legMatches,
-    ...mergeOppositeRows(otherRows, storedRows.filter(hasAccountCurrency), accountById),
+  const transactions = [
+    ...(await listTransfers(reader, range)),
+    ...(await listEntriesByDelta(reader, 'entered', range, listDeltas(rows))),
   ];
+  const legs = transactions.flatMap(item =>
+    listLegs(item, accountById.get(item.accountId)?.currency),
+  );
+  return excludeLegs(legs, await listMatchedLegs(reader));
 }
 
-/**
- * Returns the `deletedRows` that no transfer stands for. Matches do not sync, so a row that another
- * device has matched is a deleted transaction here.
- */
-async function excludeMatchedRows(
+function filterAccountCurrency(rows: readonly ImportedTransaction[], accountById: AccountIndex) {
+  return rows.filter(row => row.currency === accountById.get(row.accountId)?.currency);
+}
+
+function excludeMatchedRows(rows: readonly ImportedTransaction[], matches: readonly RowMatch[]) {
+  const matchedRows = new Set(matches.map(({ row }) => row));
+  return rows.filter(row => !matchedRows.has(row));
+}
+
+/** Matches `rows` to `legs` first, and merges the others with their opposite rows. */
+async function findMatches(
   reader: SqlReader,
-  deletedRows: readonly ImportedTransaction[],
-): Promise<ImportedTransaction[]> {
-  const range = getBookingRange(deletedRows);
-  const legs = range ? await listUnmatchedLegs(reader, range) : [];
-  const matchedRows = new Set(matchTransferLegs(deletedRows, legs).map(({ row }) => row));
-  return deletedRows.filter(row => !matchedRows.has(row));
+  rows: readonly ImportedTransaction[],
+  legs: readonly Leg[],
+  accountById: AccountIndex,
+): Promise<RowMatch[]> {
+  const legMatches = matchLegs(rows, await excludeStatementLegs(reader, legs));
+  const otherRows = excludeMatchedRows(rows, legMatches);
+  const range = getBookingRange(otherRows);
+  const oppositeDeltas = listDeltas(otherRows).map(delta => -delta);
+  const storedRows = range
+    ? await listEntriesByDelta(reader, 'imported', range, oppositeDeltas)
+    : [];
+  return [
+    ...legMatches,
+    ...mergeOppositeRows(otherRows, filterAccountCurrency(storedRows, accountById), accountById),
+  ];
 }
 
 /** Puts a merged transfer at the position of its row, and leaves out the other matched rows. */
 function replaceMatchedRows(
   rows: readonly ImportedTransaction[],
-  matches: readonly TransferMatch[],
+  matches: readonly RowMatch[],
 ): ImportedTransaction[] {
   const replacementsByRow = new Map<ImportedTransaction, ImportedTransaction[]>();
-  for (const { row, transfer, counterpart } of matches) {
-    replacementsByRow.set(row, counterpart ? [transfer] : []);
+  for (const { row, transaction, counterpart } of matches) {
+    replacementsByRow.set(row, counterpart ? [transaction] : []);
     if (counterpart) {
       replacementsByRow.set(counterpart, []);
     }
@@ -135,25 +158,36 @@ export async function selectRows(
   reader: SqlReader,
   request: SelectionRequest,
 ): Promise<RowSelection> {
-  const { rows, stateById, accounts } = request;
-  const deletedRows = await excludeMatchedRows(
-    reader,
-    rows.filter(({ id }) => stateById.get(id) === 'deleted'),
-  );
-  const includedRows = new Set(request.includesDeletedRows ? deletedRows : []);
-  const newRows = rows.filter(row => !stateById.has(row.id) || includedRows.has(row));
+  const { rows, stateById, canMatchRows } = request;
+  const accountById = indexById(request.accounts);
+  const listMatchable = (candidates: readonly ImportedTransaction[]) =>
+    canMatchRows ? filterAccountCurrency(candidates, accountById) : [];
+  const missingRows = rows.filter(({ id }) => stateById.get(id) !== 'stored');
+  const legs = await loadLegs(reader, listMatchable(missingRows), accountById);
 
+  // Matches do not sync, so a row that another device has matched is a deleted row here.
+  const tombstonedRows = missingRows.filter(({ id }) => stateById.has(id));
+  const earlierMatches = matchLegs(listMatchable(tombstonedRows), legs);
+  const deletedRows = excludeMatchedRows(tombstonedRows, earlierMatches);
+  const openLegs = excludeLegs(
+    legs,
+    earlierMatches.map(({ row, transaction }) => ({
+      transactionId: transaction.id,
+      accountId: row.accountId,
+    })),
+  );
+
+  const includedRows = new Set(request.includesDeletedRows ? deletedRows : []);
+  const newRows = missingRows.filter(row => !stateById.has(row.id) || includedRows.has(row));
   const unmatchedIds = new Set(request.unmatchedRowIds);
-  const matchableRows = newRows.filter(({ id }) => !unmatchedIds.has(id));
-  const transferMatches = request.canMatchTransfers
-    ? await findTransferMatches(reader, { rows: matchableRows, accounts })
-    : [];
-  const legMatchCount = transferMatches.filter(match => !match.counterpart).length;
+  const matchableRows = listMatchable(newRows.filter(({ id }) => !unmatchedIds.has(id)));
+  const matches = await findMatches(reader, matchableRows, openLegs, accountById);
+  const legMatchCount = matches.filter(match => !match.counterpart).length;
   return {
-    transactions: replaceMatchedRows(newRows, transferMatches),
+    transactions: replaceMatchedRows(newRows, matches),
     duplicateCount: stateById.size - deletedRows.length + legMatchCount,
     deletedCount: deletedRows.length,
-    transferMatches,
+    matches,
     unmatchedRows: newRows.filter(({ id }) => unmatchedIds.has(id)),
   };
 }

@@ -169,8 +169,8 @@ async function planImport(
     rows: drafts,
     stateById,
     accounts: [...accounts, ...listNewTargets(drafts).newAccounts],
-    // Crossrate's own export names its transfers.
-    canMatchTransfers: !findExportKind(table.header),
+    // The rows of Crossrate's own export have ids, and its transfers are explicit.
+    canMatchRows: !findExportKind(table.header),
   });
   return {
     ...statement,

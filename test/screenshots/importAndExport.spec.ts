@@ -79,5 +79,5 @@ test('import of transfers', async ({ page }) => {
   ];
   await pickFile(page, 'Choose a file', lines.join('\n'));
   await page.getByRole('switch', { name: 'Transfer to savings' }).click();
-  await captureWithText(page, 'Not a transfer', 'import-transfers');
+  await captureWithText(page, 'Not matched', 'import-transfers');
 });

@@ -1,4 +1,4 @@
-/** Finds the statement rows that are one side of a transfer between the user's own accounts. */
+/** Finds the statement rows that are already recorded, or are one side of a transfer. */
 import { groupItems } from '../collections';
 import { createDeterministicId } from '../ids';
 import { negateAmount } from '../money';
@@ -7,20 +7,23 @@ import { type ImportedTransaction, isMoneyReceived } from './importDrafts';
 import type { AccountDraft } from './importTargets';
 import { containsTransferWord, type TransferWordKind } from './vocabulary';
 
-/** Two banks book one transfer up to three business days apart, which can span a weekend. */
+/** A bank books a payment up to three business days after it is made, which can span a weekend. */
 export const MAX_BOOKING_DELAY_DAY_COUNT = 5;
 
-/** The side of `transfer` that changes the balance of `accountId`. */
-export interface TransferLeg {
-  transfer: ImportedTransaction;
+/** The change that `transaction` makes to the balance of one account. A transfer has two legs. */
+export interface Leg {
+  transaction: ImportedTransaction;
   accountId: string;
+  /** Signed, in the account's currency. */
+  amount: string;
 }
 
-export interface TransferMatch {
+export interface RowMatch {
   /** A row of the file. */
   row: ImportedTransaction;
-  transfer: ImportedTransaction;
-  /** The other account's row where `transfer` is made from the two; null for a stored transfer. */
+  /** What stands for `row`: a stored transaction, or the transfer of `row` and `counterpart`. */
+  transaction: ImportedTransaction;
+  /** The other account's row of a new transfer; null where `transaction` is stored. */
   counterpart: ImportedTransaction | null;
 }
 
@@ -85,19 +88,32 @@ function containsWord({ merchant, note }: ImportedTransaction, kinds: TransferWo
   return containsTransferWord(`${merchant ?? ''} ${note ?? ''}`, kinds);
 }
 
+/** Returns no leg for a foreign amount without a charged amount, because the bank's is unknown. */
+export function listLegs(
+  transaction: ImportedTransaction,
+  accountCurrency: string | undefined,
+): Leg[] {
+  const { accountId, toAccountId, toAmount, chargedAmount, currency } = transaction;
+  if (chargedAmount === null && currency !== accountCurrency) {
+    return [];
+  }
+  const amount = getSignedAmount({ ...transaction, amount: chargedAmount ?? transaction.amount });
+  const leg = { transaction, accountId, amount };
+  return toAccountId && toAmount
+    ? [leg, { transaction, accountId: toAccountId, amount: toAmount }]
+    : [leg];
+}
+
 /** Every row must be in the currency of its account. */
-export function matchTransferLegs(
-  rows: readonly ImportedTransaction[],
-  legs: readonly TransferLeg[],
-): TransferMatch[] {
+export function matchLegs(rows: readonly ImportedTransaction[], legs: readonly Leg[]): RowMatch[] {
   if (legs.length === 0) {
     return [];
   }
-  const legCandidates = legs.map(({ transfer, accountId }) => {
-    const amount =
-      accountId === transfer.accountId ? negateAmount(transfer.amount) : transfer.toAmount;
-    return { item: transfer, key: `${accountId}/${amount}`, date: transfer.date };
-  });
+  const legCandidates = legs.map(({ transaction, accountId, amount }) => ({
+    item: transaction,
+    key: `${accountId}/${amount}`,
+    date: transaction.date,
+  }));
   const rowCandidates = rows.map(row => ({
     item: row,
     key: `${row.accountId}/${getSignedAmount(row)}`,
@@ -110,9 +126,9 @@ export function matchTransferLegs(
     ({ item }) => containsWord(item, ['transfer', 'card']),
   );
   const orderedCandidates = [true, false].flatMap(key => candidatesByMention.get(key) ?? []);
-  return pairByDate(orderedCandidates, legCandidates).map(([row, transfer]) => ({
+  return pairByDate(orderedCandidates, legCandidates).map(([row, transaction]) => ({
     row,
-    transfer,
+    transaction,
     counterpart: null,
   }));
 }
@@ -142,7 +158,7 @@ export function mergeOppositeRows(
   rows: readonly ImportedTransaction[],
   storedRows: readonly ImportedTransaction[],
   accountById: ReadonlyMap<string, AccountDraft>,
-): TransferMatch[] {
+): RowMatch[] {
   const storedIds = new Set(storedRows.map(({ id }) => id));
   const isCardRow = (row: ImportedTransaction) =>
     accountById.get(row.accountId)?.kind === 'credit_card';
@@ -178,6 +194,6 @@ export function mergeOppositeRows(
     ...(storedIds.has(sent.id)
       ? { row: received, counterpart: sent }
       : { row: sent, counterpart: received }),
-    transfer: createTransfer(sent, received),
+    transaction: createTransfer(sent, received),
   }));
 }
