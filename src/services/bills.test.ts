@@ -1,10 +1,12 @@
 import { setUpBill } from '../../test/support/billSetup';
+import { buildLedger } from '../../test/support/ledgers';
 import { addBill, getNextDue, payNextOccurrence } from '../../test/support/planning';
 import { listStoredTransactions } from '../../test/support/records';
 import { createSyncedPhones, editTransaction, syncInOrder } from '../../test/support/syncPhones';
 import { getOccurrenceIds } from '../domain/billSchedule';
 import { createRandomId } from '../domain/ids';
 import { listBillHistory } from '../repositories/billRepository';
+import { storeLedger } from '../repositories/ledgerRepository';
 import { deleteBill, payBill, skipBill, undoPayment, undoSkip } from './bills';
 import { deleteTransaction } from './transactions';
 
@@ -48,6 +50,29 @@ describe('paying', () => {
     await payBill(session, occurrence);
 
     expect(await listStoredTransactions(session)).toMatchObject([sharing]);
+  });
+
+  async function payAfterMemberHasLeft(splitWeights: Record<string, string>) {
+    const ledger = buildLedger(['test-user', 'member', 'former-member']);
+    const members = ledger.members.map(member =>
+      member.userId === 'former-member' ? { ...member, status: 'removed' as const } : member,
+    );
+    const { session, occurrence } = await setUpBill({ ledgerId: ledger.id, splitWeights });
+    await session.database.transact(writer => storeLedger(writer, { ...ledger, members }));
+    await payBill(session, occurrence);
+    return (await listStoredTransactions(session))[0];
+  }
+
+  test('a former member has no share in a later payment', async () => {
+    const payment = await payAfterMemberHasLeft({ member: '2', 'former-member': '1' });
+
+    expect(payment?.splitWeights).toEqual({ member: '2' });
+  });
+
+  test('a payment is personal when all of its participants have left', async () => {
+    const payment = await payAfterMemberHasLeft({ 'former-member': '1' });
+
+    expect(payment).toMatchObject({ ledgerId: null, splitWeights: null });
   });
 
   test('successive payments keep the day of month', async () => {

@@ -8,8 +8,10 @@ import {
   type ScheduledBill,
 } from '../domain/billSchedule';
 import { createRandomId } from '../domain/ids';
+import { excludeFormerMembers, type Sharing } from '../domain/ledgers/ledger';
 import { TRANSACTION_DEFAULTS } from '../domain/records/transaction';
 import { billPaymentTable, billTable, findScheduledBill } from '../repositories/billRepository';
+import { findLedger } from '../repositories/ledgerRepository';
 import { createNotFoundError } from '../repositories/recordTable';
 import { transactionTable } from '../repositories/transactionRepository';
 import { getToday, type Session } from './session';
@@ -42,6 +44,16 @@ export function saveBill(
   });
 }
 
+/** A bill keeps its split when a member leaves, but that member owes nothing for later payments. */
+async function getPaymentSharing(
+  reader: SqlReader,
+  { ledgerId, splitWeights }: Sharing,
+): Promise<Sharing> {
+  const sharing = { ledgerId, splitWeights };
+  const ledger = ledgerId === null ? null : await findLedger(reader, ledgerId);
+  return ledger ? excludeFormerMembers(sharing, ledger) : sharing;
+}
+
 /**
  * Records a transaction dated today, for `amount` or the bill's amount. Does nothing if the
  * occurrence is already settled.
@@ -68,8 +80,7 @@ export function payBill(
         accountId: bill.accountId,
         categoryId: bill.categoryId,
         merchant: bill.name,
-        ledgerId: bill.ledgerId,
-        splitWeights: bill.splitWeights,
+        ...(await getPaymentSharing(batch.sql, bill)),
         source: 'bill',
         createdAt: nowMs,
       },

@@ -91,6 +91,16 @@ export function getEqualWeights(ledger: LedgerWithMembers): SplitWeights {
   return Object.fromEntries(listActiveMembers(ledger).map(member => [member.userId, '1']));
 }
 
+/** Returns `sharing` without former members; it is personal when no participant remains. */
+export function excludeFormerMembers(sharing: Sharing, ledger: LedgerWithMembers): Sharing {
+  const weights = Object.entries(sharing.splitWeights ?? {}).filter(([userId]) =>
+    isActiveMember(ledger, userId),
+  );
+  return weights.length > 0
+    ? { ledgerId: ledger.id, splitWeights: Object.fromEntries(weights) }
+    : NO_SHARING;
+}
+
 /** Tells the user why a ledger is gone. */
 export interface LedgerNotice {
   ledgerId: string;
