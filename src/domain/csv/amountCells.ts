@@ -122,6 +122,10 @@ export function toDecimal(cell: AmountCell, decimalSeparator: DecimalSeparator):
 }
 
 function listValidSeparators(cell: AmountCell): DecimalSeparator[] {
+  // A mantissa has no grouping marks, so its one mark is the decimal separator.
+  if (cell.exponent && /^\d[.,]\d+$/.test(cell.digits)) {
+    return [cell.digits.includes(',') ? ',' : '.'];
+  }
   return DECIMAL_SEPARATORS.filter(separator => NUMBER_PATTERNS[separator].test(cell.digits));
 }
 

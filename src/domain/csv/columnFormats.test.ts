@@ -109,6 +109,12 @@ describe('amounts', () => {
     ]);
   });
 
+  test('a mantissa with three decimals is not ambiguous', async () => {
+    const { rows } = await readCsv('Date,Amount\n2024-07-01,-2.487E+01');
+
+    expect(rows).toMatchObject([{ amount: '-24.87' }]);
+  });
+
   test('one unambiguous amount decides the format of the whole column', async () => {
     expect(await readColumn(createCsvWithAmounts('1.234', '5,50'), 'amount')).toEqual([
       '1234.00',
