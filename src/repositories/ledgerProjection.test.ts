@@ -1,11 +1,23 @@
-import { addPulledLedger, addSharedExpense, getNets } from '../../test/support/ledgers';
+import {
+  addEntryRows,
+  addPulledLedger,
+  addSharedExpense,
+  buildEntry,
+  buildLedger,
+  getLedger,
+  getNets,
+} from '../../test/support/ledgers';
 import { addAccount, addCategory, addTransaction } from '../../test/support/records';
 import { createTestSession } from '../../test/support/sessions';
+import { createRandomId } from '../domain/ids';
 import { NO_SHARING } from '../domain/ledgers/ledger';
 import type { TransactionFields } from '../domain/records/transaction';
 import { deleteTransaction, restoreTransaction } from '../services/transactions';
+import { accountTable } from './accountRepository';
 import { listRecentEntries } from './ledgerEntryRepository';
 import { projectEntries } from './ledgerProjection';
+import { storeLedger } from './ledgerRepository';
+import { deleteStreamRecords } from './ledgerStreamRepository';
 import { findRecord } from './recordTable';
 import { transactionTable } from './transactionRepository';
 
@@ -102,6 +114,60 @@ test('a settlement transaction is never projected', async () => {
   await addSharedExpense(session, ledgerId, { source: 'settlement' });
 
   expect(await listEntries()).toEqual([]);
+});
+
+test('a transaction that arrives before its ledger is projected when the ledger arrives', async () => {
+  const { session, listEntries } = await createFixture();
+  const ledger = buildLedger([session.userId, 'ben']);
+  await addTransaction(session, { ledgerId: ledger.id, splitWeights: { ben: '1' } });
+  await listEntries(ledger.id);
+
+  await session.database.transact(writer => storeLedger(writer, ledger));
+
+  expect(await listEntries(ledger.id)).toHaveLength(1);
+});
+
+test('a charged transaction that arrives before its account is projected when the account arrives', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  const account = { ...(await addAccount(session, { currency: 'EUR' })), id: createRandomId() };
+  await addSharedExpense(session, ledgerId, { accountId: account.id, chargedAmount: '7.00' });
+
+  await session.records.write(batch => batch.save(accountTable, [account]));
+
+  expect(await listEntries()).toMatchObject([{ chargedCurrency: 'EUR' }]);
+});
+
+test('a pulled entry that is older than its personal transaction becomes a tombstone', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  const { id: transactionId } = await addTransaction(session);
+  const entry = buildEntry(await getLedger(session, ledgerId), { transactionId });
+
+  await addEntryRows(session, [entry], { updatedAt: 1 });
+
+  expect(await listEntries()).toMatchObject([{ deleted: true }]);
+});
+
+test('a pulled entry becomes a tombstone when its later personal transaction arrives', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  const entry = buildEntry(await getLedger(session, ledgerId));
+  const transaction = { ...(await addTransaction(session)), id: entry.transactionId };
+  await addEntryRows(session, [entry], { updatedAt: 1 });
+  await listEntries();
+
+  await session.records.write(batch => batch.save(transactionTable, [transaction]));
+
+  expect(await listEntries()).toMatchObject([{ deleted: true }]);
+});
+
+test('an entry whose row was removed is projected again', async () => {
+  const { session, ledgerId, listEntries } = await createFixture();
+  await addSharedExpense(session, ledgerId);
+
+  await session.database.transact(writer =>
+    deleteStreamRecords(writer, { ledgerId, authorId: session.userId }),
+  );
+
+  expect(await listEntries()).toHaveLength(1);
 });
 
 test('more transactions than one chunk are all projected', async () => {

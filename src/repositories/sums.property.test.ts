@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { addAccount, addRates } from '../../test/support/records';
 import { createTestCloud, createTestSession } from '../../test/support/sessions';
 import { getMinorUnits } from '../domain/currencies';
-import { addDaysToDate, type DateRange, listDates } from '../domain/dates';
+import { type DateRange, listDates } from '../domain/dates';
 import { Decimal } from '../domain/decimal';
 import { getDefaultCategoryId } from '../domain/defaultRecords';
 import { createDeterministicId } from '../domain/ids';
@@ -13,7 +13,7 @@ import { closeSession, type Session } from '../services/session';
 import { accountTable } from './accountRepository';
 import { getAccountBalances, getBalanceSeries } from './balanceRepository';
 import { getCategoryTotals, getCurrencyTotals, getTwelveMonthTrend } from './totalsRepository';
-import { transactionTable } from './transactionRepository';
+import { countTransactions, transactionTable } from './transactionRepository';
 
 const BASE_CURRENCY = 'SGD';
 const DATES = listDates({ startDate: '2023-12-30', endDate: '2024-03-02' });
@@ -38,6 +38,12 @@ function toAmount(minorUnitCount: number, currency: string): string {
 }
 
 const dateArbitrary = fc.constantFrom(...SAMPLED_DATES);
+/** Covers whole calendar months, parts of months, and both. */
+const rangeArbitrary = fc
+  .tuple(dateArbitrary, dateArbitrary)
+  .map(([first, second]) =>
+    first < second ? { startDate: first, endDate: second } : { startDate: second, endDate: first },
+  );
 const minorUnitsArbitrary = fc.integer({ min: 1, max: 10 ** 12 });
 
 /** Few distinct ids, so that later edits replace, delete and restore earlier entries. */
@@ -157,10 +163,10 @@ type Assertion = (session: Session, entries: Entry[], range: DateRange) => Promi
 function assertForRandomHistories(assertSums: Assertion): Promise<void> {
   const editsArbitrary = fc.array(editArbitrary, { minLength: 5, maxLength: 40, size: 'max' });
   return fc.assert(
-    fc.asyncProperty(editsArbitrary, dateArbitrary, async (edits, endDate) => {
+    fc.asyncProperty(editsArbitrary, rangeArbitrary, async (edits, range) => {
       const session = await createTestSession({ baseCurrency: BASE_CURRENCY, cloud });
       const entries = await applyHistory(session, edits);
-      await assertSums(session, entries, { startDate: addDaysToDate(endDate, -40), endDate });
+      await assertSums(session, entries, range);
       await closeSession(session);
     }),
     { seed: 4, numRuns: 30 },
@@ -198,6 +204,11 @@ test('category totals equal the decimal sum of the entries', () =>
     const totals = await getCategoryTotals(database, range, BASE_CURRENCY);
 
     expect(new Set(totals)).toEqual(new Set(expectedTotals));
+  }));
+
+test('the count of a range equals the number of its entries', () =>
+  assertForRandomHistories(async ({ database }, entries, range) => {
+    expect(await countTransactions(database, range)).toBe(selectEntries(entries, range, {}).length);
   }));
 
 test('currency totals equal the decimal sum of the expenses', () =>

@@ -5,18 +5,25 @@ import {
   USD_100_IN_JANUARY,
   YEAR_2024,
 } from '../../test/support/conversions';
+import { exportCsv, parseCsvRecords } from '../../test/support/csv';
 import { addRates, addTransaction } from '../../test/support/records';
 import { restartSession } from '../../test/support/sessions';
 import { createSyncedPhones, syncInOrder } from '../../test/support/syncPhones';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createRandomId } from '../domain/ids';
 import { findRecomputationProgress } from '../repositories/conversionRepository';
-import { getCategoryTotals } from '../repositories/totalsRepository';
+import {
+  getCategoryTotals,
+  getCurrencyTotals,
+  getTopMerchants,
+  getTwelveMonthTrend,
+} from '../repositories/totalsRepository';
 import { transactionTable } from '../repositories/transactionRepository';
 import { previewBaseCurrency } from './baseCurrency';
 import { CONVERSION_CHUNK_ROW_COUNT, convertPendingTransactions } from './conversion';
 import { updateProfile } from './profile';
 import { startRateTasks } from './rates';
+import { loadTransactionPage } from './transactions';
 
 jest.mock('./marketData', () => ({ fetchMarketData: async () => null }));
 
@@ -80,6 +87,57 @@ describe('a change of base currency', () => {
     expect((await getConversion(session, transaction))?.base_currency).toBe('SGD');
   });
 
+  describe('before any entry is converted', () => {
+    async function storeNewBase() {
+      const session = await createSessionWithJulyRates();
+      await addTransaction(session, { amount: '1000.00', merchant: 'Market' });
+      await updateProfile(session, { baseCurrency: 'EUR' });
+      return session;
+    }
+
+    test.each([getCategoryTotals, getCurrencyTotals, getTopMerchants])(
+      'counts the entry as unconverted in %p',
+      async getTotals => {
+        const { database } = await storeNewBase();
+        const range = { startDate: '2024-07-05', endDate: '2024-07-15' };
+
+        expect(await getTotals(database, range, 'EUR')).toMatchObject([
+          { amount: '0.00', unconvertedCount: 1 },
+        ]);
+      },
+    );
+
+    test('counts the entry as unconverted in the trend', async () => {
+      const { database } = await storeNewBase();
+      const profile = { baseCurrency: 'EUR', monthStartDay: 1 };
+
+      const trend = await getTwelveMonthTrend(database, '2024-07', profile);
+
+      expect(trend.at(-1)).toMatchObject({ expenses: '0.00', unconvertedCount: 1 });
+    });
+
+    test('lists the entry without a base amount', async () => {
+      expect(await loadTransactionPage(await storeNewBase(), {}, null)).toMatchObject({
+        transactions: [{ baseAmount: null, rateStatus: 'pending' }],
+        dayTotals: [{ netAmount: null }],
+      });
+    });
+
+    test('exports the entry without a base amount', async () => {
+      expect(parseCsvRecords(await exportCsv(await storeNewBase()))).toMatchObject([
+        { base_amount: '', base_currency: '', rate: '', rate_status: 'pending' },
+      ]);
+    });
+
+    test('is complete at once when the earlier base currency is chosen again', async () => {
+      const session = await storeNewBase();
+
+      await updateProfile(session, { baseCurrency: 'SGD' });
+
+      expect(await findRecomputationProgress(session.database)).toBeNull();
+    });
+  });
+
   describe('that is interrupted after one chunk', () => {
     const totalCount = CONVERSION_CHUNK_ROW_COUNT + 20;
 
@@ -113,6 +171,17 @@ describe('a change of base currency', () => {
 
       expect(await getCategoryTotals(database, YEAR_2024, 'EUR')).toMatchObject([
         { amount: (684.7 * CONVERSION_CHUNK_ROW_COUNT).toFixed(2), unconvertedCount: 20 },
+      ]);
+    });
+
+    test('and changed again converts the entries of both earlier base currencies', async () => {
+      const session = await interruptChange();
+
+      await updateProfile(session, { baseCurrency: 'USD' });
+      await convertPendingTransactions(session);
+
+      expect(await getCategoryTotals(session.database, YEAR_2024, 'USD')).toMatchObject([
+        { amount: (741.18 * totalCount).toFixed(2), unconvertedCount: 0 },
       ]);
     });
 
