@@ -34,6 +34,8 @@ export async function openDatabase(files: SqlDatabaseFiles, userId: string): Pro
     await database.query('PRAGMA synchronous = FULL');
     // Each multi-row write keeps a statement journal, which would otherwise be a temporary file.
     await database.query('PRAGMA temp_store = MEMORY');
+    // 16 MB holds the index pages that a chunk of a bulk write changes; the default is 2 MB.
+    await database.query('PRAGMA cache_size = -16000');
     await migrateDatabase(database);
   } catch (error) {
     await database.close();

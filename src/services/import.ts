@@ -1,3 +1,4 @@
+import { deferCheckpoints } from '../database/checkpoints';
 import { removeDuplicates, splitIntoChunks } from '../domain/collections';
 import type { ImportedTransaction } from '../domain/csv/importDrafts';
 import { CHUNK_ROW_COUNT } from '../domain/csv/limits';
@@ -43,11 +44,13 @@ async function writeInChunks<Item>(
   { onProgress }: ProgressListener,
 ): Promise<void> {
   const chunks = splitIntoChunks(items, CHUNK_ROW_COUNT);
-  for (const [chunkIndex, chunk] of chunks.entries()) {
-    await session.records.write(batch => writeChunk(batch, chunk));
-    onProgress?.((chunkIndex + 1) / chunks.length);
-    await session.platform.clock.yieldToUi();
-  }
+  await deferCheckpoints(session.database, async () => {
+    for (const [chunkIndex, chunk] of chunks.entries()) {
+      await session.records.write(batch => writeChunk(batch, chunk));
+      onProgress?.((chunkIndex + 1) / chunks.length);
+      await session.platform.clock.yieldToUi();
+    }
+  });
 }
 
 /** Stores the matched rows as deleted, so that no device imports them again. */

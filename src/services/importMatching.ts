@@ -1,6 +1,7 @@
 /** Decides which rows of a statement are new, and which match other transactions. Writes no record. */
 import type { SqlReader } from '../database/Database';
 import { indexById, removeDuplicates } from '../domain/collections';
+import type { YieldControl } from '../domain/csv/chunks';
 import type { ImportedTransaction } from '../domain/csv/importDrafts';
 import type { AccountDraft } from '../domain/csv/importTargets';
 import {
@@ -125,14 +126,17 @@ async function findMatches(
   rows: readonly ImportedTransaction[],
   legs: readonly Leg[],
   accountById: AccountIndex,
+  yieldControl: YieldControl,
 ): Promise<RowMatch[]> {
   const legMatches = matchLegs(rows, await excludeStatementLegs(reader, legs));
+  await yieldControl();
   const otherRows = excludeMatchedRows(rows, legMatches);
   const range = getBookingRange(otherRows);
   const oppositeDeltas = listDeltas(otherRows).map(delta => -delta);
   const storedRows = range
     ? await listEntriesByDelta(reader, 'imported', range, oppositeDeltas)
     : [];
+  await yieldControl();
   return [
     ...legMatches,
     ...mergeOppositeRows(otherRows, filterAccountCurrency(storedRows, accountById), accountById),
@@ -157,6 +161,7 @@ function replaceMatchedRows(
 export async function selectRows(
   reader: SqlReader,
   request: SelectionRequest,
+  yieldControl: YieldControl,
 ): Promise<RowSelection> {
   const { rows, stateById, canMatchRows } = request;
   const accountById = indexById(request.accounts);
@@ -164,6 +169,7 @@ export async function selectRows(
     canMatchRows ? filterAccountCurrency(candidates, accountById) : [];
   const missingRows = rows.filter(({ id }) => stateById.get(id) !== 'stored');
   const legs = await loadLegs(reader, listMatchable(missingRows), accountById);
+  await yieldControl();
 
   // Matches do not sync, so a row that another device has matched is a deleted row here.
   const tombstonedRows = missingRows.filter(({ id }) => stateById.has(id));
@@ -181,7 +187,9 @@ export async function selectRows(
   const newRows = missingRows.filter(row => !stateById.has(row.id) || includedRows.has(row));
   const unmatchedIds = new Set(request.unmatchedRowIds);
   const matchableRows = listMatchable(newRows.filter(({ id }) => !unmatchedIds.has(id)));
-  const matches = await findMatches(reader, matchableRows, openLegs, accountById);
+  await yieldControl();
+  const matches = await findMatches(reader, matchableRows, openLegs, accountById, yieldControl);
+  await yieldControl();
   const legMatchCount = matches.filter(match => !match.counterpart).length;
   return {
     transactions: replaceMatchedRows(newRows, matches),

@@ -164,14 +164,17 @@ async function planImport(
     (await listRowStates(database, ids)).forEach(({ id, state }) => stateById.set(id, state));
     await yieldControl();
   }
-  const selection = await selectRows(database, {
+  const selectionRequest = {
     ...choices,
     rows: drafts,
     stateById,
     accounts: [...accounts, ...listNewTargets(drafts).newAccounts],
     // The rows of Crossrate's own export have ids, and its transfers are explicit.
     canMatchRows: !findExportKind(table.header),
-  });
+  };
+  await yieldControl();
+  const selection = await selectRows(database, selectionRequest, yieldControl);
+  await yieldControl();
   return {
     ...statement,
     ...selection,

@@ -178,12 +178,16 @@ export function mergeOppositeRows(
     return areBothTransfers || (isReceivedAsPayment && isSentToCard);
   }
 
+  const allRows = [...rows, ...storedRows];
+  const receivedAmounts = new Set(allRows.filter(isMoneyReceived).map(({ amount }) => amount));
   const candidatesByDirection = groupItems(
-    [...rows, ...storedRows].map(row => ({
-      item: row,
-      key: `${row.currency}/${row.amount}`,
-      date: row.date,
-    })),
+    allRows
+      .filter(({ amount }) => receivedAmounts.has(amount))
+      .map(row => ({
+        item: row,
+        key: `${row.currency}/${row.amount}`,
+        date: row.date,
+      })),
     ({ item }) => isMoneyReceived(item),
   );
   return pairByDate(
