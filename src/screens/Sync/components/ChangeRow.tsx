@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
@@ -37,33 +38,30 @@ export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: C
       ? t('sync.itemCount', getCountOptions(recordCount))
       : row.record && getRecordLabel(translator, row.record);
   const title = recordLabel ?? entityLabel;
-  const statusLabel = t(`sync.statuses.${syncStatus}`);
-  // Retry takes the position of a failed change's status, which moves to the subtitle.
-  const isFailed = syncStatus === 'failed';
   // The section of unsent changes has no date in its heading.
   const hasDate = isUnsent(row) && toCalendarDate(row.at) !== today;
   const time = formatter.formatInstant(row.at, hasDate ? 'dayMonthTime' : 'time');
-  const details = [isFailed && statusLabel, t(`sync.actions.${row.action}`), time];
   const originDetails = [recordLabel && entityLabel, row.deviceName];
 
   return (
-    <ListRow
-      title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
-      subtitleColor={isFailed ? STATUS_COLORS.failed : undefined}
-      isMultiline
-      appearance={ENTITY_APPEARANCES[row.entity]}
-      value={isFailed ? undefined : statusLabel}
-      valueColor={STATUS_COLORS[syncStatus]}
-      hasChevron={syncStatus === 'conflict'}
-      onPress={syncStatus === 'conflict' ? () => onOpenConflict(row.id) : undefined}
-      footer={
-        <Text variant="caption" color="muted" style={styles.origin}>
-          {originDetails.filter(Boolean).join(' · ')}
-        </Text>
-      }
-      trailing={
-        isFailed && (
+    <>
+      <ListRow
+        title={title}
+        subtitle={`${t(`sync.actions.${row.action}`)} · ${time}`}
+        isMultiline
+        appearance={ENTITY_APPEARANCES[row.entity]}
+        value={t(`sync.statuses.${syncStatus}`)}
+        valueColor={STATUS_COLORS[syncStatus]}
+        hasChevron={syncStatus === 'conflict'}
+        onPress={syncStatus === 'conflict' ? () => onOpenConflict(row.id) : undefined}
+        footer={
+          <Text variant="caption" color="muted" style={styles.origin}>
+            {originDetails.filter(Boolean).join(' · ')}
+          </Text>
+        }
+      />
+      {syncStatus === 'failed' && (
+        <View style={styles.retry}>
           <Button
             variant="secondary"
             isCompact
@@ -72,8 +70,8 @@ export function ChangeRow({ row, today, isRetrying, onRetry, onOpenConflict }: C
             isDisabled={isRetrying}
             onPress={onRetry}
           />
-        )
-      }
-    />
+        </View>
+      )}
+    </>
   );
 }
