@@ -52,12 +52,12 @@ export function MatchedRows({ plan, unmatchedRowIds, onChange }: MatchedRowsProp
 
   function renderRow({ row, match }: ListedRow) {
     const date = formatter.formatDate(row.date, 'dayMonthYear');
-    const amount = formatter.formatAmount(getSignedAmount(row), { isSigned: true });
+    const amount = formatter.formatMoney(getSignedAmount(row), row.currency, { isSigned: true });
     const outcome = match ? describeMatch(match) : t('dataTransfer.import.notMatched');
     return (
       <SwitchRow
         title={row.merchant ?? row.note ?? t('dataTransfer.import.noDescription')}
-        subtitle={`${date} · ${amount} ${row.currency}\n${outcome}`}
+        subtitle={`${date} · ${amount}\n${outcome}`}
         appearance={
           match?.transaction.type === 'transfer'
             ? TRANSFER_APPEARANCE
