@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addRates, addTransaction } from '../../../test/support/records';
 import {
   fillField,
@@ -33,6 +33,17 @@ test('the Dashboard shows the previewed total after the change', async () => {
   await openTab('Dashboard');
 
   expect(await screen.findByLabelText('Expenses, 684.70')).toBeOnTheScreen();
+});
+
+test('the picker finds a currency by its name in the app’s language', async () => {
+  const session = await selectBaseCurrency('EUR');
+  await pressButton(/^Show totals in/);
+  const { locale } = session.platform.device;
+  act(() => locale.setValue({ ...locale.getValue(), languageTags: ['de-DE'] }));
+
+  await fillField('Suchen', 'schweizer');
+
+  expect(await screen.findByRole('radio', { name: 'CHF, Schweizer Franken' })).toBeOnTheScreen();
 });
 
 test('the preview warns when the new currency has no cached rate', async () => {
