@@ -100,7 +100,7 @@ function selectPricing(
 ): Pricing {
   const prices = quote && convertPrices(quote, currency, context);
   if (quote && prices) {
-    return { ...prices, priceSource: 'quote', quote };
+    return { priceSource: 'quote', quote, ...prices };
   }
   const price = manualPrice ?? avgCost;
   return { price, prevClose: price, priceSource: manualPrice ? 'typed' : 'cost', quote: null };
@@ -149,10 +149,11 @@ export function priceHoldings(
 ): PricedHolding[] {
   const resultByKey = new Map(quoteResults.map(result => [getListingKey(result), result]));
   return holdings.map(holding => {
+    const { quantity, avgCost, currency } = holding;
     const result = resultByKey.get(getListingKey(holding));
     const pricing = selectPricing(holding, result?.quote ?? null, context);
-    const metrics = computeHoldingMetrics({ ...holding, ...pricing });
-    return { ...pricing, holding, quoteError: result?.error ?? null, metrics };
+    const metrics = computeHoldingMetrics({ quantity, avgCost, currency, ...pricing });
+    return { holding, quoteError: result?.error ?? null, metrics, ...pricing };
   });
 }
 
@@ -165,8 +166,8 @@ export function computePortfolio(
   const getSortValue = ({ baseMetrics }: Position) => Number(baseMetrics?.value ?? 0);
   const positions = priceHoldings(holdings, quoteResults, context)
     .map(priced => ({
-      ...priced,
       baseMetrics: convertMetrics(priced.metrics, priced.holding.currency, context),
+      ...priced,
     }))
     .sort((left, right) => getSortValue(right) - getSortValue(left));
   const totals = {

@@ -76,7 +76,6 @@ export function createRecordBatch({ sql, deviceId, nowMs, onChange }: BatchConte
       return;
     }
     const records = edits.map(({ record, previous }) => ({
-      ...table.schema.parse(record),
       id: record.id,
       schemaVersion: SCHEMA_VERSION,
       version: (previous?.version ?? 0) + 1,
@@ -87,6 +86,7 @@ export function createRecordBatch({ sql, deviceId, nowMs, onChange }: BatchConte
       isDirty: true,
       sequence: previous?.sequence ?? 0,
       changeId,
+      ...table.schema.parse(record),
     }));
     await storeRecords(sql, table, records);
     onChange({

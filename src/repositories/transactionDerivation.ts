@@ -114,11 +114,11 @@ export function deriveConversionColumns(
 function deriveColumns(transaction: TransactionFields, context: ConversionContext): DerivedColumns {
   const merchantKey = transaction.merchant && normalizeSearchText(transaction.merchant);
   return {
-    ...deriveConversionColumns(transaction, context),
     amount_minor: getTotalSign(transaction) * toMinorUnits(transaction.amount),
     to_amount_minor: transaction.toAmount === null ? null : toMinorUnits(transaction.toAmount),
     merchant_key: merchantKey,
     search_text: `${merchantKey ?? ''}\n${normalizeSearchText(transaction.note ?? '')}`,
+    ...deriveConversionColumns(transaction, context),
   };
 }
 

@@ -17,7 +17,6 @@ export function toRecordVersion(table: RecordTable, row: StoredRecord<object>): 
 function toCleanRow(record: PulledRecord): StoredRecord<object> {
   const { id, version, updatedAt, deviceId, deleted, sequence, fields } = record;
   return {
-    ...fields,
     id,
     schemaVersion: SCHEMA_VERSION,
     version,
@@ -27,6 +26,7 @@ function toCleanRow(record: PulledRecord): StoredRecord<object> {
     isDirty: false,
     sequence,
     changeId: null,
+    ...fields,
   };
 }
 

@@ -46,7 +46,7 @@ export function parseRow(row: Row, mapping: ColumnMapping): ParsedRow {
     amounts[role] = (cell && parseAmountCell(cell)) || undefined;
   }
   const date = parseDateCell(getCell(row, mapping.date));
-  return { ...row, date, amounts, direction: findCellMeaning(getCell(row, mapping.direction)) };
+  return { date, amounts, direction: findCellMeaning(getCell(row, mapping.direction)), ...row };
 }
 
 export function decideDateOrder(

@@ -68,9 +68,9 @@ export function createTransactionDrafter(context: DraftContext) {
     const accountId = row.account ? resolveAccount(row.account, currency).id : context.accountId;
     const kind = row.isRefund || row.amount.startsWith('-') ? 'expense' : 'income';
     return {
+      id: createRowId(row, accountId),
       ...TRANSACTION_DEFAULTS,
       ...row.conversion,
-      id: createRowId(row, accountId),
       type: transfer ? 'transfer' : kind,
       amount: getAbsoluteAmount(row.amount),
       currency,
