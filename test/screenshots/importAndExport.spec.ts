@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page, test } from '@playwright/test';
+import { toCalendarDate } from '../../src/domain/dates';
 import { captureScreen } from '../browser/captureScreen';
 import { pickFile } from '../browser/files';
 import {
   getButton,
   getText,
   openFromMore,
+  openTab,
   pressButton,
   selectOption,
   setOnline,
@@ -80,4 +82,23 @@ test('import of transfers', async ({ page }) => {
   await pickFile(page, 'Choose a file', lines.join('\n'));
   await page.getByRole('switch', { name: 'Transfer to savings' }).click();
   await captureWithText(page, 'Not matched', 'import-transfers');
+});
+
+test('import of a deleted row', async ({ page }) => {
+  const statement = `Date,Payee,Amount\n${toCalendarDate(Date.now())},Corner Market,-93.77`;
+  await pickFile(page, 'Choose a file', statement);
+  await pressButton(page, 'Import 1 transaction');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Transactions');
+  await pressButton(page, /^Corner Market/);
+  await pressButton(page, 'Delete');
+  await expect(getText(page, 'Delete this transaction?')).toBeVisible();
+  await pressButton(page, 'Delete');
+  await openFromMore(page, 'Import');
+
+  await pickFile(page, 'Choose a file', statement);
+  await captureWithText(page, 'You deleted 1 row', 'import-deleted-row');
+
+  await page.getByRole('switch', { name: 'Add deleted rows again' }).click();
+  await expect(getButton(page, 'Import 1 transaction')).toBeEnabled();
 });
