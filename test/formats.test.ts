@@ -1,8 +1,5 @@
 /** Opens the frozen files of each released format with the current code. */
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import BetterSqlite from 'better-sqlite3';
-import { wrapConnection } from '../dev/node/nodeDatabaseFiles';
 import { MIGRATIONS } from '../src/database/migrations';
 import { ENTITY_NAMES } from '../src/domain/records/entities';
 import { getAccountBalance } from '../src/repositories/balanceRepository';
@@ -20,11 +17,17 @@ import { ENTITLEMENT_ENTRY } from '../src/services/plus';
 import { getPortfolio } from '../src/services/portfolio';
 import { SYNC_SOURCES } from '../src/sync/syncSources';
 import { createFakeCloudStore } from './fakes/fakeCloudStore';
-import { createFakePlatform } from './fakes/fakePlatform';
+import {
+  FIXTURE_USER,
+  listTableNames,
+  loadDatabaseDump,
+  openLocalData,
+  readFixture,
+} from './support/formatFixtures';
 import { createTestSession, type TestSession } from './support/sessions';
 import { connectSession } from './support/syncPhones';
 
-const USER = { userId: 'ana', email: 'ana@example.com' };
+const VERSIONS = MIGRATIONS.map((_, index) => index + 1);
 const RECORD_TABLES = [...PERSONAL_TABLES, ...LEDGER_STREAM_TABLES];
 
 /** Some fields of one record of each entity, which both the database and Firestore hold. */
@@ -43,13 +46,10 @@ const EXPECTED_FIELDS = {
   settlement: { fromUser: 'ben', toUser: 'ana', amount: '20.00' },
 };
 
-function readFixture(fileName: string): string {
-  return readFileSync(join(__dirname, 'fixtures/formats/version1', fileName), 'utf8');
-}
-
-function loadDatabaseDump() {
-  return new BetterSqlite(':memory:').exec(readFixture('database.sql'));
-}
+const UNSENT_ENTITIES: Record<number, string[]> = {
+  1: ['category', 'transaction'],
+  2: ['category', 'transaction', 'transaction', 'transaction'],
+};
 
 function listSchemaStatements(connection: BetterSqlite.Database): string[] {
   const query = connection.prepare(
@@ -61,41 +61,32 @@ function listSchemaStatements(connection: BetterSqlite.Database): string[] {
     .map(sql => String(sql).replace(/\s+/g, ' '));
 }
 
-async function openLocalData(): Promise<TestSession> {
-  const platform = createFakePlatform();
-  platform.databaseFiles.open = async () => wrapConnection(loadDatabaseDump());
-  for (const [key, text] of Object.entries(JSON.parse(readFixture('asyncStorage.json')))) {
-    await platform.storage.setItem(key, String(text));
-  }
-  return createTestSession({ platform, user: USER, baseCurrency: null });
-}
-
-async function pullCloudData(): Promise<TestSession> {
-  const store = createFakeCloudStore(USER.userId);
-  for (const [path, data] of Object.entries<object>(JSON.parse(readFixture('firestore.json')))) {
+async function pullCloudData(version: number): Promise<TestSession> {
+  const store = createFakeCloudStore(FIXTURE_USER.userId);
+  for (const [path, data] of Object.entries<object>(
+    JSON.parse(readFixture(version, 'firestore.json')),
+  )) {
     store.dataByPath.set(path, { ...data });
   }
-  const emptySession = await createTestSession({ user: USER, baseCurrency: null });
+  const emptySession = await createTestSession({ user: FIXTURE_USER, baseCurrency: null });
   emptySession.platform.isOnline.setValue(true);
   const session = connectSession(emptySession, store, SYNC_SOURCES);
   await session.sync.syncNow();
   return session;
 }
 
-test('the first migration is unchanged since its release', () => {
-  const connection = new BetterSqlite(':memory:').exec(MIGRATIONS[0]?.join(';') ?? '');
+test.each(VERSIONS)('migration %i is unchanged since its release', version => {
+  const statements = MIGRATIONS.slice(0, version).flat();
+  const connection = new BetterSqlite(':memory:').exec(statements.join(';'));
 
-  expect(listSchemaStatements(connection)).toEqual(listSchemaStatements(loadDatabaseDump()));
+  expect(listSchemaStatements(connection)).toEqual(listSchemaStatements(loadDatabaseDump(version)));
 });
 
-test('the database dump has a row in every table', () => {
-  const connection = loadDatabaseDump();
-  const tableNames = connection
-    .prepare("SELECT name FROM sqlite_schema WHERE type = 'table'")
-    .pluck()
-    .all();
+test.each(VERSIONS)('the database dump of version %i has a row in every table', version => {
+  const connection = loadDatabaseDump(version);
+  const isEmpty = (name: string) => !connection.prepare(`SELECT 1 FROM ${name}`).get();
 
-  expect(tableNames.filter(name => !connection.prepare(`SELECT 1 FROM ${name}`).get())).toEqual([]);
+  expect(listTableNames(connection).filter(isEmpty)).toEqual([]);
 });
 
 test('every entity has expected fields', () => {
@@ -103,12 +94,14 @@ test('every entity has expected fields', () => {
 });
 
 // Only the local data has the transactions of a bill (50.00) and of an import (4.50).
-describe.each([
-  ['local data', openLocalData, '859.22'],
-  ['cloud data', pullCloudData, '913.72'],
-])('the %s of version 1', (_name, openData, expectedBalance) => {
+describe.each(
+  VERSIONS.flatMap(version => [
+    { version, name: 'local data', openData: openLocalData, expectedBalance: '859.22' },
+    { version, name: 'cloud data', openData: pullCloudData, expectedBalance: '913.72' },
+  ]),
+)('the $name of version $version', ({ version, openData, expectedBalance }) => {
   test.each(RECORD_TABLES)('has a valid $entity', async table => {
-    const { database } = await openData();
+    const { database } = await openData(version);
 
     const records = await selectRecords(database, table, '');
 
@@ -118,7 +111,7 @@ describe.each([
   });
 
   test('gives the balance of an account', async () => {
-    const { database } = await openData();
+    const { database } = await openData(version);
     const [account] = await database.query("SELECT id FROM accounts WHERE name = 'Everyday'");
 
     const balance = await getAccountBalance(database, String(account?.id), '2024-08-01');
@@ -127,43 +120,45 @@ describe.each([
   });
 
   test('gives the balances of a ledger', async () => {
-    expect(await listLedgerOverviews((await openData()).database)).toMatchObject([
+    expect(await listLedgerOverviews((await openData(version)).database)).toMatchObject([
       { ledger: { name: 'Home' }, balances: { netByUserId: { ana: '23.14', ben: '-23.14' } } },
     ]);
   });
 });
 
-describe('the unsynced data of version 1', () => {
+describe.each(VERSIONS)('the unsynced data of version %i', version => {
   test('values a holding from the cached quote', async () => {
-    expect((await getPortfolio(await openLocalData())).positions).toMatchObject([
+    expect((await getPortfolio(await openLocalData(version))).positions).toMatchObject([
       { metrics: { value: '1100.00' } },
     ]);
   });
 
   test('keeps a finished AI job', async () => {
-    expect(await listUnfinishedJobs((await openLocalData()).database)).toMatchObject([
+    expect(await listUnfinishedJobs((await openLocalData(version)).database)).toMatchObject([
       { kind: 'receipt', status: 'done', result: { fields: { amount: '12.50' } } },
     ]);
   });
 
   test('keeps the list of imports', async () => {
-    expect(await listImports((await openLocalData()).database)).toMatchObject([
+    expect(await listImports((await openLocalData(version)).database)).toMatchObject([
       { fileName: 'statement.csv' },
     ]);
   });
 
   test('keeps the signed-in user', async () => {
-    expect(await findSignedInUser((await openLocalData()).platform.storage)).toEqual(USER);
+    expect(await findSignedInUser((await openLocalData(version)).platform.storage)).toEqual(
+      FIXTURE_USER,
+    );
   });
 
   test('keeps the unsent changes', async () => {
-    const changes = await listQueuedChanges((await openLocalData()).storage);
+    const changes = await listQueuedChanges((await openLocalData(version)).storage);
 
-    expect(changes.map(change => change.entity).sort()).toEqual(['category', 'transaction']);
+    expect(changes.map(change => change.entity).sort()).toEqual(UNSENT_ENTITIES[version]);
   });
 
   test('keeps the device settings, the entitlement and the cursor', async () => {
-    const { storage } = await openLocalData();
+    const { storage } = await openLocalData(version);
 
     expect(await storage.read(LOCK_ENABLED_SETTING)).toBe(true);
     expect(await storage.read(LANGUAGE_SETTING)).toBe('de');
