@@ -1,5 +1,6 @@
 /** Recomputes pending and stale conversions. No sync column changes, so a recomputation is not an edit. */
 import type { SqlReader, SqlWriter } from '../database/Database';
+import { ALL_DATES } from '../domain/csv/exportFormat';
 import type { DateRange } from '../domain/dates';
 import { negateAmount, sumAmounts } from '../domain/money';
 import { MAX_RATE_DAY_COUNT } from '../domain/rateRequests';
@@ -46,6 +47,16 @@ const CONVERSION_COLUMN_NAMES = [
 
 const PENDING_ROWS = `transactions INDEXED BY transactions_pending
   WHERE deleted = 0 AND rate_status = 'pending'`;
+
+/**
+ * Returns the SQL after `FROM` for the rows in an earlier base currency, up to the SQL expression
+ * `endDate`. The monthly totals give their latest month, so no converted month is read.
+ */
+function buildStaleRows(endDate: string): string {
+  return `transactions INDEXED BY transactions_totals
+    WHERE deleted = 0 AND (${IS_IN_BASE_CURRENCY}) IS NOT TRUE AND date <= min(${endDate},
+      (SELECT max(month) FROM monthly_totals WHERE NOT ${IS_IN_BASE_CURRENCY}) || '-31')`;
+}
 
 /** Its parameter is a JSON array of rows: the values of `CONVERSION_COLUMN_NAMES`, then the id. */
 const UPDATE_CONVERSIONS = `UPDATE transactions
@@ -99,36 +110,39 @@ export async function convertPendingChunk(
  * more can remain.
  */
 export async function convertStaleChunk(writer: SqlWriter, rowCount: number): Promise<boolean> {
-  const rows = await convertRows(
-    writer,
-    `transactions INDEXED BY transactions_totals
-     WHERE deleted = 0 AND (${IS_IN_BASE_CURRENCY}) IS NOT TRUE
-       AND date <= (SELECT max(month) FROM monthly_totals WHERE NOT ${IS_IN_BASE_CURRENCY}) || '-31'
-     ORDER BY date DESC LIMIT ?`,
-    [rowCount],
-  );
+  const rows = await convertRows(writer, `${buildStaleRows('?')} ORDER BY date DESC LIMIT ?`, [
+    ALL_DATES.endDate,
+    rowCount,
+  ]);
   return rows.length === rowCount;
 }
 
 /**
- * Returns the currencies and dates that the pending transactions before `beforeDate` can depend on,
- * oldest first, for the `MAX_RATE_DAY_COUNT` days that end with the latest of them.
+ * Returns the currencies and dates that the pending and stale transactions up to `endDate` can
+ * depend on, oldest first, for the `MAX_RATE_DAY_COUNT` days that end with the latest of them.
  */
 export function listPendingRateKeys(
   reader: SqlReader,
-  beforeDate = FIRST_PENDING_CURSOR.date,
+  endDate = ALL_DATES.endDate,
 ): Promise<RateKey[]> {
+  const rateColumns = 'date, currency, manual_rate_currency, account_id';
+  const isInWindow = `date > date(latest_date, '-${MAX_RATE_DAY_COUNT} days')`;
   return reader.query<RateKey>(
-    `WITH latest AS (SELECT max(date) AS end_date FROM ${PENDING_ROWS} AND date < ?),
+    `WITH latest AS MATERIALIZED (
+       SELECT max(date) AS latest_date FROM (
+         SELECT max(date) AS date FROM ${PENDING_ROWS} AND date <= ?
+         UNION ALL SELECT max(date) FROM ${buildStaleRows('?')})),
      pending AS MATERIALIZED (
-       SELECT date, currency, manual_rate_currency, account_id FROM latest CROSS JOIN ${PENDING_ROWS}
-         AND date > date(end_date, '-${MAX_RATE_DAY_COUNT} days') AND date <= end_date)
+       SELECT ${rateColumns} FROM latest CROSS JOIN ${PENDING_ROWS}
+         AND date <= latest_date AND ${isInWindow}
+       UNION ALL SELECT ${rateColumns} FROM latest CROSS JOIN ${buildStaleRows('latest_date')}
+         AND ${isInWindow})
      SELECT currency, date FROM pending
      UNION SELECT manual_rate_currency, date FROM pending WHERE manual_rate_currency IS NOT NULL
      UNION SELECT accounts.currency, date FROM pending JOIN accounts ON accounts.id = account_id
      UNION SELECT base_currency, date FROM pending, profiles
      ORDER BY date, currency`,
-    [beforeDate],
+    [endDate, endDate],
   );
 }
 

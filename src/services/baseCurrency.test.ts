@@ -11,7 +11,10 @@ import { restartSession } from '../../test/support/sessions';
 import { createSyncedPhones, syncInOrder } from '../../test/support/syncPhones';
 import { waitUntil } from '../../test/support/waitUntil';
 import { createRandomId } from '../domain/ids';
-import { findRecomputationProgress } from '../repositories/conversionRepository';
+import {
+  findRecomputationProgress,
+  listPendingRateKeys,
+} from '../repositories/conversionRepository';
 import {
   getCategoryTotals,
   getCurrencyTotals,
@@ -127,6 +130,15 @@ describe('a change of base currency', () => {
       expect(parseCsvRecords(await exportCsv(await storeNewBase()))).toMatchObject([
         { base_amount: '', base_currency: '', rate: '', rate_status: 'pending' },
       ]);
+    });
+
+    test('needs the rate of the new base currency on the date of the entry', async () => {
+      const { database } = await storeNewBase();
+
+      expect(await listPendingRateKeys(database)).toContainEqual({
+        currency: 'EUR',
+        date: '2024-07-10',
+      });
     });
 
     test('is complete at once when the earlier base currency is chosen again', async () => {

@@ -1,5 +1,5 @@
 import { CURRENCIES } from '../domain/currencies';
-import { getEarlierDate, listDates } from '../domain/dates';
+import { addDaysToDate, getEarlierDate, listDates } from '../domain/dates';
 import type { Unsubscribe } from '../domain/emitter';
 import {
   fxRatesContract,
@@ -71,7 +71,7 @@ export async function refreshRates(session: Session): Promise<void> {
     let keys = await listPendingRateKeys(session.database);
     while (keys[0] && (await fetchMissingRates(session, keys))) {
       await session.platform.clock.yieldToUi();
-      keys = await listPendingRateKeys(session.database, keys[0].date);
+      keys = await listPendingRateKeys(session.database, addDaysToDate(keys[0].date, -1));
     }
   }
 }
