@@ -92,7 +92,7 @@ export function listUnusedCreatedCategoryIds(
        SELECT id FROM import_created_records JOIN categories ON id = record_id WHERE import_id = ?
      ), unreferenced AS (
        SELECT id FROM created
-       EXCEPT SELECT category_id FROM transactions WHERE deleted = 0
+       EXCEPT SELECT category_id FROM monthly_totals
        EXCEPT SELECT category_id FROM bills WHERE deleted = 0
        EXCEPT SELECT category_id FROM budgets WHERE deleted = 0
      )
