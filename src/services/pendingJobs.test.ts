@@ -7,7 +7,7 @@ import { listUnfinishedJobs, updateJob } from '../repositories/pendingJobReposit
 import { findMediaBase64, findOwnKey, storeOwnKey } from './aiData';
 import { wipeLocalData } from './localWipe';
 import { discardJob, enqueueRecording, removeUnusedMedia } from './pendingJobs';
-import { deleteTransaction } from './transactions';
+import { deleteTransaction, saveTransaction } from './transactions';
 
 const AUDIO = Uint8Array.of(1, 2, 3);
 
@@ -80,6 +80,16 @@ test('cleanup removes a saved recording and keeps unsaved media and attached pho
     `test-user/${unsavedJob.payloadPath}`,
     `test-user/${receiptJob.payloadPath}`,
   ]);
+});
+
+test('cleanup removes a photo that was taken off its transaction', async () => {
+  const session = await createTestSession();
+  const transaction = await saveDraft(session, await addReceiptJob(session));
+  await saveTransaction(session, { ...transaction, receiptFile: null });
+
+  await removeUnusedMedia(session);
+
+  expect(session.platform.mediaStore.listPaths()).toEqual([]);
 });
 
 test.each([
