@@ -3,14 +3,6 @@ import type { ExportRow } from '../domain/csv/exportLines';
 import type { DateRange } from '../domain/dates';
 import { maskStaleColumn } from './transactionDerivation';
 
-const CONVERSION_COLUMNS = [
-  maskStaleColumn('base_amount'),
-  maskStaleColumn('base_currency'),
-  maskStaleColumn('fx_rate'),
-  maskStaleColumn('rate_date'),
-  maskStaleColumn('rate_status', "'pending'"),
-];
-
 /**
  * Returns the rows after `previousRow`, oldest first. The page is one JSON value, because the
  * driver's cost is per column value and parsing JSON is several times cheaper.
@@ -25,7 +17,8 @@ export async function listExportRows(
   const [page] = await reader.query<{ rowsJson: string }>(
     `SELECT json_group_array(json_array(
        date, created_at, id, iif(is_refund, 'refund', type), amount, currency, merchant, note,
-       category_id, account_id, to_account_id, to_amount, ${CONVERSION_COLUMNS},
+       category_id, account_id, to_account_id, to_amount, base_amount,
+       ${maskStaleColumn('base_currency')}, fx_rate, rate_date, rate_status,
        charged_amount, manual_rate, manual_rate_currency
      )) AS rowsJson
      FROM (
