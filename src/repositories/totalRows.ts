@@ -1,6 +1,12 @@
 /** The rows that a total over a date range adds up, so its cost grows with the months. */
 import { removeDuplicates } from '../domain/collections';
-import { type DateRange, getClampedDate, getEarlierDate, getMonth } from '../domain/dates';
+import {
+  addMonthsToMonth,
+  type DateRange,
+  getClampedDate,
+  getEarlierDate,
+  getMonth,
+} from '../domain/dates';
 import { JSON_LIST } from './sql';
 
 const MONTHLY_ROWS = `SELECT type, nullif(category_id, '') AS category_id, base_currency,
@@ -30,11 +36,17 @@ function listPartialMonths({ startDate, endDate }: DateRange) {
 /** Selects the sums of the whole calendar months of `range`, and its other transactions. */
 export function buildTotalRows(range: DateRange): { sql: string; parameters: string[] } {
   const partialMonths = listPartialMonths(range);
+  const firstMonth = getMonth(range.startDate);
+  const lastMonth = getMonth(range.endDate);
+  // Without a whole month, as in a pay cycle, SQLite reads one index range faster than a union.
+  if (addMonthsToMonth(firstMonth, partialMonths.length) > lastMonth) {
+    return { sql: TRANSACTION_ROWS, parameters: [range.startDate, range.endDate] };
+  }
   return {
     sql: [MONTHLY_ROWS, ...partialMonths.map(() => TRANSACTION_ROWS)].join(' UNION ALL '),
     parameters: [
-      getMonth(range.startDate),
-      getMonth(range.endDate),
+      firstMonth,
+      lastMonth,
       JSON.stringify(partialMonths.map(({ month }) => month)),
       ...partialMonths.flatMap(({ dates }) => dates),
     ],
