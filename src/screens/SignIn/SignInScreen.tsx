@@ -9,11 +9,13 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { FormTextField } from '../../components/TextField';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { useStyles } from './SignInScreen.styles';
 import { useSignInViewModel } from './viewmodel/useSignInViewModel';
 
 export function SignInScreen() {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const { t } = useTranslation();
   const viewModel = useSignInViewModel();
   const { mode, control, pendingMethod, resetEmail, changeMode, submitForm } = viewModel;
@@ -23,7 +25,7 @@ export function SignInScreen() {
   return (
     <Screen>
       <View style={styles.content}>
-        <Logo />
+        {!isShortScreen && <Logo />}
         <Stack gap="xs">
           <Text role="heading" variant="title">
             {t(`auth.titles.${mode}`)}
