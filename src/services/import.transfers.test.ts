@@ -180,6 +180,17 @@ describe('a repayment in both statements', () => {
     expect(plan).toMatchObject({ transactions: [], deletedCount: 1 });
   });
 
+  test('stays deleted when one of its rows is added again and undone', async () => {
+    await importCsv(session, BANK_FILE, bank);
+    await importCsv(session, CARD_FILE, card);
+    await deleteTransaction(session, await getFirstId());
+    const importId = await importCsv(session, CARD_FILE, { ...card, includesDeletedRows: true });
+
+    await undoImport(session, { importId });
+
+    expect(await listTypes()).toEqual([]);
+  });
+
   test('is one transfer when a failed import is repeated', async () => {
     await importCsv(session, BANK_FILE, bank);
     session.platform.databaseFiles.failStatements(/INSERT INTO matched_rows/);

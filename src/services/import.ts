@@ -84,6 +84,11 @@ export function insertTransactions(session: Session, request: InsertRequest): Pr
     const missingTransactions = await filterMissingTransactions(batch.sql, chunk);
     const records = missingTransactions.map(transaction => ({ ...transaction, importId }));
     await batch.save(transactionTable, records, { changeId: importId });
+    // A row that an earlier import matched now stands for itself.
+    await deleteMatches(
+      batch.sql,
+      records.map(({ id }) => id),
+    );
     await saveMatches(
       batch,
       importId,

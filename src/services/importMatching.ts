@@ -2,13 +2,13 @@
 import type { SqlReader } from '../database/Database';
 import { indexById, removeDuplicates } from '../domain/collections';
 import type { YieldControl } from '../domain/csv/chunks';
+import { MAX_BOOKING_DELAY_DAY_COUNT } from '../domain/csv/datePairing';
 import type { ImportedTransaction } from '../domain/csv/importDrafts';
 import type { AccountDraft } from '../domain/csv/importTargets';
 import {
   getSignedAmount,
   listLegs,
   matchLegs,
-  MAX_BOOKING_DELAY_DAY_COUNT,
   mergeOppositeRows,
   type Leg,
   type RowMatch,
@@ -120,15 +120,20 @@ function excludeMatchedRows(rows: readonly ImportedTransaction[], matches: reado
   return rows.filter(row => !matchedRows.has(row));
 }
 
+interface MatchRequest {
+  rows: readonly ImportedTransaction[];
+  legs: readonly Leg[];
+  accountById: AccountIndex;
+  statementStartDate: string;
+}
+
 /** Matches `rows` to `legs` first, and merges the others with their opposite rows. */
 async function findMatches(
   reader: SqlReader,
-  rows: readonly ImportedTransaction[],
-  legs: readonly Leg[],
-  accountById: AccountIndex,
+  { rows, legs, accountById, statementStartDate }: MatchRequest,
   yieldControl: YieldControl,
 ): Promise<RowMatch[]> {
-  const legMatches = matchLegs(rows, await excludeStatementLegs(reader, legs));
+  const legMatches = matchLegs(rows, await excludeStatementLegs(reader, legs), statementStartDate);
   await yieldControl();
   const otherRows = excludeMatchedRows(rows, legMatches);
   const range = getBookingRange(otherRows);
@@ -167,13 +172,20 @@ export async function selectRows(
   const accountById = indexById(request.accounts);
   const listMatchable = (candidates: readonly ImportedTransaction[]) =>
     canMatchRows ? filterAccountCurrency(candidates, accountById) : [];
+  const statementStartDate = rows[0]?.date ?? '';
   const missingRows = rows.filter(({ id }) => stateById.get(id) !== 'stored');
   const legs = await loadLegs(reader, listMatchable(missingRows), accountById);
   await yieldControl();
 
-  // Matches do not sync, so a row that another device has matched is a deleted row here.
+  // Matches do not sync, so a row that another device has matched is a deleted row here. The
+  // new rows compete for the legs, so that a row that the user deleted does not take their match.
   const tombstonedRows = missingRows.filter(({ id }) => stateById.has(id));
-  const earlierMatches = matchLegs(listMatchable(tombstonedRows), legs);
+  const earlierMatches =
+    tombstonedRows.length === 0
+      ? []
+      : matchLegs(listMatchable(missingRows), legs, statementStartDate).filter(({ row }) =>
+          stateById.has(row.id),
+        );
   const deletedRows = excludeMatchedRows(tombstonedRows, earlierMatches);
   const openLegs = excludeLegs(
     legs,
@@ -188,7 +200,11 @@ export async function selectRows(
   const unmatchedIds = new Set(request.unmatchedRowIds);
   const matchableRows = listMatchable(newRows.filter(({ id }) => !unmatchedIds.has(id)));
   await yieldControl();
-  const matches = await findMatches(reader, matchableRows, openLegs, accountById, yieldControl);
+  const matches = await findMatches(
+    reader,
+    { rows: matchableRows, legs: openLegs, accountById, statementStartDate },
+    yieldControl,
+  );
   await yieldControl();
   const legMatchCount = matches.filter(match => !match.counterpart).length;
   return {

@@ -3,12 +3,10 @@ import { groupItems } from '../collections';
 import { createDeterministicId } from '../ids';
 import { negateAmount } from '../money';
 import { TRANSACTION_DEFAULTS } from '../records/transaction';
+import { type Candidate, pairByClosestDate, pairInDateOrder } from './datePairing';
 import { type ImportedTransaction, isMoneyReceived } from './importDrafts';
 import type { AccountDraft } from './importTargets';
 import { containsTransferWord, type TransferWordKind } from './vocabulary';
-
-/** A bank books a payment up to three business days after it is made, which can span a weekend. */
-export const MAX_BOOKING_DELAY_DAY_COUNT = 5;
 
 /** The change that `transaction` makes to the balance of one account. A transfer has two legs. */
 export interface Leg {
@@ -25,59 +23,6 @@ export interface RowMatch {
   transaction: ImportedTransaction;
   /** The other account's row of a new transfer; null where `transaction` is stored. */
   counterpart: ImportedTransaction | null;
-}
-
-/** Only items with the same `key` can be paired. */
-interface Candidate<Item> {
-  item: Item;
-  key: string;
-  date: string;
-}
-
-const MS_PER_DAY = 86_400_000;
-
-/** `Date.parse` reads a date without a time as UTC, where all days have the same length. */
-function getDayIndex(date: string): number {
-  return Date.parse(date) / MS_PER_DAY;
-}
-
-/** Uses each item at most once, and pairs the closest dates first. */
-function pairByDate<Left, Right>(
-  lefts: readonly Candidate<Left>[],
-  rights: readonly Candidate<Right>[],
-  canPair: (left: Left, right: Right) => boolean = () => true,
-): [Left, Right][] {
-  const leftKeys = new Set(lefts.map(({ key }) => key));
-  const rightKeys = new Set(rights.map(({ key }) => key));
-  const rightsBySlot = groupItems(
-    rights.filter(({ key }) => leftKeys.has(key)),
-    ({ key, date }) => `${key}/${getDayIndex(date)}`,
-  );
-  const unpairedLefts = new Set(
-    lefts
-      .filter(({ key }) => rightKeys.has(key))
-      .map(left => ({ ...left, dayIndex: getDayIndex(left.date) })),
-  );
-
-  function takeRight(left: Left, slot: string): Candidate<Right> | undefined {
-    const slotRights = rightsBySlot.get(slot) ?? [];
-    const rightIndex = slotRights.findIndex(right => canPair(left, right.item));
-    return rightIndex === -1 ? undefined : slotRights.splice(rightIndex, 1)[0];
-  }
-
-  const pairs: [Left, Right][] = [];
-  for (let dayCount = 0; dayCount <= MAX_BOOKING_DELAY_DAY_COUNT; dayCount++) {
-    for (const left of unpairedLefts) {
-      const right =
-        takeRight(left.item, `${left.key}/${left.dayIndex - dayCount}`) ??
-        takeRight(left.item, `${left.key}/${left.dayIndex + dayCount}`);
-      if (right) {
-        pairs.push([left.item, right.item]);
-        unpairedLefts.delete(left);
-      }
-    }
-  }
-  return pairs;
 }
 
 export function getSignedAmount(row: ImportedTransaction): string {
@@ -104,8 +49,29 @@ export function listLegs(
     : [leg];
 }
 
+/** `rows` and `legs` must all have the same `key`. */
+function pairEqualAmounts(
+  rows: readonly Candidate<ImportedTransaction>[],
+  legs: readonly Candidate<ImportedTransaction>[],
+  statementStartDate: string,
+) {
+  // Of equally close rows, the one that is described as a transfer is paired first.
+  const rowsByMention = groupItems(rows, ({ item }) => containsWord(item, ['transfer', 'card']));
+  const orderedRows = [true, false].flatMap(key => rowsByMention.get(key) ?? []);
+  const closestPairs = pairByClosestDate(orderedRows, legs);
+  // The closest dates leave both ends of a series unpaired when each payment is booked late. A leg
+  // from before the statement can belong to the previous one, so it does not shift the series.
+  const statementLegs = legs.filter(({ date }) => date >= statementStartDate);
+  const seriesPairs = pairInDateOrder(orderedRows, statementLegs);
+  return seriesPairs.length > closestPairs.length ? seriesPairs : closestPairs;
+}
+
 /** Every row must be in the currency of its account. */
-export function matchLegs(rows: readonly ImportedTransaction[], legs: readonly Leg[]): RowMatch[] {
+export function matchLegs(
+  rows: readonly ImportedTransaction[],
+  legs: readonly Leg[],
+  statementStartDate: string,
+): RowMatch[] {
   if (legs.length === 0) {
     return [];
   }
@@ -119,18 +85,12 @@ export function matchLegs(rows: readonly ImportedTransaction[], legs: readonly L
     key: `${row.accountId}/${getSignedAmount(row)}`,
     date: row.date,
   }));
-  const legKeys = new Set(legCandidates.map(({ key }) => key));
-  // Of equally close rows, the one that is described as a transfer is paired first.
-  const candidatesByMention = groupItems(
-    rowCandidates.filter(({ key }) => legKeys.has(key)),
-    ({ item }) => containsWord(item, ['transfer', 'card']),
-  );
-  const orderedCandidates = [true, false].flatMap(key => candidatesByMention.get(key) ?? []);
-  return pairByDate(orderedCandidates, legCandidates).map(([row, transaction]) => ({
-    row,
-    transaction,
-    counterpart: null,
-  }));
+  const rowsByKey = groupItems(rowCandidates, ({ key }) => key);
+  return [...groupItems(legCandidates, ({ key }) => key)]
+    .flatMap(([key, equalLegs]) =>
+      pairEqualAmounts(rowsByKey.get(key) ?? [], equalLegs, statementStartDate),
+    )
+    .map(([row, transaction]) => ({ row, transaction, counterpart: null }));
 }
 
 function createTransfer(sent: ImportedTransaction, received: ImportedTransaction) {
@@ -190,7 +150,7 @@ export function mergeOppositeRows(
       })),
     ({ item }) => isMoneyReceived(item),
   );
-  return pairByDate(
+  return pairByClosestDate(
     candidatesByDirection.get(true) ?? [],
     candidatesByDirection.get(false) ?? [],
     isOneTransfer,
