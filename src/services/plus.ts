@@ -25,6 +25,7 @@ const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 const TRANSIENT_ERROR_CODES: readonly ErrorCode[] = [
   'offline',
   'timeout',
+  'providerUnavailable',
   'storeUnavailable',
   'signInRequired',
 ];
