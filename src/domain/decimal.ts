@@ -1,8 +1,8 @@
 import DecimalJs from 'decimal.js';
 
 /**
- * The source of every decimal.js constructor in the project. 50 significant digits keep the product of an
- * amount and a rate exact, and `toString` never uses exponent notation.
+ * The source of every decimal.js constructor in the project. 50 significant digits keep the
+ * product of an amount and a rate exact, and `toString` never uses exponent notation.
  */
 export const Decimal = DecimalJs.clone({
   precision: 50,
