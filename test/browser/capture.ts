@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { FixtureName } from '../../dev/providers/ai/fixtures';
 import { fillField, getApp, getButton, getControls, getText, openTab, pressButton } from './phone';
 
@@ -16,7 +16,7 @@ export async function selectFixture(page: Page, label: 'Speech' | 'Receipt', nam
 export async function holdRecordButton(page: Page, secondCount = 1) {
   await getButton(page, 'Hold to record').hover();
   await page.mouse.down();
-  await expect(getText(page, new RegExp(`^0:(0[${secondCount}-9]|[12]\\d)$`))).toBeVisible();
+  await getText(page, new RegExp(`^0:(0[${secondCount}-9]|[12]\\d)$`)).waitFor();
 }
 
 export async function recordSpeech(page: Page) {

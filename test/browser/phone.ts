@@ -105,7 +105,7 @@ export async function startAsNewUser(page: Page, baseCurrency = 'SGD') {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Skip for now');
   await pressButton(page, 'Start using Crossrate');
-  await expect(getApp(page).getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+  await getApp(page).getByRole('tab', { name: 'Dashboard' }).waitFor();
   return email;
 }
 
