@@ -11,6 +11,7 @@ import { PROFILE_TABLES } from './version1/profiles';
 import { RATE_TABLES } from './version1/rates';
 import { SYNC_TABLES } from './version1/sync';
 import { TRANSACTION_TABLES } from './version1/transactions';
+import { DELETED_TRANSACTION_INDEXES } from './version2/deletedTransactions';
 import { IMPORT_INDEXES } from './version2/imports';
 import { LEDGER_TOTAL_TABLES } from './version2/ledgerTotals';
 import { MATCHED_ROW_TABLES } from './version2/matchedRows';
@@ -42,5 +43,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...ATTACHED_JOB_TABLES,
     ...MATCHED_ROW_TABLES,
     ...IMPORT_INDEXES,
+    ...DELETED_TRANSACTION_INDEXES,
   ],
 ];

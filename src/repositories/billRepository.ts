@@ -24,14 +24,14 @@ export const BILL_TABLE_NAMES = ['bills', 'bill_payments', 'transactions'];
  * Skips, and payments whose transaction is not deleted. A payment can be synced before its
  * transaction, so a missing transaction does not reopen the occurrence.
  */
-const SETTLED_PAYMENTS = `bill_payments AS payment
-  LEFT JOIN transactions ON transactions.id = payment.transaction_id
-  WHERE payment.deleted = 0 AND transactions.deleted IS NOT 1`;
+const IS_SETTLED = `payment.deleted = 0 AND NOT EXISTS (
+  SELECT 1 FROM transactions INDEXED BY transactions_deleted
+  WHERE id = payment.transaction_id AND deleted = 1)`;
 
 async function loadSchedules(reader: SqlReader, bills: Bill[]): Promise<ScheduledBill[]> {
   const rows = await reader.query<{ billId: string; dueDate: string }>(
-    `SELECT bill_id AS billId, due_date AS dueDate FROM ${SETTLED_PAYMENTS}
-       AND bill_id IN ${JSON_LIST}`,
+    `SELECT bill_id AS billId, due_date AS dueDate FROM bill_payments AS payment
+     WHERE ${IS_SETTLED} AND bill_id IN ${JSON_LIST}`,
     [JSON.stringify(bills.map(bill => bill.id))],
   );
   const rowsByBillId = groupItems(rows, row => row.billId);
@@ -62,7 +62,8 @@ export function listBillHistory(reader: SqlReader, billId: string): Promise<Bill
   return reader.query<BillHistoryEntry>(
     `SELECT due_date AS dueDate, max(transaction_id) AS transactionId,
        transactions.date AS paidDate, transactions.amount, transactions.currency
-     FROM ${SETTLED_PAYMENTS} AND bill_id = ? GROUP BY due_date ORDER BY due_date DESC`,
+     FROM bill_payments AS payment LEFT JOIN transactions ON transactions.id = transaction_id
+     WHERE ${IS_SETTLED} AND bill_id = ? GROUP BY due_date ORDER BY due_date DESC`,
     [billId],
   );
 }
